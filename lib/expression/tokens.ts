@@ -1,0 +1,81 @@
+import { memoizeLast } from '@/lib/memoize';
+
+/**
+ * One cursor step of an expression: a digit, `.`, an operator, a bracket, `%`, or a piece.
+ * A piece is a reused result, written in square brackets with all its digits: `[36]`.
+ */
+export type Token = string;
+export type Tokens = readonly Token[];
+export type Operator = '+' | '−' | '×' | '÷';
+
+export const DIGITS = '0123456789ABCDEF';
+
+/** A finite decimal string, as pieces and stored results hold it. */
+export const VALUE_PATTERN = String.raw`-?\d+(?:\.\d+)?(?:e[+-]\d{1,4})?`;
+
+const TOKEN = new RegExp(String.raw`\[${VALUE_PATTERN}\]|[^]`, 'g');
+
+export const tokenize = memoizeLast((input: string): Tokens => input.match(TOKEN) ?? []);
+
+export const toPiece = (value: string): Token => `[${value}]`;
+export const pieceValue = (piece: Token): string => piece.slice(1, -1);
+
+export const isPiece = (token?: Token): boolean => token !== undefined && token.length > 1;
+export const isDigit = (token?: Token): boolean => token?.length === 1 && DIGITS.includes(token);
+export const isNumberPart = (token?: Token): boolean => token === '.' || isDigit(token);
+export const isOperator = (token?: Token): token is Operator =>
+  token === '+' || token === '−' || token === '×' || token === '÷';
+
+export const startsOperand = (token?: Token): boolean =>
+  isNumberPart(token) || isPiece(token) || token === '(';
+export const endsOperand = (token?: Token): boolean =>
+  isNumberPart(token) || isPiece(token) || token === ')' || token === '%';
+
+/** Whether two operands would touch, and so need a `×`. Digits that meet are one number. */
+export const touches = (left?: Token, right?: Token): boolean =>
+  endsOperand(left) && startsOperand(right) && !(isNumberPart(left) && isNumberPart(right));
+
+/** Whether the token at `index` is a minus that negates instead of subtracting. */
+export const isSign = (tokens: Tokens, index: number): boolean =>
+  tokens[index] === '−' && !endsOperand(tokens[index - 1]);
+
+/** Where the typed number around a cursor position starts and ends. */
+export function numberSpan(tokens: Tokens, position: number): [start: number, end: number] {
+  let start = position;
+  let end = position;
+  while (isNumberPart(tokens[start - 1])) start--;
+  while (isNumberPart(tokens[end])) end++;
+  return [start, end];
+}
+
+/** Counts the brackets left open, and the closing ones that had nothing to close. */
+export function countBrackets(tokens: Tokens): { open: number; stray: number } {
+  let open = 0;
+  let stray = 0;
+  for (const token of tokens) {
+    if (token === '(') open++;
+    else if (token === ')' && open > 0) open--;
+    else if (token === ')') stray++;
+  }
+  return { open, stray };
+}
+
+/** Joins each typed number's characters into one item, and leaves the other tokens as they are. */
+export function toItems(tokens: Tokens): string[] {
+  const items: string[] = [];
+  tokens.forEach((token, index) => {
+    if (isNumberPart(token) && isNumberPart(tokens[index - 1])) items[items.length - 1] += token;
+    else items.push(token);
+  });
+  return items;
+}
+
+/** Whether an item from `toItems` is a typed number. */
+export const isNumber = (item: string): boolean => isNumberPart(item[0]);
+
+/** Drops the operators and open brackets that still wait for an operand. */
+export function withoutPendingTail(tokens: Tokens): Tokens {
+  let end = tokens.length;
+  while (isOperator(tokens[end - 1]) || tokens[end - 1] === '(') end--;
+  return tokens.slice(0, end);
+}

@@ -1,0 +1,54 @@
+import { Decimal, toResult } from '@/lib/expression/decimal';
+import { FAULT_TEXT, refusal, tooManyDigits } from '@/lib/expression/messages';
+import { DECIMAL } from '@/lib/expression/notation';
+import { toPiece } from '@/lib/expression/tokens';
+import { DOT_CURRENCY, DOT_GROUPING_AFTER, DOT_GROUPING_BEFORE } from './currencySigns';
+import { cannotPaste, matchAt, type NumberScanner } from './scanner';
+import { isGroupedBy, withoutGrouping } from './separators';
+
+const WRITTEN = String.raw`(?:[.,]?\d+(?:[., ']\d+)*)`;
+/** A number, then its exponent or the dash that ends a round price (`100,-`). */
+const NUMBER = new RegExp(String.raw`(${WRITTEN}(?:\.(?!-$))?)(?:e([+-]?\d+)|[.,/]-$)?`, 'iy');
+const OTHER_BASE = /0(?:x[\da-f]+|b[01]+|o[0-7]+)/iy;
+/** How far from a number its currency sign can start or end. */
+const SIGN_REACH = 6;
+
+const hasDecimalComma = (written: string): boolean => /,\d+$/.test(written) && !isGroupedBy(written, ',');
+
+export function decimalScanner(text: string): NumberScanner {
+  const commasAreDecimal = (text.match(new RegExp(WRITTEN, 'g')) ?? []).some(hasDecimalComma);
+  const dotsMayGroup = commasAreDecimal || DOT_CURRENCY.test(text);
+
+  return (position) => {
+    const prefixed = matchAt(OTHER_BASE, text, position);
+    if (prefixed) return cannotPaste(prefixed[0], 'belongs on the Base tab');
+    const match = matchAt(NUMBER, text, position);
+    if (!match) return null;
+
+    const [{ length }, written = '', exponent] = match;
+    const end = position + length;
+    const dotsGroup =
+      DOT_GROUPING_BEFORE.test(text.slice(Math.max(0, position - SIGN_REACH), position)) ||
+      DOT_GROUPING_AFTER.test(text.slice(end, end + SIGN_REACH));
+    const marks = written.replace(/\d/g, '');
+    const isUnsure = marks === '.' ? dotsMayGroup && !dotsGroup : marks === ',' && commasAreDecimal;
+    if (isUnsure && isGroupedBy(written, marks)) {
+      return cannotPaste(written, 'is ambiguous: it could be thousands or a fraction');
+    }
+
+    const number = withoutGrouping(written, dotsGroup)?.replace(/\.$/, '');
+    if (!number) {
+      return cannotPaste(
+        written,
+        marks.includes(' ') ? 'is more than one number' : 'has misplaced separators',
+      );
+    }
+    if (number.replace('.', '').length > DECIMAL.maxDigits) return tooManyDigits(DECIMAL);
+    if (exponent === undefined) return { tokens: [...number], length };
+
+    // Past decimal.js's own range, a tiny value would silently be 0.
+    const power = Math.max(-1e6, Math.min(Number(exponent), 1e6));
+    const { value, fault } = toResult(new Decimal(`${number}e${power}`));
+    return fault ? refusal(FAULT_TEXT[fault]) : { tokens: [toPiece(value)], length };
+  };
+}

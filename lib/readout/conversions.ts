@@ -1,0 +1,40 @@
+import type { CurrencyCode } from '@/constants/currencies';
+import type { UnitId } from '@/constants/units';
+import type { Outcome } from '@/lib/expression/evaluate';
+import type { Figure } from '@/lib/expression/figure';
+import { INTEGER, type Radix } from '@/lib/expression/notation';
+import type { Money } from '@/lib/money';
+import { writeInteger, type IntegerResult } from '@/lib/radix';
+import { expressionWords } from './expressions';
+import { figureWords } from './numbers';
+import { join, withPauses, type Style } from './style';
+
+/** `money` is null for a currency with no rate. */
+export function moneyWords(style: Style, code: CurrencyCode, money: Outcome<Money> | null): string {
+  const { words, faults, currency } = style.language;
+  if (!money) return words.noRate;
+  if (money.fault) return faults[money.fault];
+  const { figure, tiny } = money.value;
+  const bound = figure.negative ? words.greaterThan : words.lessThan;
+  return join(
+    style,
+    tiny && bound,
+    figureWords(style, figure, (one) => currency(code, one)),
+  );
+}
+
+export function measureWords(style: Style, id: UnitId, { value, fault }: Outcome<Figure>): string {
+  const { faults, unit } = style.language;
+  return fault ? faults[fault] : figureWords(style, value, (one) => unit(id, one));
+}
+
+export function integerWords(style: Style, radix: Radix, { value, fault }: Outcome<IntegerResult>): string {
+  const { faults, radixes, words } = style.language;
+  if (fault) return faults[fault];
+  return withPauses(
+    style,
+    radix !== 10 && radixes[radix],
+    expressionWords(style, [...writeInteger(value.integer, radix)], INTEGER[radix]),
+    value.truncated && words.integerDivision,
+  );
+}

@@ -1,0 +1,107 @@
+import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
+import { UNITS, type UnitId } from '@/constants/units';
+import { groupDigits } from '@/lib/expression/figure';
+import type { Language } from './language';
+
+const DIGITS = 'zero one two three four five six seven eight nine'.split(' ');
+const TEENS = 'ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const TENS = '- - twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const SCALES = ['', 'thousand', 'million', 'billion', 'trillion', 'quadrillion'];
+
+function spellGroup(group: string): string {
+  const [hundreds = 0, tens = 0, ones = 0] = [...group.padStart(3, '0')].map(Number);
+  const rest = tens === 1 ? [TEENS[ones]] : [tens > 0 && TENS[tens], ones > 0 && DIGITS[ones]];
+  return [hundreds > 0 && `${DIGITS[hundreds]} hundred`, rest.filter(Boolean).join('-')]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function spellWhole(digits: string): string {
+  const groups = groupDigits(digits, 3).map(spellGroup);
+  const words = groups.flatMap((group, index) => (group ? [group, SCALES[groups.length - 1 - index]] : []));
+  return words.join(' ').trim() || 'zero';
+}
+
+/** The names whose plural is not the singular and an s. */
+const PLURALS: Partial<Record<CurrencyCode | UnitId, string>> = {
+  BRL: 'Brazilian reais',
+  CNY: 'Chinese yuan',
+  DKK: 'Danish kroner',
+  IDR: 'Indonesian rupiah',
+  JPY: 'Japanese yen',
+  KRW: 'South Korean won',
+  MYR: 'Malaysian ringgit',
+  NOK: 'Norwegian kroner',
+  SEK: 'Swedish kronor',
+  THB: 'Thai baht',
+  VND: 'Vietnamese dong',
+  ZAR: 'South African rand',
+  in: 'inches',
+  ft: 'feet',
+  ft2: 'square feet',
+  mps: 'metres per second',
+  kmh: 'kilometres per hour',
+  mph: 'miles per hour',
+};
+
+/** Spoken by the names that people use, which have no plural. */
+const TAIWANESE: readonly UnitId[] = ['jin', 'liang', 'ping', 'fen', 'jia'];
+
+function counted(id: CurrencyCode | UnitId, name: string, one: boolean): string {
+  return `# ${one ? name : (PLURALS[id] ?? `${name}s`)}`;
+}
+
+export const english: Language = {
+  label: 'English',
+  englishName: 'English',
+  tag: 'en-US',
+  voices: [/^eng?-usa?\b/, /^eng?\b/],
+  space: ' ',
+  pause: ', ',
+  digits: DIGITS,
+  symbols: {
+    '+': 'plus',
+    '−': 'minus',
+    '×': 'times',
+    '÷': 'divided by',
+    '=': 'equals',
+    '.': 'point',
+    '(': 'open parenthesis',
+    ')': 'close parenthesis',
+    '%': 'percent',
+  },
+  words: {
+    negative: 'negative',
+    positive: 'positive',
+    about: 'about',
+    lessThan: 'less than',
+    greaterThan: 'greater than',
+    delete: 'delete',
+    edit: 'edit',
+    clear: 'all clear',
+    left: 'left',
+    right: 'right',
+    refused: 'not allowed',
+    noRate: 'no rate',
+    integerDivision: 'integer division',
+  },
+  faults: {
+    divideByZero: 'cannot divide by zero',
+    malformed: 'incomplete expression',
+    tooLarge: 'number too large',
+    tooSmall: 'number too small',
+  },
+  spellWhole,
+  percent: '# percent',
+  power: 'times ten to the power of #',
+  radixes: { 2: 'binary', 8: 'octal', 10: 'decimal', 16: 'hexadecimal' },
+  currency: (code, one) => counted(code, code === 'EUR' ? 'euro' : CURRENCIES[code].name, one),
+  unit: (id, one) =>
+    TAIWANESE.includes(id)
+      ? `# ${id}`
+      : counted(
+          id,
+          UNITS[id].name.replace(/^[A-Z](?=[a-z])/, (capital) => capital.toLowerCase()),
+          one,
+        ),
+};

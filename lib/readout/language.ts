@@ -1,0 +1,48 @@
+import type { CurrencyCode } from '@/constants/currencies';
+import type { UnitId } from '@/constants/units';
+import type { Fault } from '@/lib/expression/evaluate';
+import type { Radix } from '@/lib/expression/notation';
+import type { Operator } from '@/lib/expression/tokens';
+
+type Word =
+  | 'negative'
+  | 'positive'
+  | 'about'
+  | 'lessThan'
+  | 'greaterThan'
+  | 'delete'
+  | 'edit'
+  | 'clear'
+  | 'left'
+  | 'right'
+  | 'refused'
+  | 'noRate'
+  | 'integerDivision';
+
+/** Everything that the readout knows of one language. In a phrase, `#` stands for the number. */
+export interface Language {
+  /** Its own name for itself. */
+  label: string;
+  englishName: string;
+  /** The tag that the speech engine is asked for. */
+  tag: string;
+  /** Patterns for the tags of voices that can read it, best first. Tags are lower case, with hyphens. */
+  voices: readonly RegExp[];
+  /** What stands between words in fluent speech. */
+  space: string;
+  pause: string;
+  /** Zero to nine. */
+  digits: readonly string[];
+  symbols: Record<Operator | '.' | '(' | ')' | '%' | '=', string>;
+  words: Record<Word, string>;
+  faults: Record<Fault, string>;
+  /** Spells up to 16 digits with no leading zero. `counting` means that a unit's name goes with them. */
+  spellWhole(digits: string, counting: boolean): string;
+  percent: string;
+  /** Follows a mantissa. */
+  power: string;
+  radixes: Record<Radix, string>;
+  /** The phrase for an amount. `one` means that the amount is exactly one. */
+  currency(code: CurrencyCode, one: boolean): string;
+  unit(id: UnitId, one: boolean): string;
+}

@@ -1,0 +1,149 @@
+import type { CurrencyCode } from '@/constants/currencies';
+import type { UnitId } from '@/constants/units';
+import { groupDigits } from '@/lib/expression/figure';
+import type { Language } from './language';
+
+const DIGITS = [...'零一二三四五六七八九'];
+const PLACES = ['千', '百', '十', ''];
+const SCALES = ['', '萬', '億', '兆'];
+
+/** Spells four digits. Zeros that end them are silent; any other run is one 零. */
+function spellGroup(group: string): string {
+  const words = [...group].map((digit, place) => {
+    if (digit === '0') return '零';
+    return `${digit === '2' && place < 2 ? '兩' : DIGITS[Number(digit)]}${PLACES[place]}`;
+  });
+  return words.join('').replace(/零+$/, '');
+}
+
+function spellWhole(digits: string, counting: boolean): string {
+  if (counting && digits === '2') return '兩';
+  const groups = groupDigits(digits, 4).map((group) => group.padStart(4, '0'));
+  const words = groups.map((group, index) => {
+    const scale = SCALES[groups.length - 1 - index];
+    if (group === '0000') return '零';
+    return `${group === '0002' && scale ? '零兩' : spellGroup(group)}${scale}`;
+  });
+  const spelled = words
+    .join('')
+    .replace(/零+/g, '零')
+    .replace(/^零|零$/g, '');
+  return spelled.replace(/^一十/, '十') || '零';
+}
+
+const CURRENCIES: Record<CurrencyCode, string> = {
+  AUD: '澳幣#元',
+  BRL: '#巴西里爾',
+  CAD: '加幣#元',
+  CHF: '#瑞士法郎',
+  CNY: '人民幣#元',
+  DKK: '#丹麥克朗',
+  EUR: '#歐元',
+  GBP: '#英鎊',
+  HKD: '港幣#元',
+  IDR: '#印尼盾',
+  INR: '#印度盧比',
+  JPY: '#日圓',
+  KRW: '#韓元',
+  MXN: '#墨西哥披索',
+  MYR: '#馬來西亞令吉',
+  NOK: '#挪威克朗',
+  NZD: '紐幣#元',
+  PHP: '#菲律賓披索',
+  SEK: '#瑞典克朗',
+  SGD: '新加坡幣#元',
+  THB: '#泰銖',
+  TWD: '新台幣#元',
+  USD: '#美元',
+  VND: '#越南盾',
+  ZAR: '南非幣#元',
+};
+
+const UNITS: Record<UnitId, string> = {
+  mm: '#公釐',
+  cm: '#公分',
+  m: '#公尺',
+  km: '#公里',
+  in: '#英寸',
+  ft: '#英尺',
+  yd: '#碼',
+  mi: '#英里',
+  mps: '每秒#公尺',
+  kmh: '每小時#公里',
+  mph: '每小時#英里',
+  knot: '#節',
+  mg: '#毫克',
+  g: '#公克',
+  kg: '#公斤',
+  t: '#公噸',
+  oz: '#盎司',
+  lb: '#磅',
+  jin: '#台斤',
+  liang: '#台兩',
+  ml: '#毫升',
+  l: '#公升',
+  m3: '#立方公尺',
+  'floz-us': '#美制液量盎司',
+  'cup-us': '#美制杯',
+  'gal-us': '#美制加侖',
+  'gal-uk': '#英制加侖',
+  cm2: '#平方公分',
+  m2: '#平方公尺',
+  ha: '#公頃',
+  km2: '#平方公里',
+  ft2: '#平方英尺',
+  acre: '#英畝',
+  ping: '#坪',
+  fen: '#分',
+  jia: '#甲',
+};
+
+/** Mandarin as it is spoken in Taiwan. */
+export const chinese: Language = {
+  label: '中文',
+  englishName: 'Chinese',
+  tag: 'zh-TW',
+  // The Chinese voices of Hong Kong and Macau speak Cantonese.
+  voices: [/^(zho?|cmn)\b.*-twn?\b/, /^cmn\b|^zho?\b(?!.*-(hkg?|mo|mac|yue)\b)/],
+  space: '',
+  pause: '，',
+  digits: DIGITS,
+  symbols: {
+    '+': '加',
+    '−': '減',
+    '×': '乘以',
+    '÷': '除以',
+    '=': '等於',
+    '.': '點',
+    '(': '左括號',
+    ')': '右括號',
+    '%': '百分比',
+  },
+  words: {
+    negative: '負',
+    positive: '正',
+    about: '約',
+    lessThan: '小於',
+    greaterThan: '大於',
+    delete: '刪除',
+    edit: '編輯',
+    clear: '歸零',
+    left: '向左',
+    right: '向右',
+    refused: '無效',
+    noRate: '沒有匯率',
+    integerDivision: '整數除法',
+  },
+  faults: {
+    divideByZero: '不能除以零',
+    malformed: '算式不完整',
+    tooLarge: '數字太大',
+    tooSmall: '數字太小',
+  },
+  spellWhole,
+  percent: '百分之#',
+  power: '乘以十的#次方',
+  radixes: { 2: '二進位', 8: '八進位', 10: '十進位', 16: '十六進位' },
+  currency: (code) => CURRENCIES[code],
+  unit: (id) => UNITS[id],
+};

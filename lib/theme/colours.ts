@@ -1,0 +1,80 @@
+import { DANGER, DARK, LIGHT, NAVY, WARNING, type Surfaces } from '@/constants/tokens';
+import type { ThemeSetting } from './palette';
+import { BLACK, blend, inkOn, readableOn, wash, WHITE } from './shades';
+
+export interface Swatch {
+  fill: string;
+  label: string;
+  border: string;
+}
+
+export type KeyKind = 'number' | 'operator' | 'clear' | 'equals';
+
+/** Each text colour here reads on the page, bar, card, glow and tint. */
+export interface Colours extends Surfaces {
+  isDark: boolean;
+  border: string;
+  muted: string;
+  danger: string;
+  warning: string;
+  accent: string;
+  accentText: string;
+  /** The circles behind the page. */
+  glow: string;
+  tint: string;
+  /** A control filled with the accent. */
+  solid: Swatch;
+  display: { gradient: readonly [string, string, string]; text: string; control: string };
+  keys: Record<KeyKind, Swatch>;
+}
+
+function surfacesOn(page: string): Surfaces {
+  const isDark = inkOn(page) === WHITE;
+  const card = wash(page, WHITE, isDark ? 0.07 : 0.7);
+  return { page, bar: card, card, text: readableOn((isDark ? DARK : LIGHT).text, page, card) };
+}
+
+function swatch(fill: string, label: string, edge: string = inkOn(fill)): Swatch {
+  return {
+    fill,
+    label: readableOn(label, fill),
+    border: blend(fill, edge, edge === inkOn(fill) ? 0.1 : 0.3),
+  };
+}
+
+/** All the colours of one tab, given its own accent. */
+export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string): Colours {
+  const palette = mode === 'custom' ? custom : undefined;
+  const surfaces = palette ? surfacesOn(palette.background) : mode === 'dark' ? DARK : LIGHT;
+  const { page, card, text } = surfaces;
+  const accent = palette?.accent ?? tabAccent;
+  const glow = wash(page, accent, 0.07);
+  const tint = wash(card, accent, 0.14);
+  const asText = (colour: string): string => readableOn(colour, page, card, glow, tint);
+  const solid = palette ? swatch(accent, inkOn(accent)) : swatch(readableOn(accent, WHITE), WHITE);
+  const plain = (fill: string): Swatch => swatch(fill, inkOn(fill) === BLACK ? LIGHT.text : DARK.text);
+
+  return {
+    ...surfaces,
+    text: asText(text),
+    isDark: inkOn(page) === WHITE,
+    border: blend(card, text, 0.12),
+    muted: asText(blend(card, text, 0.6)),
+    danger: asText(DANGER),
+    warning: asText(WARNING),
+    accent,
+    accentText: asText(accent),
+    glow,
+    tint,
+    solid,
+    display: palette
+      ? { gradient: [card, card, tint], text: palette.displayText, control: asText(text) }
+      : { gradient: [NAVY, blend(NAVY, solid.fill, 0.65), solid.fill], text: WHITE, control: WHITE },
+    keys: {
+      number: plain(palette?.numberKey ?? card),
+      operator: swatch(palette?.operatorKey ?? wash(page, accent, 0.14), accent, accent),
+      clear: swatch(palette?.numberKey ?? wash(card, DANGER, 0.1), DANGER, DANGER),
+      equals: solid,
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { colord, extend } from 'colord';
+import a11y from 'colord/plugins/a11y';
+
+extend([a11y]);
+
+export const BLACK = '#000000';
+export const WHITE = '#FFFFFF';
+
+/** WCAG's least contrast for text. */
+const READABLE = 4.5;
+const STEPS = 20;
+
+export const isReadable = (text: string, ground: string): boolean =>
+  colord(text).contrast(ground) >= READABLE;
+
+/** Black or white, whichever reads better. One of them reads on any colour. */
+export const inkOn = (ground: string): string =>
+  colord(WHITE).contrast(ground) > colord(BLACK).contrast(ground) ? WHITE : BLACK;
+
+/** `colour` laid over `ground` at an opacity. */
+export function blend(ground: string, colour: string, opacity: number): string {
+  const under = colord(ground).toRgb();
+  const over = colord(colour).toRgb();
+  const channel = (name: 'r' | 'g' | 'b'): number => under[name] + (over[name] - under[name]) * opacity;
+  return colord({ r: channel('r'), g: channel('g'), b: channel('b') }).toHex();
+}
+
+/** The shade nearest to `colour` that reads on all these grounds, which share one ink. */
+export function readableOn(colour: string, ...grounds: [string, ...string[]]): string {
+  const ink = inkOn(grounds[0]);
+  for (let step = 0; step < STEPS; step++) {
+    const shade = blend(colour, ink, step / STEPS);
+    if (grounds.every((ground) => isReadable(shade, ground))) return shade;
+  }
+  return ink;
+}
+
+/** A faint tint of `colour` on `ground`, on which the ground's ink still reads. */
+export const wash = (ground: string, colour: string, opacity: number): string =>
+  readableOn(blend(ground, colour, opacity), inkOn(ground));

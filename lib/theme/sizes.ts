@@ -1,0 +1,41 @@
+import { MAX_FONT_SCALE, SPACE, TOUCH } from '@/constants/tokens';
+
+/** The measures that follow the screen, in points. */
+export interface Sizes {
+  /** Whether there is room for the header. */
+  roomy: boolean;
+  gutter: number;
+  /** Between the blocks of a screen. */
+  gap: number;
+  keyGap: number;
+  key: number;
+  /** A row of a converter. */
+  row: number;
+  display: number;
+  tabBar: number;
+  ad: number;
+  fontScale: number;
+}
+
+const clamp = (value: number, least: number, most: number): number =>
+  Math.round(Math.max(least, Math.min(value, most)));
+
+/** `height` is what the status bar and the home bar leave. */
+export function buildSizes(width: number, height: number, fontScale: number): Sizes {
+  const tiny = height < 600;
+  const roomy = height >= 740;
+  const tablet = height >= 1000;
+  const leastKey = tiny ? 40 : TOUCH;
+  return {
+    roomy,
+    gutter: width < 360 ? SPACE.md : SPACE.lg,
+    gap: tablet ? SPACE.md : roomy ? SPACE.sm : 6,
+    keyGap: tablet ? SPACE.sm : roomy ? 6 : SPACE.xs,
+    key: clamp(height * 0.063, leastKey, 76),
+    row: clamp(height * 0.074, leastKey, 88),
+    display: clamp(height * 0.19, 116, 240),
+    tabBar: roomy ? 52 : 46,
+    ad: tablet ? 50 : roomy ? 32 : 24,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+  };
+}
