@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import { EMPTY_LINE } from '@/lib/expression/line';
+import { outcomeText } from '@/lib/expression/messages';
+import { INTEGER, RADIXES, type Radix } from '@/lib/expression/notation';
+import { isLine, lineEntries } from '@/lib/expression/schema';
+import { tokenize } from '@/lib/expression/tokens';
+import { memoizeLast } from '@/lib/memoize';
+import { calculateInteger, convertLine, writeInteger } from '@/lib/radix';
+import { integerWords } from '@/lib/readout/conversions';
+import { createEntry } from './entry';
+import { createRecord } from './record';
+
+const baseSchema = v.pipe(
+  v.object({ base: v.picklist(RADIXES), ...lineEntries }),
+  v.check((state) => isLine(state, INTEGER[state.base])),
+);
+
+type BaseState = v.InferOutput<typeof baseSchema>;
+
+export const base = createRecord<BaseState>('base', baseSchema, { base: 10, ...EMPTY_LINE });
+
+const integerOf = memoizeLast((input: string, radix: Radix) => calculateInteger(tokenize(input), radix));
+
+/** A row's value. With an error there is none, and `noteOn` says why. */
+export function textInBase(radix: Radix, state: BaseState): string {
+  const { value } = integerOf(state.input, state.base);
+  return value ? writeInteger(value.integer, radix) : '';
+}
+
+export function noteOn(state: BaseState): string {
+  return outcomeText(integerOf(state.input, state.base), ({ truncated }) =>
+    truncated ? 'integer division' : '',
+  );
+}
+
+export function plainInBase(radix: Radix, state: BaseState): string | undefined {
+  return textInBase(radix, state).replace('−', '-') || undefined;
+}
+
+export const baseEntry = createEntry({
+  record: base,
+  notation: (state) => INTEGER[state.base],
+  result: (state) => (style) => integerWords(style, state.base, integerOf(state.input, state.base)),
+  plain: (state) => plainInBase(state.base, state),
+});
+
+export function chooseBase(radix: Radix): void {
+  base.setState((state) =>
+    state.base === radix ? state : { base: radix, ...convertLine(state, state.base, radix) },
+  );
+}

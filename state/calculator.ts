@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+import { calculate } from '@/lib/expression/decimal';
+import { insert, load } from '@/lib/expression/editor';
+import type { Outcome } from '@/lib/expression/evaluate';
+import { valuePlain, valueText } from '@/lib/expression/figure';
+import { EMPTY_LINE, type Line } from '@/lib/expression/line';
+import { outcomeText } from '@/lib/expression/messages';
+import { DECIMAL } from '@/lib/expression/notation';
+import { isLine, lineEntries } from '@/lib/expression/schema';
+import { tokenize, toPiece } from '@/lib/expression/tokens';
+import type { HistoryEntry } from '@/lib/history';
+import { memoizeLast } from '@/lib/memoize';
+import { calculationWords, expressionWords, valueWords } from '@/lib/readout/expressions';
+import type { Script } from '@/lib/readout/style';
+import { createEntry } from './entry';
+import { saveCalculation } from './history';
+import { say } from './readout';
+import { createRecord } from './record';
+
+export const calculator = createRecord<Line>(
+  'calculator',
+  v.pipe(
+    v.object(lineEntries),
+    v.check((line) => isLine(line)),
+  ),
+  EMPTY_LINE,
+);
+
+const outcomeOf = memoizeLast((input: string): Outcome<string> => calculate(tokenize(input)));
+
+/** The result line. A malformed expression has no preview. */
+export function resultText({ input }: Line): string {
+  const outcome = outcomeOf(input);
+  return outcome.fault === 'malformed' ? '' : outcomeText(outcome, valueText);
+}
+
+const calculationScript =
+  (input: string, outcome: Outcome<string>): Script =>
+  (style) =>
+    calculationWords(style, expressionWords(style, tokenize(input), DECIMAL), outcome);
+
+export const calculatorEntry = createEntry({
+  record: calculator,
+  result:
+    ({ input }) =>
+    (style) =>
+      valueWords(style, outcomeOf(input).value ?? '0'),
+  reading: ({ input }) => calculationScript(input, outcomeOf(input)),
+  plain({ input }) {
+    const { value } = outcomeOf(input);
+    return value && valuePlain(value);
+  },
+  onResult: ({ input }, value) => saveCalculation(input, value),
+});
+
+export function reuseResult({ result }: HistoryEntry): void {
+  calculatorEntry.edit((line, notation) => insert(line, [toPiece(result)], notation));
+}
+
+export function reuseExpression({ expression }: HistoryEntry): void {
+  calculatorEntry.edit(() => load(expression));
+}
+
+export function readAloud({ expression, result }: HistoryEntry): void {
+  say(calculationScript(expression, { value: result }));
+}

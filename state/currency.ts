@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+import { CURRENCY_CODES, type CurrencyCode } from '@/constants/currencies';
+import { RECENT_CURRENCIES } from '@/constants/limits';
+import { withCurrency, withRecent } from '@/lib/currencyRows';
+import { amountOf } from '@/lib/expression/decimal';
+import type { Outcome } from '@/lib/expression/evaluate';
+import { EMPTY_LINE, resultLine } from '@/lib/expression/line';
+import { isLine, lineEntries } from '@/lib/expression/schema';
+import { exchange, moneyPlain, toMoney, type Money } from '@/lib/money';
+import type { RateSnapshot } from '@/lib/rates';
+import { moneyWords } from '@/lib/readout/conversions';
+import { withPauses } from '@/lib/readout/style';
+import { createEntry } from './entry';
+import { rates } from './rates';
+import { createRecord } from './record';
+import { settings } from './settings';
+
+const codeSchema = v.picklist(CURRENCY_CODES);
+const allDiffer = (codes: readonly CurrencyCode[]): boolean => new Set(codes).size === codes.length;
+
+const currencySchema = v.pipe(
+  v.object({
+    primary: codeSchema,
+    secondaries: v.strictTuple([codeSchema, codeSchema]),
+    recent: v.pipe(v.array(codeSchema), v.maxLength(RECENT_CURRENCIES)),
+    ...lineEntries,
+  }),
+  v.check(
+    (state) => isLine(state) && allDiffer([state.primary, ...state.secondaries]) && allDiffer(state.recent),
+  ),
+);
+
+export type CurrencyState = v.InferOutput<typeof currencySchema>;
+
+export const currency = createRecord<CurrencyState>('currency', currencySchema, {
+  primary: 'USD',
+  secondaries: ['TWD', 'JPY'],
+  recent: [],
+  ...EMPTY_LINE,
+});
+
+/** The typed amount in a currency. Null if there is no rate. */
+export function moneyIn(
+  code: CurrencyCode,
+  { input, primary }: CurrencyState,
+  snapshot: RateSnapshot | null = rates.getState(),
+  decimals: number = settings.getState().currencyDecimals,
+): Outcome<Money> | null {
+  const amount = exchange(amountOf(input), primary, code, snapshot);
+  if (!amount || amount.fault) return amount;
+  return { value: toMoney(amount.value, decimals) };
+}
+
+export function plainIn(code: CurrencyCode, state: CurrencyState): string | undefined {
+  const money = moneyIn(code, state)?.value;
+  return money && moneyPlain(money);
+}
+
+export const currencyEntry = createEntry({
+  record: currency,
+  result: (state) => (style) =>
+    withPauses(
+      style,
+      ...new Set(state.secondaries.map((code) => moneyWords(style, code, moneyIn(code, state)))),
+    ),
+  plain: (state) => plainIn(state.secondaries[0], state),
+});
+
+export function chooseCurrency(replaced: CurrencyCode, chosen: CurrencyCode): void {
+  currency.setState((state) => ({
+    ...withCurrency(state, replaced, chosen),
+    recent: withRecent(state.recent, chosen),
+  }));
+}
+
+/** Swaps a secondary row with the primary, and carries its amount over if it shows one. */
+export function makePrimary(code: CurrencyCode): void {
+  currency.setState((state) => {
+    const money = state.input ? moneyIn(code, state)?.value : undefined;
+    return { ...withCurrency(state, state.primary, code), ...(money && resultLine(money.value)) };
+  });
+}

@@ -1,0 +1,82 @@
+import { createStore, type StoreApi } from 'zustand';
+import { readClipboard } from '@/device/clipboard';
+import { showToast } from '@/device/toast';
+import { moveTo, press, refuse } from '@/lib/expression/editor';
+import type { Edit, EditEvent, Key, Line } from '@/lib/expression/line';
+import { refusal } from '@/lib/expression/messages';
+import { DECIMAL, type Notation } from '@/lib/expression/notation';
+import { paste } from '@/lib/paste/paste';
+import type { Script } from '@/lib/readout/style';
+import { copy } from './clipboard';
+import { readEdit, say } from './readout';
+import { feel } from './settings';
+import { voice } from './voice';
+
+/** What differs between the tabs that have a keypad. */
+interface Tab<T extends Line> {
+  record: StoreApi<T>;
+  notation?(state: T): Notation;
+  /** The words for the tab's result. */
+  result(state: T): Script;
+  /** The words for the speaker button, if they are more than the result. */
+  reading?(state: T): Script;
+  /** The result as it is copied. */
+  plain(state: T): string | undefined;
+  onResult?(state: T, value: string): void;
+}
+
+/** A tab's expression, and all that a user can do to it. */
+export interface Entry {
+  record: Pick<StoreApi<Line>, 'getState' | 'getInitialState' | 'subscribe'>;
+  /** Counts the failed `=` presses. */
+  failures: StoreApi<number>;
+  notation(): Notation;
+  /** Makes an edit and gives its feedback. Every change to the expression comes through here. */
+  edit(change: (line: Line, notation: Notation) => Edit): void;
+  press(key: Key): void;
+  moveTo(position: number): void;
+  paste(text: string): void;
+  pasteClipboard(): Promise<void>;
+  copy(): void;
+  speak(inOtherMode: boolean): void;
+}
+
+function signal(event: EditEvent): void {
+  feel(event.type === 'error' ? 'failure' : event.type === 'refused' ? 'refusal' : 'touch');
+  if (event.type === 'refused' && event.message) showToast(event.message);
+}
+
+export function createEntry<T extends Line>(tab: Tab<T>): Entry {
+  const { record } = tab;
+
+  const entry: Entry = {
+    record,
+    failures: createStore(() => 0),
+    notation: () => tab.notation?.(record.getState()) ?? DECIMAL,
+    edit(change) {
+      const notation = entry.notation();
+      const { line, event } = change(record.getState(), notation);
+      record.setState(line as Partial<T>);
+      const state = record.getState();
+      if (event.type === 'result' && !event.repeated) tab.onResult?.(state, event.value);
+      if (event.type === 'error') entry.failures.setState((count) => count + 1);
+      signal(event);
+      readEdit(event, notation, (style) => tab.result(state)(style));
+    },
+    press: (key) => entry.edit((line, notation) => press(line, key, notation)),
+    moveTo: (position) => entry.edit((line) => moveTo(line, position)),
+    paste: (text) => entry.edit((line, notation) => paste(line, text, notation)),
+    async pasteClipboard() {
+      const text = await readClipboard();
+      if (text !== null) entry.paste(text);
+      else entry.edit((line) => refuse(line, refusal('Allow access to the clipboard to paste')));
+    },
+    copy: () => void copy(tab.plain(record.getState())),
+    speak(inOtherMode) {
+      const isFluent = voice.getState().mode === 'fluent';
+      const script = (tab.reading ?? tab.result)(record.getState());
+      say(script, { mode: isFluent === inOtherMode ? 'char' : 'fluent', highlights: true });
+    },
+  };
+  return entry;
+}

@@ -1,0 +1,112 @@
+import { createStore } from 'zustand';
+import { announce, isScreenReaderRunning } from '@/device/screenReader';
+import { speaker } from '@/device/speech/speaker';
+import { showToast } from '@/device/toast';
+import type { EditEvent } from '@/lib/expression/line';
+import type { Notation } from '@/lib/expression/notation';
+import { equalsWords, eventWords } from '@/lib/readout/events';
+import { valueWords } from '@/lib/readout/expressions';
+import { spokenDigit } from '@/lib/readout/highlight';
+import { LANGUAGES } from '@/lib/readout/languages';
+import type { Mode, Script, Style } from '@/lib/readout/style';
+import { isReadoutOn, voice, voiceNotice, voiceToggle, type VoiceSetting } from './voice';
+
+export const SAMPLE = '1234.5';
+export const sampleScript: Script = (style) => valueWords(style, SAMPLE);
+
+/** The digit of the result that is being spoken, counted from its last. */
+export const highlight = createStore<number | null>(() => null);
+
+export const styleOf = ({ language, mode }: VoiceSetting): Style => ({ language: LANGUAGES[language], mode });
+
+/** Starts the engine, and tells the user, once ever, if their language has no voice. */
+async function checkVoice(): Promise<void> {
+  const language = LANGUAGES[voice.getState().language];
+  if (!(await speaker.lacksVoice(language)) || voiceNotice.getState().shown) return;
+  voiceNotice.setState({ shown: true });
+  showToast(
+    `This device has no ${language.englishName} voice, so the default voice is used. Add one in its speech settings.`,
+  );
+}
+
+export function warmUp(): void {
+  if (isReadoutOn(voice.getState())) void checkVoice();
+}
+
+interface Delivery {
+  /** In place of the chosen mode. */
+  mode?: Mode;
+  /** Whether the words end with the result on the display. */
+  highlights?: boolean;
+}
+
+/** Speaks now, whatever the switches say. A running screen reader speaks in the app's place. */
+export function say(script: Script, { mode = voice.getState().mode, highlights }: Delivery = {}): void {
+  const style = { ...styleOf(voice.getState()), mode };
+  const text = script(style);
+  if (!text) return;
+  if (isScreenReaderRunning()) return announce(text, style.language.tag);
+
+  highlight.setState(null);
+  void checkVoice();
+  speaker.speak(
+    { text, language: style.language.tag, rate: voice.getState().rate },
+    {
+      translate: (language) => script({ language, mode }),
+      onWord: (spoken, charIndex, language) => {
+        if (highlights && mode === 'char') highlight.setState(spokenDigit(spoken, charIndex, language));
+      },
+      onDone: () => highlight.setState(null),
+    },
+  );
+}
+
+export function hush(): void {
+  highlight.setState(null);
+  speaker.stop();
+}
+
+/** Reads an edit as the switches ask. `result` words the value that a successful `=` gave. */
+export function readEdit(event: EditEvent, notation: Notation, result: Script): void {
+  const setting = voice.getState();
+  const { onKeys, onResults } = setting;
+  const outcome: Script | undefined =
+    event.type === 'error'
+      ? ({ language }) => language.faults[event.fault]
+      : event.type === 'result'
+        ? result
+        : undefined;
+
+  if (outcome) announce(outcome(styleOf(setting)), LANGUAGES[setting.language].tag);
+  if (isScreenReaderRunning()) return;
+
+  if (outcome && onResults) {
+    const isResult = event.type === 'result';
+    say(onKeys && isResult ? (style) => equalsWords(style, outcome(style)) : outcome, {
+      highlights: isResult,
+    });
+  } else if (onKeys) {
+    say((style) => eventWords(style, event, notation));
+  } else {
+    // What was being read may no longer be on the display.
+    hush();
+  }
+}
+
+export function changeVoice(change: Partial<VoiceSetting>): void {
+  const before = voice.getState();
+  voice.setState(change);
+  const isOn = isReadoutOn(voice.getState());
+
+  if (isReadoutOn(before) && !isOn) {
+    voiceToggle.setState({ onKeys: before.onKeys, onResults: before.onResults });
+    hush();
+  }
+  if (isOn && (change.mode ?? change.language ?? change.rate) !== undefined) say(sampleScript);
+  else warmUp();
+}
+
+/** Turns readout off, or back on as it was. */
+export function toggleReadout(): void {
+  changeVoice(isReadoutOn(voice.getState()) ? { onKeys: false, onResults: false } : voiceToggle.getState());
+}

@@ -1,0 +1,50 @@
+import { createStore } from 'zustand';
+import { watchForeground } from '@/device/appState';
+import { watchConnection } from '@/device/network';
+import { watchScreenReader } from '@/device/screenReader';
+import type { RecordName } from '@/device/storage';
+import { base } from './base';
+import { calculator } from './calculator';
+import { currency } from './currency';
+import { history } from './history';
+import { rates, refreshStaleRates, reportConnection } from './rates';
+import { hush, warmUp } from './readout';
+import { settings } from './settings';
+import { theme } from './theme';
+import { units } from './units';
+import { voice, voiceNotice, voiceToggle } from './voice';
+
+export const RECORDS = {
+  calculator,
+  history,
+  voice,
+  voiceToggle,
+  voiceNotice,
+  rates,
+  currency,
+  base,
+  units,
+  theme,
+  settings,
+} satisfies Record<RecordName, unknown>;
+
+export const recordsLoaded = createStore(() => false);
+
+/** Reads the records once. After that memory is the truth, as storage may have failed to keep up. */
+export async function loadRecords(): Promise<void> {
+  if (recordsLoaded.getState()) return;
+  await Promise.all(Object.values(RECORDS).map((record) => record.load()));
+  recordsLoaded.setState(true);
+}
+
+/** Starts what runs beside the screens. Returns how to stop. */
+export function startServices(): () => void {
+  const stops = [
+    watchScreenReader(),
+    watchConnection(reportConnection),
+    watchForeground((inFront) => (inFront ? refreshStaleRates() : hush())),
+  ];
+  warmUp();
+  refreshStaleRates();
+  return () => stops.forEach((stop) => stop());
+}

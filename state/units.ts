@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import { CATEGORIES, FIRST_UNITS, UNIT_IDS, UNITS, type Category, type UnitId } from '@/constants/units';
+import { amountOf } from '@/lib/expression/decimal';
+import type { Outcome } from '@/lib/expression/evaluate';
+import { figurePlain, figureText, type Figure } from '@/lib/expression/figure';
+import { EMPTY_LINE } from '@/lib/expression/line';
+import { outcomeText } from '@/lib/expression/messages';
+import { isLine, lineEntries } from '@/lib/expression/schema';
+import { measureWords } from '@/lib/readout/conversions';
+import { convertUnit } from '@/lib/units';
+import { createEntry } from './entry';
+import { createRecord } from './record';
+
+const unitsSchema = v.pipe(
+  v.object({
+    category: v.picklist(CATEGORIES),
+    fromUnit: v.picklist(UNIT_IDS),
+    toUnit: v.picklist(UNIT_IDS),
+    ...lineEntries,
+  }),
+  v.check(
+    (state) =>
+      isLine(state) && [state.fromUnit, state.toUnit].every((id) => UNITS[id].category === state.category),
+  ),
+);
+
+type UnitState = v.InferOutput<typeof unitsSchema>;
+
+export const units = createRecord<UnitState>('units', unitsSchema, {
+  category: 'length',
+  ...FIRST_UNITS.length,
+  ...EMPTY_LINE,
+});
+
+const measureIn = (id: UnitId, { input, fromUnit }: UnitState): Outcome<Figure> =>
+  convertUnit(amountOf(input), fromUnit, id);
+
+export const textInUnit = (id: UnitId, state: UnitState): string =>
+  outcomeText(measureIn(id, state), figureText);
+
+export function plainInUnit(id: UnitId, state: UnitState): string | undefined {
+  const { value } = measureIn(id, state);
+  return value && figurePlain(value);
+}
+
+export const unitsEntry = createEntry({
+  record: units,
+  result: (state) => (style) => measureWords(style, state.toUnit, measureIn(state.toUnit, state)),
+  plain: (state) => plainInUnit(state.toUnit, state),
+});
+
+export function chooseCategory(category: Category): void {
+  units.setState((state) => (state.category === category ? state : { category, ...FIRST_UNITS[category] }));
+}
+
+export function swapUnits(): void {
+  units.setState(({ fromUnit, toUnit }) => ({ fromUnit: toUnit, toUnit: fromUnit }));
+}
