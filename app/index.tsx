@@ -1,0 +1,2 @@
+export { CalculatorScreen as default } from '@/components/calculator/CalculatorScreen';
+export { ErrorScreen as ErrorBoundary } from '@/components/frame/ErrorScreen';

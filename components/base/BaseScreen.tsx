@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import styled, { useTheme } from 'styled-components/native';
+import { useStore } from 'zustand';
+import { SpeakButton } from '@/components/display/DisplayButtons';
+import { DisplayCard } from '@/components/display/DisplayCard';
+import { ExpressionLine } from '@/components/display/ExpressionLine';
+import { KeypadScreen } from '@/components/keypad/KeypadScreen';
+import { BASE_KEYS } from '@/components/keypad/layouts';
+import { Choices } from '@/components/ui/Choices';
+import { Label } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import { RADIXES } from '@/lib/expression/notation';
+import { RADIX_NAME } from '@/lib/radix';
+import { base, baseEntry, chooseBase, noteOn } from '@/state/base';
+import { BaseRows } from './BaseRows';
+
+const InputCard = styled(DisplayCard)`
+  height: ${({ theme }) => Math.round(theme.sizes.row * 1.5)}px;
+  padding: 0 ${SPACE.md}px 0 ${SPACE.xs}px;
+  flex-direction: row;
+  align-items: center;
+`;
+
+const Lines = styled.View`
+  flex: 1;
+  align-self: stretch;
+  flex-direction: row;
+`;
+
+/** Lies over the card's foot, so that the expression does not move when a note appears. */
+const NoteText = styled(Label)`
+  position: absolute;
+  right: ${SPACE.lg}px;
+  bottom: 2px;
+  pointer-events: none;
+`;
+
+function BaseChoice(): ReactNode {
+  return (
+    <Choices
+      label="Input base"
+      testID="base-select"
+      values={RADIXES}
+      chosen={useStore(base, (state) => state.base)}
+      nameOf={(radix) => RADIX_NAME[radix]}
+      onChoose={chooseBase}
+    />
+  );
+}
+
+function Input(): ReactNode {
+  const { colours, sizes } = useTheme();
+  const note = useStore(base, noteOn);
+  return (
+    <InputCard>
+      <SpeakButton tab="base" entry={baseEntry} />
+      <Lines>
+        <ExpressionLine tab="base" entry={baseEntry} size={Math.round(sizes.row * 0.5 * sizes.fontScale)} />
+      </Lines>
+      <NoteText testID="base-note" aria-live="polite" $size={12} $colour={colours.display.text}>
+        {note}
+      </NoteText>
+    </InputCard>
+  );
+}
+
+export function BaseScreen(): ReactNode {
+  return (
+    <KeypadScreen tab="base" entry={baseEntry} layout={BASE_KEYS}>
+      <BaseChoice />
+      <Input />
+      <BaseRows />
+    </KeypadScreen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useFocusEffect } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useStore } from 'zustand';
+import { KeypadScreen } from '@/components/keypad/KeypadScreen';
+import { CONVERTER_KEYS } from '@/components/keypad/layouts';
+import { Picker } from '@/components/ui/Picker';
+import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
+import { pickerOrder } from '@/lib/currencyRows';
+import { chooseCurrency, currency, currencyEntry } from '@/state/currency';
+import { refreshRates, refreshStaleRates } from '@/state/rates';
+import { PrimaryRow, SecondaryRow } from './CurrencyRows';
+import { RatesFooter } from './RatesFooter';
+
+function CurrencyPicker({ replaced, onClose }: { replaced: CurrencyCode; onClose(): void }): ReactNode {
+  const recent = useStore(currency, (state) => state.recent);
+  return (
+    <Picker
+      title="Choose a currency"
+      options={pickerOrder(recent).map((code) => ({ id: code, label: code, ...CURRENCIES[code] }))}
+      chosen={replaced}
+      onChoose={(code) => chooseCurrency(replaced, code)}
+      onClose={onClose}
+    />
+  );
+}
+
+function Conversion(): ReactNode {
+  const { colours, sizes } = useTheme();
+  const primary = useStore(currency, (state) => state.primary);
+  const secondaries = useStore(currency, (state) => state.secondaries);
+  const [picking, setPicking] = useState<CurrencyCode>();
+  const [pulled, setPulled] = useState(false);
+
+  async function pull(): Promise<void> {
+    setPulled(true);
+    await refreshRates();
+    setPulled(false);
+  }
+
+  return (
+    <>
+      <ScrollView
+        testID="currency-rows"
+        contentContainerStyle={{ gap: sizes.gap }}
+        refreshControl={
+          <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={colours.accentText} />
+        }
+      >
+        <PrimaryRow code={primary} onPick={setPicking} />
+        {secondaries.map((code, row) => (
+          <SecondaryRow key={row} code={code} onPick={setPicking} />
+        ))}
+        <RatesFooter />
+      </ScrollView>
+      {picking && <CurrencyPicker replaced={picking} onClose={() => setPicking(undefined)} />}
+    </>
+  );
+}
+
+export function CurrencyScreen(): ReactNode {
+  useFocusEffect(refreshStaleRates);
+  return (
+    <KeypadScreen tab="currency" entry={currencyEntry} layout={CONVERTER_KEYS}>
+      <Conversion />
+    </KeypadScreen>
+  );
+}

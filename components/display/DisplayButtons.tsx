@@ -1,0 +1,64 @@
+import type { ComponentProps, ReactNode } from 'react';
+import styled, { useTheme } from 'styled-components/native';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Tap, type TapProps } from '@/components/ui/Tap';
+import { Label } from '@/components/ui/text';
+import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import type { Entry } from '@/state/entry';
+
+export function DisplayButton(props: ComponentProps<typeof IconButton>): ReactNode {
+  return <IconButton colour={useTheme().colours.display.control} {...props} />;
+}
+
+export function SpeakButton({ tab, entry }: { tab: string; entry: Entry }): ReactNode {
+  return (
+    <DisplayButton
+      testID={`${tab}-speak`}
+      icon="volume-high-outline"
+      label="Read aloud"
+      onPress={() => entry.speak(false)}
+      second={{ label: 'Read in the other mode', run: () => entry.speak(true) }}
+    />
+  );
+}
+
+const PillTarget = styled(Tap)`
+  height: ${({ theme }) => Math.min(TOUCH, theme.sizes.row)}px;
+  flex-shrink: 1;
+  justify-content: center;
+  border-radius: ${RADIUS.md}px;
+`;
+
+const Outline = styled.View<{ $filled?: boolean }>`
+  height: 32px;
+  padding: 0 10px;
+  flex-direction: row;
+  align-items: center;
+  gap: ${SPACE.xs}px;
+  border: 1px solid ${({ theme }) => `${theme.colours.display.control}66`};
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${({ theme, $filled }) => ($filled ? theme.colours.display.control : 'transparent')};
+`;
+
+interface PillProps extends TapProps {
+  text: string;
+  icon?: ComponentProps<typeof Icon>['name'];
+  filled?: boolean;
+}
+
+/** A pill on the display. With its default icon, it opens a picker. */
+export function DisplayPill({ text, icon = 'chevron-down', filled, ...rest }: PillProps): ReactNode {
+  const { control, gradient } = useTheme().colours.display;
+  const colour = filled ? gradient[0] : control;
+  return (
+    <PillTarget {...rest}>
+      <Outline $filled={filled}>
+        <Label $size={14} $bold $colour={colour} numberOfLines={1} style={{ flexShrink: 1 }}>
+          {text}
+        </Label>
+        <Icon name={icon} colour={colour} size={14} />
+      </Outline>
+    </PillTarget>
+  );
+}

@@ -1,0 +1,23 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { RADIUS } from '@/constants/tokens';
+
+const START = { x: 0, y: 0 };
+const END = { x: 1, y: 1 };
+
+/** The gradient ground of every display. */
+export function DisplayCard({ style, ...rest }: ViewProps): ReactNode {
+  const { colours, sizes } = useTheme();
+  const shape = { borderRadius: sizes.roomy ? RADIUS.xl : RADIUS.lg, overflow: 'hidden' } as const;
+  return (
+    <LinearGradient
+      colors={colours.display.gradient}
+      start={START}
+      end={END}
+      style={[shape, style]}
+      {...rest}
+    />
+  );
+}

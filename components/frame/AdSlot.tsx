@@ -1,0 +1,47 @@
+import { Component, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { centred } from '@/components/ui/layout';
+import { Caption } from '@/components/ui/text';
+import { RADIUS, SPACE } from '@/constants/tokens';
+
+const Strip = styled.View`
+  ${centred}
+  height: ${({ theme }) => theme.sizes.ad}px;
+  padding: 0 ${({ theme }) => theme.sizes.gutter}px ${SPACE.xs}px;
+  align-items: flex-end;
+  overflow: hidden;
+`;
+
+const Outline = styled.View`
+  flex: 1;
+  width: 96px;
+  align-items: center;
+  justify-content: center;
+  border: 1px dashed ${({ theme }) => theme.colours.border};
+  border-radius: ${RADIUS.sm}px;
+`;
+
+export function AdPlaceholder(): ReactNode {
+  return (
+    <Outline>
+      <Caption $size={10}>Ad</Caption>
+    </Outline>
+  );
+}
+
+/** A corner of fixed height for a banner. A banner that is empty or throws leaves it blank. */
+export class AdSlot extends Component<{ children?: ReactNode }, { failed: boolean }> {
+  state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  render(): ReactNode {
+    return (
+      <Strip testID="ad-slot" role="complementary" aria-label="Advertisement">
+        {!this.state.failed && this.props.children}
+      </Strip>
+    );
+  }
+}

@@ -1,0 +1,48 @@
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { Themed } from '@/components/theme/Themed';
+import type { TabName } from '@/constants/tabs';
+import { RADIUS } from '@/constants/tokens';
+import { hush } from '@/state/readout';
+import { Header } from './Header';
+
+const Page = styled.View<{ $shown: boolean }>`
+  /* The web keeps a tab that was left, where the keyboard could still reach its controls. */
+  display: ${({ $shown }) => ($shown ? 'flex' : 'none')};
+  flex: 1;
+  overflow: hidden;
+  background-color: ${({ theme }) => theme.colours.page};
+`;
+
+const Circle = styled.View`
+  position: absolute;
+  border-radius: ${RADIUS.pill}px;
+  background-color: ${({ theme }) => theme.colours.glow};
+`;
+
+const CIRCLES = [
+  { width: 240, height: 240, top: -60, right: -70 },
+  { width: 190, height: 190, top: 150, left: -70 },
+];
+
+/** The frame of every tab: its theme, backdrop and header. */
+export function Screen({ tab, children, ...rest }: ViewProps & { tab: TabName }): ReactNode {
+  const { left, right } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  useFocusEffect(useCallback(() => hush, []));
+
+  return (
+    <Themed tab={tab}>
+      <Page role="main" $shown={isFocused} style={{ paddingLeft: left, paddingRight: right }} {...rest}>
+        {CIRCLES.map((place) => (
+          <Circle key={place.top} style={place} />
+        ))}
+        <Header tab={tab} />
+        {children}
+      </Page>
+    </Themed>
+  );
+}

@@ -1,0 +1,61 @@
+import { SplashScreen } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useStore } from 'zustand';
+import { Themed } from '@/components/theme/Themed';
+import { useAppFonts } from '@/components/theme/useAppFonts';
+import { preloadDeferred } from '@/components/ui/deferred';
+import { TAB_NAMES, TABS } from '@/constants/tabs';
+import { loadRecords, recordsLoaded, startServices } from '@/state/startup';
+import { TabBar } from './TabBar';
+import { Toasts } from './Toasts';
+
+void SplashScreen.preventAutoHideAsync();
+
+const PRELOAD_AFTER_MS = 500;
+
+const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
+
+function RunningApp(): ReactNode {
+  const { colours } = useTheme();
+  useEffect(() => {
+    void SplashScreen.hideAsync();
+    return startServices();
+  }, []);
+  // A browser fetches the other tabs' code once the first is up, so that they open offline later.
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const timer = setTimeout(preloadDeferred, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <>
+      <Tabs
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colours.page } }}
+      >
+        {TAB_NAMES.map((name) => (
+          <Tabs.Screen key={name} name={TABS[name].route} />
+        ))}
+      </Tabs>
+      <Toasts />
+    </>
+  );
+}
+
+/** Keeps the splash up until the records are read, so that the wrong theme never shows. */
+export function Shell(): ReactNode {
+  const hasFonts = useAppFonts();
+  const hasRecords = useStore(recordsLoaded);
+  useEffect(() => void loadRecords(), []);
+
+  if (!hasFonts || !hasRecords) return null;
+  return (
+    <Themed tab="calculator">
+      <RunningApp />
+    </Themed>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import type { Entry } from '@/state/entry';
+import { faceOf } from './faces';
+import { isDisabled } from './fingers';
+import type { KeypadInput } from './input';
+import { KeyCap } from './KeyCap';
+import type { Layout } from './layouts';
+
+const Pad = styled.View`
+  margin: ${({ theme }) => -theme.sizes.keyGap / 2}px;
+`;
+
+/** A keypad of four rows has the room for taller keys. */
+const KeyRow = styled.View<{ $tall: boolean }>`
+  flex-direction: row;
+  height: ${({ theme: { sizes }, $tall }) => ($tall ? sizes.row : sizes.key) + sizes.keyGap}px;
+`;
+
+const Cell = styled.View<{ $share: number }>`
+  width: ${({ $share }) => $share * 100}%;
+  padding: ${({ theme }) => theme.sizes.keyGap / 2}px;
+`;
+
+interface Props {
+  tab: string;
+  entry: Entry;
+  layout: Layout;
+  input: KeypadInput;
+}
+
+export function Keypad({ tab, entry, layout, input }: Props): ReactNode {
+  const notation = useStore(entry.record, entry.notation);
+  return (
+    <Pad testID={`${tab}-keypad`} {...input.pad}>
+      {layout.map((row) => (
+        <KeyRow key={row[0]} $tall={layout.length <= 4}>
+          {[...new Set(row)].map((key) => {
+            const { id, name } = faceOf(key);
+            const disabled = isDisabled(key, notation);
+            return (
+              <Cell key={key} $share={row.filter((cell) => cell === key).length / row.length}>
+                <KeyCap
+                  name={key}
+                  testID={`${tab}-key-${id}`}
+                  accessible
+                  role="button"
+                  aria-label={name}
+                  aria-disabled={disabled}
+                  disabled={disabled}
+                  tabIndex={disabled ? -1 : 0}
+                  {...input.key(key)}
+                />
+              </Cell>
+            );
+          })}
+        </KeyRow>
+      ))}
+    </Pad>
+  );
+}

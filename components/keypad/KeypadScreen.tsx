@@ -1,0 +1,41 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Screen } from '@/components/frame/Screen';
+import { centred } from '@/components/ui/layout';
+import type { TabName } from '@/constants/tabs';
+import type { Entry } from '@/state/entry';
+import { listenToKeyboard } from './hardwareKeyboard';
+import { createKeypadInput } from './input';
+import { Keypad } from './Keypad';
+import type { Layout } from './layouts';
+
+const Column = styled.View`
+  ${centred}
+  flex: 1;
+  padding: ${({ theme: { sizes } }) => `${sizes.gap}px ${sizes.gutter}px`};
+  gap: ${({ theme }) => theme.sizes.gap}px;
+`;
+
+interface Props {
+  tab: TabName;
+  entry: Entry;
+  layout: Layout;
+  /** What stands above the keypad. One child must take the height that is left. */
+  children: ReactNode;
+}
+
+export function KeypadScreen({ tab, entry, layout, children }: Props): ReactNode {
+  const input = useMemo(() => createKeypadInput(entry, layout), [entry, layout]);
+  useFocusEffect(useCallback(() => listenToKeyboard(entry), [entry]));
+  useFocusEffect(useCallback(() => input.liftAll, [input]));
+
+  return (
+    <Screen tab={tab} {...input.screen}>
+      <Column>
+        {children}
+        <Keypad tab={tab} entry={entry} layout={layout} input={input} />
+      </Column>
+    </Screen>
+  );
+}

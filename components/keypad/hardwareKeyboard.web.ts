@@ -1,0 +1,76 @@
+import type { Key } from '@/lib/expression/line';
+import type { Entry } from '@/state/entry';
+
+const NAMED_KEYS: Record<string, Key> = {
+  '-': '−',
+  '*': '×',
+  X: '×',
+  '/': '÷',
+  ENTER: '=',
+  BACKSPACE: 'backspace',
+  ESCAPE: 'clear',
+  ARROWLEFT: 'left',
+  ARROWRIGHT: 'right',
+};
+
+function keyOf(event: KeyboardEvent, isInteger: boolean): Key | undefined {
+  // Some layouts put a comma on the number pad's point.
+  const typed =
+    event.code === 'NumpadDecimal' && event.key === ',' ? '.' : event.key.normalize('NFKC').toUpperCase();
+  const key = NAMED_KEYS[typed] ?? (/^[\d.+−×÷()%=A-F]$/.test(typed) ? (typed as Key) : undefined);
+  return key && (isInteger ? key === '=' : /^[A-F]$/.test(key)) ? undefined : key;
+}
+
+/** Controls that were clicked since the last Tab. They hold the focus without having asked for it. */
+let clicked = new WeakSet<Element>();
+
+function noteClick({ target }: PointerEvent): void {
+  const control = target instanceof Element && target.closest('button, [tabindex]');
+  if (control) clicked.add(control);
+}
+
+const isOthersBusiness = ({ target }: Event): boolean =>
+  target instanceof HTMLInputElement ||
+  target instanceof HTMLTextAreaElement ||
+  document.querySelector('[aria-modal="true"]') !== null;
+
+// A tab button is clicked before its tab starts to listen, so this listens all the time.
+document.addEventListener('pointerdown', noteClick, true);
+
+export function listenToKeyboard(entry: Entry): () => void {
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Tab') clicked = new WeakSet();
+    if (event.isComposing || isOthersBusiness(event)) return;
+
+    if ((event.ctrlKey || event.metaKey || event.altKey) && !event.getModifierState('AltGraph')) {
+      const isCopy = event.key.toLowerCase() === 'c' && !event.altKey && !event.shiftKey;
+      if (isCopy && !document.getSelection()?.toString()) entry.copy();
+      return;
+    }
+
+    const focused = document.activeElement;
+    const isChosenFocus = focused !== null && focused !== document.body && !clicked.has(focused);
+    if (event.key === 'Enter' && (isChosenFocus || event.shiftKey)) return;
+
+    const key = keyOf(event, entry.notation().integer);
+    if (!key && event.key !== 'Enter') return;
+    event.preventDefault();
+    event.stopPropagation();
+    if (key) entry.press(key);
+    // Typing would otherwise draw a focus ring on the control that was last clicked.
+    if (!isChosenFocus && focused !== document.body && focused instanceof HTMLElement) focused.blur();
+  }
+
+  function onPaste(event: ClipboardEvent): void {
+    if (isOthersBusiness(event)) return;
+    event.preventDefault();
+    entry.paste(event.clipboardData?.getData('text/plain') ?? '');
+  }
+
+  window.addEventListener('keydown', onKeyDown, true);
+  window.addEventListener('paste', onPaste);
+  return () => {
+    window.removeEventListener('keydown', onKeyDown, true);
+    window.removeEventListener('paste', onPaste);
+  };
+}

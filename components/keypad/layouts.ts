@@ -1,0 +1,33 @@
+import type { PadKey } from '@/lib/expression/line';
+
+/** Rows of equal cells. A key that is repeated spans its cells. */
+export type Layout = readonly (readonly PadKey[])[];
+
+export const CALCULATOR_KEYS: Layout = [
+  ['clear', 'clear', 'backspace', 'backspace'],
+  ['(', ')', '%', '÷'],
+  ['7', '8', '9', '×'],
+  ['4', '5', '6', '−'],
+  ['1', '2', '3', '+'],
+  ['±', '0', '.', '='],
+];
+
+export const CONVERTER_KEYS: Layout = [
+  ['7', '8', '9', '÷', 'clear', 'backspace'],
+  ['4', '5', '6', '×', '(', ')'],
+  ['1', '2', '3', '−', '%', '±'],
+  ['0', '0', '.', '+', '=', '='],
+];
+
+export const BASE_KEYS: Layout = [
+  ['7', '8', '9', 'F', 'clear', 'backspace'],
+  ['4', '5', '6', 'E', '(', ')'],
+  ['1', '2', '3', 'D', '×', '÷'],
+  ['0', 'A', 'B', 'C', '+', '−'],
+];
+
+/** The key at a point, given as fractions of the keypad's width and height. */
+export function keyAt(layout: Layout, x: number, y: number): PadKey | undefined {
+  const row = layout[Math.floor(y * layout.length)];
+  return row?.[Math.floor(x * row.length)];
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Field } from '@/components/ui/Field';
+import { Fill, Row } from '@/components/ui/layout';
+import { Tap } from '@/components/ui/Tap';
+import { Body } from '@/components/ui/text';
+import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import { readHexColour, type PaletteField } from '@/lib/theme/palette';
+import { feel } from '@/state/settings';
+import { setColour } from '@/state/theme';
+import { ColourSheet } from './ColourSheet';
+
+const TITLES: Record<PaletteField, string> = {
+  background: 'Background',
+  displayText: 'Display text',
+  numberKey: 'Number keys',
+  operatorKey: 'Operator keys',
+  accent: 'Accent',
+};
+
+const Swatch = styled(Tap)`
+  width: ${TOUCH}px;
+  height: ${TOUCH}px;
+  border: 1px solid ${({ theme }) => theme.colours.muted};
+  border-radius: ${RADIUS.md}px;
+`;
+
+const HexField = styled(Field)`
+  width: ${({ theme }) => Math.round(108 * theme.sizes.fontScale)}px;
+`;
+
+/** Text that is typed but not applied. It lapses when the colour changes in another way. */
+interface Draft {
+  text: string;
+  over: string;
+  refused?: boolean;
+}
+
+export function ColourRow({ field, colour }: { field: PaletteField; colour: string }): ReactNode {
+  const [draft, setDraft] = useState<Draft>();
+  const [picking, setPicking] = useState(false);
+  const title = TITLES[field];
+  if (draft && draft.over !== colour) setDraft(undefined);
+
+  function apply(): void {
+    if (!draft) return;
+    const typed = readHexColour(draft.text);
+    if (typed) setColour(field, typed);
+    else feel('refusal');
+    setDraft(typed ? undefined : { ...draft, refused: true });
+  }
+
+  return (
+    <>
+      <Row $gap={SPACE.md}>
+        <Swatch
+          testID={`palette-pick-${field}`}
+          aria-label={`Pick a colour: ${title}`}
+          style={{ backgroundColor: colour }}
+          onPress={() => setPicking(true)}
+        />
+        <Fill>
+          <Body>{title}</Body>
+        </Fill>
+        <HexField
+          testID={`palette-${field}`}
+          aria-label={`${title}, hex colour`}
+          autoCapitalize="characters"
+          enterKeyHint="done"
+          value={draft?.text ?? colour}
+          onChangeText={(text) => setDraft({ text, over: colour })}
+          onSubmitEditing={apply}
+          onBlur={apply}
+        />
+      </Row>
+      {draft?.refused && (
+        <Body role="alert" $size={13} $tone="danger">
+          {`“${draft.text.slice(0, 24)}” is not a hex colour. Use 3 or 6 digits, such as #F00 or #FF0000.`}
+        </Body>
+      )}
+      {picking && <ColourSheet field={field} title={title} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { DisplayCard } from '@/components/display/DisplayCard';
+import { KeyCap } from '@/components/keypad/KeyCap';
+import { Themed } from '@/components/theme/Themed';
+import { Card } from '@/components/ui/layout';
+import { Label } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
+import type { Palette } from '@/lib/theme/palette';
+
+const Page = styled(Card)`
+  padding: ${SPACE.sm}px;
+  gap: ${SPACE.sm}px;
+  background-color: ${({ theme }) => theme.colours.page};
+`;
+
+const Screen = styled(DisplayCard)`
+  padding: ${SPACE.sm}px ${SPACE.lg}px;
+  align-items: flex-end;
+`;
+
+const Keys = styled.View`
+  height: ${({ theme }) => theme.sizes.key}px;
+  flex-direction: row;
+  gap: ${({ theme }) => theme.sizes.keyGap}px;
+`;
+
+/** A small calculator in a palette's colours. */
+export function PalettePreview({ palette }: { palette: Palette }): ReactNode {
+  return (
+    <Themed tab="calculator" setting={{ mode: 'custom', custom: palette }}>
+      <Page testID="palette-preview" accessible role="img" aria-label="Preview of the palette">
+        <Screen>
+          <Label $size={24} $bold $colour={palette.displayText} aria-hidden>
+            1,234.5
+          </Label>
+        </Screen>
+        <Keys>
+          {(['7', '8', '×', '='] as const).map((key) => (
+            <KeyCap key={key} name={key} />
+          ))}
+        </Keys>
+      </Page>
+    </Themed>
+  );
+}

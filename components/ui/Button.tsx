@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import styled, { useTheme } from 'styled-components/native';
+import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import type { Swatch } from '@/lib/theme/colours';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Label } from './text';
+
+const Pill = styled(Tap)<{ $swatch: Swatch }>`
+  min-height: ${({ theme }) => Math.min(TOUCH, theme.sizes.row)}px;
+  padding: 0 ${SPACE.lg}px;
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  border-width: 1px;
+  border-radius: ${RADIUS.pill}px;
+  border-color: ${({ $swatch }) => $swatch.border};
+  background-color: ${({ $swatch }) => $swatch.fill};
+`;
+
+export interface ButtonProps extends TapProps {
+  label: string;
+  icon?: IconName;
+  look?: 'plain' | 'solid' | 'danger';
+}
+
+export function Button({ label, icon, look = 'plain', ...rest }: ButtonProps): ReactNode {
+  const { colours } = useTheme();
+  const plain = {
+    fill: colours.card,
+    border: colours.border,
+    label: look === 'danger' ? colours.danger : colours.text,
+  };
+  const swatch = look === 'solid' ? colours.solid : plain;
+  return (
+    <Pill $swatch={swatch} {...rest}>
+      {icon && <Icon name={icon} colour={swatch.label} size={16} />}
+      <Label $size={14} $bold $colour={swatch.label} numberOfLines={1}>
+        {label}
+      </Label>
+    </Pill>
+  );
+}

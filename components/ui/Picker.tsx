@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { matchesQuery } from '@/lib/search';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Card, Fill } from './layout';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { Body, Label } from './text';
+
+export interface Option<T> {
+  id: T;
+  label: string;
+  name: string;
+  flag?: string;
+}
+
+interface Props<T> {
+  title: string;
+  options: readonly Option<T>[];
+  chosen: T;
+  onChoose(id: T): void;
+  onClose(): void;
+}
+
+/** A sheet with a searchable list. */
+export function Picker<T extends string>({ title, options, chosen, onChoose, onClose }: Props<T>): ReactNode {
+  const { colours } = useTheme();
+  const [query, setQuery] = useState('');
+  const found = options.filter(({ label, name }) => matchesQuery(`${label} ${name}`, query));
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <Field
+        testID="picker-search"
+        aria-label="Search"
+        placeholder="Search"
+        autoCapitalize="none"
+        enterKeyHint="search"
+        onChangeText={setQuery}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {found.length === 0 ? (
+          <Body $tone="muted">Nothing matches. Try a code or part of a name.</Body>
+        ) : (
+          <Card role="radiogroup" aria-label={title}>
+            {found.map(({ id, label, name, flag }, index) => (
+              <ListRow
+                key={id}
+                testID={`picker-option-${id}`}
+                role="radio"
+                aria-checked={id === chosen}
+                $first={index === 0}
+                $chosen={id === chosen}
+                onPress={() => {
+                  onChoose(id);
+                  onClose();
+                }}
+              >
+                {flag && (
+                  <Label $size={22} aria-hidden>
+                    {flag}
+                  </Label>
+                )}
+                <Fill>
+                  <Body $bold>{label}</Body>
+                  <Body $size={13} $tone="muted">
+                    {name}
+                  </Body>
+                </Fill>
+                {id === chosen && <Icon name="checkmark-circle" colour={colours.accentText} />}
+              </ListRow>
+            ))}
+          </Card>
+        )}
+      </ScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { PRESSED_OPACITY } from '@/constants/tokens';
+import { feel } from '@/state/settings';
+import { tapExtras, type SecondAction } from './tapExtras';
+
+export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress' | 'style'> {
+  onPress(event: GestureResponderEvent): void;
+  /** What a long press does. */
+  second?: SecondAction;
+  /** For a control that edits the expression, as the edit gives its own haptic. */
+  edits?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const PRESSED = { opacity: PRESSED_OPACITY };
+
+/** Every control but a key: it has a role, shows that it is pressed, and gives a haptic. */
+export function Tap({ onPress, second, edits, role = 'button', style, ...rest }: TapProps): ReactNode {
+  const felt = second && {
+    label: second.label,
+    run() {
+      feel('touch');
+      second.run();
+    },
+  };
+  return (
+    <Pressable
+      {...rest}
+      {...tapExtras(role, felt)}
+      role={role}
+      style={({ pressed }) => [style, pressed && PRESSED]}
+      onLongPress={felt?.run}
+      onPress={(event) => {
+        onPress(event);
+        if (!edits) feel('touch');
+      }}
+    />
+  );
+}

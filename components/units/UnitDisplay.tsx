@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Display } from '@/components/display/Display';
+import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
+import { Picker } from '@/components/ui/Picker';
+import { UNITS } from '@/constants/units';
+import { unitsOf } from '@/lib/units';
+import { swapUnits, textInUnit, units, unitsEntry } from '@/state/units';
+
+const SIDES = {
+  fromUnit: { testID: 'units-from', title: 'Convert from' },
+  toUnit: { testID: 'units-to', title: 'Convert to' },
+} as const;
+
+function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
+  const id = useStore(units, (state) => state[side]);
+  const [picking, setPicking] = useState(false);
+  const { testID, title } = SIDES[side];
+  const { label, category } = UNITS[id];
+  return (
+    <>
+      <DisplayPill
+        testID={testID}
+        text={label}
+        aria-label={`${title} ${label}`}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <Picker
+          title={title}
+          options={unitsOf(category).map((option) => ({ id: option, ...UNITS[option] }))}
+          chosen={id}
+          onChoose={(chosen) => units.setState({ [side]: chosen })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function UnitDisplay(): ReactNode {
+  const from = useStore(units, (state) => state.fromUnit);
+  const to = useStore(units, (state) => state.toUnit);
+  return (
+    <Display
+      tab="units"
+      entry={unitsEntry}
+      left={
+        <>
+          <UnitChoice side="fromUnit" />
+          <DisplayButton testID="units-swap" icon="swap-horizontal" label="Swap units" onPress={swapUnits} />
+          <UnitChoice side="toUnit" />
+        </>
+      }
+      result={{ testID: 'units-result', store: units, select: (state) => textInUnit(state.toUnit, state) }}
+      suffixes={[UNITS[from].label, UNITS[to].label]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
+import { KeypadScreen } from '@/components/keypad/KeypadScreen';
+import { CONVERTER_KEYS } from '@/components/keypad/layouts';
+import { Choices } from '@/components/ui/Choices';
+import type { IconName } from '@/components/ui/Icon';
+import { CATEGORIES, type Category } from '@/constants/units';
+import { chooseCategory, units, unitsEntry } from '@/state/units';
+import { UnitDisplay } from './UnitDisplay';
+import { UnitList } from './UnitList';
+
+const CHIPS: Record<Category, { name: string; icon: IconName }> = {
+  length: { name: 'Length', icon: 'resize-outline' },
+  speed: { name: 'Speed', icon: 'speedometer-outline' },
+  weight: { name: 'Weight', icon: 'barbell-outline' },
+  volume: { name: 'Volume', icon: 'beaker-outline' },
+  area: { name: 'Area', icon: 'grid-outline' },
+};
+
+/** On a narrower screen the icons give way, so that all five chips stay in view. */
+const WIDTH_FOR_ICONS = 480;
+
+function CategoryChoice(): ReactNode {
+  const { width } = useWindowDimensions();
+  return (
+    <Choices
+      label="Category"
+      testID="units-category"
+      values={CATEGORIES}
+      chosen={useStore(units, (state) => state.category)}
+      nameOf={(category) => CHIPS[category].name}
+      iconOf={width >= WIDTH_FOR_ICONS ? (category) => CHIPS[category].icon : undefined}
+      onChoose={chooseCategory}
+    />
+  );
+}
+
+export function UnitsScreen(): ReactNode {
+  return (
+    <KeypadScreen tab="units" entry={unitsEntry} layout={CONVERTER_KEYS}>
+      <CategoryChoice />
+      <UnitDisplay />
+      <UnitList />
+    </KeypadScreen>
+  );
+}
