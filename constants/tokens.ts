@@ -21,6 +21,7 @@ export const LIGHT: Surfaces = { page: '#F0F4F8', bar: '#FFFFFF', card: '#FFFFFF
 export const DARK: Surfaces = { page: '#0B1120', bar: '#131D35', card: '#1A2540', text: '#F0F4FF' };
 
 export const NAVY = '#0F172A';
+export const SLATE = '#64748B';
 export const DANGER = '#EF4444';
 export const WARNING = '#F59E0B';
 export const SCRIM = 'rgba(0, 0, 0, 0.55)';

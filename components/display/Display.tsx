@@ -25,6 +25,7 @@ const Line = styled.View<{ $share: number }>`
 
 const Suffix = styled(Label)`
   align-self: center;
+  flex-shrink: 0;
 `;
 
 const Outline = styled.View`

@@ -15,6 +15,7 @@ const LEAST_SIZE = 18;
 const PADDING = 3;
 
 const styles = StyleSheet.create({
+  scroller: { flex: 1 },
   content: { flexGrow: 1 },
   target: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', paddingHorizontal: PADDING },
   line: { flexDirection: 'row' },
@@ -77,6 +78,7 @@ export function ExpressionLine({ tab, entry, size }: Props): ReactNode {
       testID={`${tab}-expression`}
       horizontal
       showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
       contentContainerStyle={styles.content}
       onLayout={onLayout}
       {...scrollProps}

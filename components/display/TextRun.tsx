@@ -4,7 +4,7 @@ import { Figures } from './Figures';
 
 const styles = StyleSheet.create({
   run: { justifyContent: 'center' },
-  cursor: { position: 'absolute', width: 2, marginLeft: -1, borderRadius: 1 },
+  cursor: { position: 'absolute', width: 2, marginLeft: -0.5, borderRadius: 1 },
 });
 
 interface Props {

@@ -6,6 +6,7 @@ import type { IconName } from './Icon';
 
 const Group = styled.View`
   flex-direction: row;
+  flex-wrap: wrap;
   gap: ${({ theme }) => theme.sizes.keyGap}px;
 `;
 

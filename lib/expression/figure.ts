@@ -18,7 +18,7 @@ const SMALLEST_PLAIN_EXPONENT = -6;
 
 /** Splits `shown`, written out as `text`, into a figure of `value`. */
 export function figureFrom(value: DecimalJs, shown: DecimalJs, text: string): Figure {
-  const [mantissa = '', exponent] = text.replace('-', '').split('e');
+  const [mantissa = '', exponent] = text.replace(/^-/, '').split('e');
   const [whole = '', fraction = ''] = mantissa.split('.');
   return {
     negative: shown.isNegative() && !shown.isZero(),

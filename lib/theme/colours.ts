@@ -1,6 +1,6 @@
-import { DANGER, DARK, LIGHT, NAVY, WARNING, type Surfaces } from '@/constants/tokens';
-import type { ThemeSetting } from './palette';
-import { BLACK, blend, inkOn, readableOn, wash, WHITE } from './shades';
+import { DANGER, DARK, LIGHT, NAVY, SLATE, WARNING, type Surfaces } from '@/constants/tokens';
+import type { Palette, ThemeSetting } from './palette';
+import { BLACK, blend, inkOn, isLighter, readableOn, wash, WHITE } from './shades';
 
 export interface Swatch {
   fill: string;
@@ -42,6 +42,14 @@ function swatch(fill: string, label: string, edge: string = inkOn(fill)): Swatch
   };
 }
 
+/** The card leans away from its text, so text that reads on the background reads on the card too. */
+function customDisplay({ background, displayText }: Palette): Colours['display'] {
+  const away = isLighter(displayText, background) ? BLACK : WHITE;
+  const lean = (opacity: number): string => wash(background, away, opacity);
+  const gradient = [lean(0.7), lean(0.5), lean(0.3)] as const;
+  return { gradient, text: displayText, control: readableOn(displayText, gradient[2], gradient[0]) };
+}
+
 /** All the colours of one tab, given its own accent. */
 export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string): Colours {
   const palette = mode === 'custom' ? custom : undefined;
@@ -59,7 +67,7 @@ export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string):
     text: asText(text),
     isDark: inkOn(page) === WHITE,
     border: blend(card, text, 0.12),
-    muted: asText(blend(card, text, 0.6)),
+    muted: asText(SLATE),
     danger: asText(DANGER),
     warning: asText(WARNING),
     accent,
@@ -68,7 +76,7 @@ export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string):
     tint,
     solid,
     display: palette
-      ? { gradient: [card, card, tint], text: palette.displayText, control: asText(text) }
+      ? customDisplay(palette)
       : { gradient: [NAVY, blend(NAVY, solid.fill, 0.65), solid.fill], text: WHITE, control: WHITE },
     keys: {
       number: plain(palette?.numberKey ?? card),

@@ -13,6 +13,9 @@ const STEPS = 20;
 export const isReadable = (text: string, ground: string): boolean =>
   colord(text).contrast(ground) >= READABLE;
 
+export const isLighter = (colour: string, other: string): boolean =>
+  colord(colour).contrast(BLACK) > colord(other).contrast(BLACK);
+
 /** Black or white, whichever reads better. One of them reads on any colour. */
 export const inkOn = (ground: string): string =>
   colord(WHITE).contrast(ground) > colord(BLACK).contrast(ground) ? WHITE : BLACK;
