@@ -11,8 +11,8 @@ export interface StoredRecord<T> extends StoreApi<T> {
   reset(): void;
 }
 
-/** The records whose last write failed. One toast serves until they all save again. */
-const unsaved = new Set<RecordName>();
+/** How to save each record whose last write failed. One toast serves until they all save again. */
+const unsaved = new Map<RecordName, () => Promise<void>>();
 
 /**
  * `merge` is for a record too valuable to overwrite unread. If loading it threw, it is read again
@@ -48,10 +48,12 @@ export function createRecord<T>(
       try {
         await write();
         unsaved.delete(name);
+        // Storage works again, so the others need not wait for their own next change.
+        for (const retry of unsaved.values()) void retry();
       } catch {
         if (unsaved.size === 0)
           showToast('Could not save on this device. Changes last until you close the app.');
-        unsaved.add(name);
+        unsaved.set(name, save);
       }
     }
     saving = false;

@@ -38,6 +38,11 @@ export function readableOn(colour: string, ...grounds: [string, ...string[]]): s
   return ink;
 }
 
-/** A faint tint of `colour` on `ground`, on which the ground's ink still reads. */
-export const wash = (ground: string, colour: string, opacity: number): string =>
-  readableOn(blend(ground, colour, opacity), inkOn(ground));
+/** A tint of `colour` on `ground`, made fainter if it would need the other ink. */
+export function wash(ground: string, colour: string, opacity: number): string {
+  for (let step = STEPS; step > 0; step--) {
+    const tint = blend(ground, colour, (opacity * step) / STEPS);
+    if (inkOn(tint) === inkOn(ground)) return tint;
+  }
+  return ground;
+}

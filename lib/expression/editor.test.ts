@@ -1,0 +1,153 @@
+import { fc, shownLine, shownResult, typed } from '@/test/support/editing';
+import { insert, moveTo, press } from './editor';
+import { positionAt } from './layout';
+import { EMPTY_LINE, toLine } from './line';
+import { DECIMAL, INTEGER } from './notation';
+import { isLine } from './schema';
+import { tokenize } from './tokens';
+
+test.each([
+  ['5 % 2', '5%×2'],
+  ['( 2 ) ( 3', '(2)×(3'],
+  ['( 2 ) .', '(2)×0.'],
+  ['( 3 ) ← ← ← 2 5', '25×(3)'],
+  ['( 23 ← )', '(2)×3'],
+  ['53 ← %', '5%×3'],
+  ['0.5 ← ← 3', '3.5'],
+  ['3 × − −', '3×−'],
+  ['3 + −', '3−'],
+  ['3 + 5 ± ← +', '3+5'],
+  ['− −', '−'],
+  ['± 5', '−5'],
+  ['± ± 5', '5'],
+  ['2 × ± 5', '2×−5'],
+  ['3 − 5 ±', '3−−5'],
+  ['123 ← ± 9', '−1,293'],
+  ['1 + 5 % ±', '1+−5%'],
+  ['2 × ( ( 1 ) + 3 ) ±', '2×−((1)+3)'],
+  ['− 5 ← ← ±', '5'],
+  ['2 − 8 = ±', '6'],
+  ['50 = %', '50%'],
+  ['2 + 3 = .', '0.'],
+  ['2 + 3 = (', '('],
+  ['2 + 3 = ← 4', '2+34'],
+  ['1234.56789', '1,234.56789'],
+])('%s shows %s', (script, expression) => {
+  expect(shownLine(typed(script).line)).toBe(expression);
+});
+
+test.each([
+  '1.2 .',
+  '1.2 ← ← .',
+  ')',
+  '( )',
+  '( 2 ) )',
+  '( 2 + 3 ) ← ← ← )',
+  '%',
+  '2 + %',
+  '+',
+  '( ×',
+  '− ÷',
+  '( − +',
+  '2 = )',
+  '⌫',
+  '←',
+  '2 →',
+  'A',
+])('the last key of %s is refused and changes nothing', (script) => {
+  const { line, event } = typed(script);
+  expect(event.type).toBe('refused');
+  expect(line).toEqual(typed(script.slice(0, -1)).line);
+});
+
+test.each([
+  ['7', { type: 'entered', token: '7', isSign: false }],
+  ['2 × −', { type: 'entered', token: '−', isSign: true }],
+  ['25 ⌫', { type: 'removed', token: '5', isSign: false }],
+  ['2 = ⌫', { type: 'reopened' }],
+  ['2 ±', { type: 'signed', negative: true }],
+  ['2 × 3 =', { type: 'result', value: '6', repeated: false }],
+  ['2 × 3 = =', { type: 'result', value: '6', repeated: true }],
+  ['1 ÷ 0 =', { type: 'error', fault: 'divideByZero' }],
+  ['1 ÷ 0 + =', { type: 'error', fault: 'malformed' }],
+  ['=', { type: 'nothingToEvaluate' }],
+])('%s describes what happened', (script, event) => {
+  expect(typed(script).event).toEqual(event);
+});
+
+test('a failed = leaves the cursor where it was', () => {
+  expect(typed('12 + ← ← =').line).toEqual({ input: '12+', cursor: 1, evaluated: false });
+});
+
+test('a number takes 34 digits and no more', () => {
+  const { line, event } = typed('1'.repeat(35));
+  expect(line.input).toBe('1'.repeat(34));
+  expect(event.message).toBe('A number holds at most 34 digits');
+});
+
+test('an expression takes 500 characters, of which a reused result is one', () => {
+  const line = toLine([...'1+'.repeat(249), '[0.3333333333333333333333333333333333]']);
+  const full = typed('+', DECIMAL, line).line;
+  expect(full.cursor).toBe(500);
+  expect(typed('1', DECIMAL, full)).toEqual({
+    line: full,
+    event: { type: 'refused', message: 'An expression holds at most 500 characters' },
+  });
+  expect(typed('×', DECIMAL, full).line.input.endsWith(']×')).toBe(true);
+});
+
+test('= closes its brackets even past the limit, and the line can then shrink', () => {
+  const { line } = typed(`${'('.repeat(499)}7=`);
+  expect(shownResult(line)).toBe('7');
+  expect(typed('⌫ ⌫', DECIMAL, line).line.cursor).toBe(998);
+});
+
+test('a tap finds the nearest gap between tokens', () => {
+  const line = toLine([...'1234+', '[36]']);
+  expect([0, 0.15, 0.56, 0.72, 0.8, 0.95].map((at) => positionAt(line, DECIMAL, at))).toEqual([
+    0, 1, 4, 5, 5, 6,
+  ]);
+});
+
+describe.each([
+  ['decimal', DECIMAL, ['[36]', '[-2.5]', '[1e-20]', '[9e+999]']],
+  ['octal', INTEGER[8], []],
+])('any %s key sequence', (_name, notation, pieces) => {
+  const keys = [
+    ...'0019.+−×÷()%±A',
+    'backspace',
+    'left',
+    'left',
+    'right',
+    ...(notation.integer ? [] : ['=']),
+  ];
+  const action = fc.oneof(
+    { weight: 12, arbitrary: fc.constantFrom(...keys, ...pieces) },
+    { weight: 1, arbitrary: fc.nat(30) },
+  );
+  const apply = (line, step) =>
+    typeof step === 'number'
+      ? moveTo(line, step)
+      : step[0] === '['
+        ? insert(line, [step], notation)
+        : press(line, step, notation);
+
+  test('leaves a line that is the same when stored and read back', () => {
+    fc.assert(
+      fc.property(fc.array(action, { maxLength: 80, size: 'max' }), (steps) => {
+        let line = EMPTY_LINE;
+        for (const step of steps) {
+          const edit = apply(line, step);
+          if (edit.event.type === 'refused') expect(edit.line).toBe(line);
+          if (edit.event.type === 'removed')
+            expect(tokenize(edit.line.input).length).toBe(tokenize(line.input).length - 1);
+          line = edit.line;
+          const stored = JSON.parse(JSON.stringify(line));
+          expect(isLine(stored, notation)).toBe(true);
+          expect(toLine(tokenize(stored.input), stored.cursor)).toEqual({ ...line, evaluated: false });
+        }
+      }),
+      { numRuns: 200 },
+    );
+  });
+});

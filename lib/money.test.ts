@@ -1,0 +1,74 @@
+import { pickerOrder, withCurrency, withRecent } from './currencyRows';
+import { exchange, moneyPlain, moneyText, toMoney } from './money';
+import { describeRates, needsRefresh, needsWarning } from './rates';
+import { matchesQuery } from './search';
+
+const snapshot = {
+  base: 'USD',
+  rates: { USD: '1', JPY: '150', INR: '83' },
+  fetchedAt: new Date(2025, 0, 2, 9, 5).toISOString(),
+};
+
+test.each([
+  ['1152', 2, '1,152.00', '1152.00'],
+  ['1.005', 2, '1.01', '1.01'],
+  ['-1234.56789', 4, '−1,234.5679', '-1234.5679'],
+  ['0', 2, '0.00', '0.00'],
+  ['0.004', 2, '< 0.01', '0.004'],
+  ['0.00004', 4, '< 0.0001', '0.00004'],
+  ['-0.004', 2, '> −0.01', '-0.004'],
+  ['9999999999999999.999', 2, '1e+16', '1e+16'],
+])('%s to %d places shows %s and copies %s', (value, decimals, text, plain) => {
+  const money = toMoney(value, decimals);
+  expect([moneyText(money), moneyPlain(money)]).toEqual([text, plain]);
+});
+
+test('a cross rate goes through the dollar, and rounds once', () => {
+  expect(exchange({ value: '100' }, 'JPY', 'INR', snapshot).value).toBe(
+    '55.33333333333333333333333333333333',
+  );
+  expect(exchange({ value: '0.75' }, 'JPY', 'USD', snapshot).value).toBe('0.005');
+  expect(exchange({ value: '1' }, 'USD', 'EUR', snapshot)).toBeNull();
+});
+
+test.each([
+  [0, false, false],
+  [60, false, false],
+  [61, true, false],
+  [24 * 60, true, false],
+  [24 * 60 + 1, true, true],
+  [-1, true, true],
+])('at %d minutes old, refresh is %s and warning is %s', (minutes, refresh, warning) => {
+  const now = Date.parse(snapshot.fetchedAt) + minutes * 60_000;
+  expect([needsRefresh(snapshot, now), needsWarning(snapshot, now)]).toEqual([refresh, warning]);
+});
+
+test('the footer gives the date unless it is today', () => {
+  expect(describeRates(snapshot, false, +new Date(2025, 0, 2, 23))).toMatch(/^Rates updated 9:05\sAM$/);
+  expect(describeRates(snapshot, true, +new Date(2025, 0, 3, 0))).toMatch(
+    /^Offline – using rates from Jan 2, 2025, 9:05\sAM$/,
+  );
+});
+
+test('choosing a currency from another row swaps the rows', () => {
+  const rows = { primary: 'USD', secondaries: ['TWD', 'JPY'] };
+  expect(withCurrency(rows, 'TWD', 'EUR')).toEqual({ primary: 'USD', secondaries: ['EUR', 'JPY'] });
+  expect(withCurrency(rows, 'JPY', 'USD')).toEqual({ primary: 'JPY', secondaries: ['TWD', 'USD'] });
+});
+
+test('the five most recent lead the picker, then the rest by code', () => {
+  const order = pickerOrder(['EUR', 'ZAR', 'JPY', 'AUD', 'THB', 'KRW', 'JPY'].reduce(withRecent, []));
+  expect(order.slice(0, 5)).toEqual(['JPY', 'KRW', 'THB', 'AUD', 'ZAR']);
+  expect(order.slice(5)).toEqual([...order.slice(5)].sort());
+  expect(order).toHaveLength(25);
+});
+
+test.each([
+  ['TWD New Taiwan dollar', ' ｔｗｄ ', true],
+  ['TWD New Taiwan dollar', 'DOLLAR taiwan', true],
+  ['m² Square metre', 'meter', true],
+  ['m² Square metre', 'm2', true],
+  ['TWD New Taiwan dollar', 'yen', false],
+])('searching %s for %j', (text, query, found) => {
+  expect(matchesQuery(text, query)).toBe(found);
+});

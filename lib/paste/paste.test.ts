@@ -1,0 +1,157 @@
+import { valuePlain, valueText } from '@/lib/expression/figure';
+import { EMPTY_LINE } from '@/lib/expression/line';
+import { DECIMAL, INTEGER } from '@/lib/expression/notation';
+import { isLine } from '@/lib/expression/schema';
+import { readCases } from '@/test/support/cases';
+import { digits, fc, shownLine, shownResult, typed } from '@/test/support/editing';
+import { paste } from './paste';
+
+const pasted = (text, notation = DECIMAL) => paste(EMPTY_LINE, text, notation);
+
+test.each(readCases('paste'))('%s gives %s', (text, shown) => {
+  const { line, event } = pasted(text);
+  expect(event.type === 'refused' ? 'refused' : shownResult(line)).toBe(shown);
+});
+
+test.each([
+  ['\uFEFF 1\u202F234,5\u00A0€\r\n', '1,234.5'],
+  ['\u200E−12\u200B', '−12'],
+  ["CHF 1'234.50", '1,234.5'],
+  ['ＮＴ＄１，２００．５', '1,200.5'],
+  ['新台幣1,200元整', '1,200'],
+  ['25.000 ₫', '25,000'],
+  ['Rp. 15.000,-', '15,000'],
+  ['Rp 15,000', '15,000'],
+  ['Rs.500/-', '500'],
+  ['1.234.567', '1,234,567'],
+  ['1 234,567', '1,234.567'],
+  ['1234,567', '1,234.567'],
+  ['1.234', '1.234'],
+  ['$1.234', '1.234'],
+  ['€0.125', '0.125'],
+  ['€12,50', '12.5'],
+  ['$.50', '0.5'],
+  ['-$5', '−5'],
+  ['1,200.', '1,200'],
+  ['3xUSD 4', '12'],
+  ['=2*(3+4)', '14'],
+  ['+886', '886'],
+  ['2(3)4', '24'],
+  ['5 - -3', '8'],
+  ['1 +\n2', '3'],
+  ['1,5e3', '1,500'],
+  ['1e−5', '0.00001'],
+  ['200 × 5％ ＝', '10'],
+])('%j is %s', (text, shown) => {
+  expect(shownResult(pasted(text).line)).toBe(shown);
+});
+
+test.each(
+  [
+    ['€1.234', '“1.234” is ambiguous'],
+    ['1.234 kr', 'ambiguous'],
+    ['Rp 15.000 × 1.125', '“1.125” is ambiguous'],
+    ['1,5 + 1,234', '“1,234” is ambiguous'],
+    ['($1,234.00)', 'negative amount'],
+    ['0x10', 'Base tab'],
+    ['0b101', 'Base tab'],
+    ['12 34', 'more than one number'],
+    ['$5 $6', 'more than one number'],
+    ['100\n200', 'more than one number'],
+    ['100\t200', 'more than one number'],
+    ['100\n-200', 'several lines'],
+    ['1 1/2', 'more than one number'],
+    ['1,2,3', 'misplaced separators'],
+    ['1,23.4', 'misplaced separators'],
+    ['2²', '“²”'],
+    ['½', '“½”'],
+    ['5k', '“k”'],
+    ['3萬', '“萬”'],
+    ['12 apples', '“apples”'],
+    ['12:30', '“:”'],
+    ['2+2=4', '“=”'],
+    ['2**8', '“××” is missing a number'],
+    ['*3', 'needs a number before it'],
+    ['2)', 'closes no bracket'],
+    ['[36]', '“[”'],
+    ['  ', 'no number'],
+    ['1e1000', 'too large'],
+    ['1e-99999999999999999999', 'too small'],
+    ['1'.repeat(35), '34 digits'],
+    ['1+'.repeat(251), '500 characters'],
+    ['1'.repeat(1_000_000), '500 characters'],
+  ].map(([text, cause]) => [text.slice(0, 20), cause, text]),
+)('%j is refused: %s', (_start, cause, text) => {
+  expect(pasted(text)).toEqual({
+    line: EMPTY_LINE,
+    event: { type: 'refused', message: expect.stringContaining(cause) },
+  });
+});
+
+test.each([
+  ['100 +', '36', '100+36'],
+  ['100', '+ 5', '100+5'],
+  ['1 + 9 ← ←', '*2', '1×2+9'],
+  ['2 + 3 =', '7', '7'],
+  ['5', '1e3', '5×1,000'],
+  ['( 2 )', '3', '(2)×3'],
+  ['1.5', '2.5', '1.5'],
+])('after %s, pasting %s shows %s', (script, text, expression) => {
+  expect(shownLine(paste(typed(script).line, text, DECIMAL).line)).toBe(expression);
+});
+
+test.each([
+  [16, '0xdead_beef + 0X1', 'DEADBEEF+1'],
+  [16, '0b1', '0B1'],
+  [16, 'ff ff', 'FFFF'],
+  [16, '1e5x2', '1E5×2'],
+  [2, '0b1111 0000', '11110000'],
+  [8, '-0o17', '−17'],
+  [10, '1,000', '1000'],
+])('in base %d, %s is %s', (radix, text, input) => {
+  expect(pasted(text, INTEGER[radix]).line.input).toBe(input);
+});
+
+test.each([
+  [10, '0x10', 'is HEX, not DEC'],
+  [16, '0o17', 'is OCT, not HEX'],
+  [8, '19', '“9” is not a digit in OCT'],
+  [10, '1.5', '“.”'],
+  [10, '1,5', 'not one whole number'],
+  [16, '0x1 0x2', 'more than one number'],
+  [2, '1'.repeat(4097), '4,096 characters'],
+])('in base %d, a paste is refused by name (%#)', (radix, text, cause) => {
+  expect(pasted(text, INTEGER[radix]).event.message).toContain(cause);
+});
+
+test('a copied result, or the shown one, pastes as the same shown result', () => {
+  const value = fc
+    .tuple(
+      fc.constantFrom('', '-'),
+      digits(1, 1),
+      digits(1, 33),
+      fc.oneof(fc.integer({ min: -20, max: 20 }), fc.integer({ min: -960, max: 998 })),
+    )
+    .map(([sign, whole, fraction, exponent]) => `${sign}${whole}.${fraction}e${exponent}`);
+  fc.assert(
+    fc.property(value, (exact) => {
+      expect(shownResult(pasted(valuePlain(exact)).line)).toBe(valueText(exact));
+      expect(shownResult(pasted(valueText(exact)).line)).toBe(valueText(exact));
+    }),
+  );
+});
+
+test('any text is taken whole or refused with a cause', () => {
+  const unit = fc.oneof(
+    { weight: 9, arbitrary: fc.constantFrom(...'0123,. +-*/x()%e$€\n[]_', 'Rp') },
+    { weight: 1, arbitrary: fc.string({ unit: 'binary', maxLength: 1 }) },
+  );
+  fc.assert(
+    fc.property(fc.string({ unit }), fc.constantFrom(DECIMAL, INTEGER[16]), (text, notation) => {
+      const { line, event } = pasted(text, notation);
+      if (event.type === 'refused') return line === EMPTY_LINE && event.message.length > 0;
+      return line.input !== '' && isLine(line, notation);
+    }),
+    { numRuns: 3000 },
+  );
+});

@@ -1,0 +1,204 @@
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
+import { LANGUAGES } from '@/lib/readout/languages';
+import {
+  act,
+  byId,
+  fireEvent,
+  launch,
+  longPress,
+  restart,
+  screen,
+  settle,
+  store,
+  stored,
+  tap,
+  text,
+  type,
+} from '@/test/support/app';
+import { phone, speaker } from '@/test/support/standIns';
+
+const heard = () => speaker.said.splice(0).map((utterance) => utterance.text);
+
+async function launchWith(voice, path) {
+  await store('voice', { onKeys: true, onResults: true, mode: 'fluent', language: 'en', rate: 1, ...voice });
+  await launch(path);
+}
+
+test('check 12: character mode says "one two three", once', async () => {
+  await launch('/settings');
+  await tap('setting-mode-char');
+  await tap('setting-voice-results');
+  await tap('tab-calculator');
+  await type('120 + 3 =');
+  expect(speaker.said).toEqual([{ text: 'one two three', language: 'en-US', rate: 1 }]);
+});
+
+test.each([
+  [
+    'en',
+    'four|five|times|two|equals ninety|all clear|one|two|eight|delete eight|zero|plus|ninety|equals two hundred ten|one hundred twenty plus ninety equals two hundred ten',
+  ],
+  ['zh', '四|五|乘以|二|等於九十|歸零|一|二|八|刪除八|零|加|九十|等於兩百一十|一百二十加九十等於兩百一十'],
+])('a shopping sum with a slip and a reused entry can be followed in %s', async (language, transcript) => {
+  await launchWith({ language });
+  await type('45 × 2 = AC 128 ⌫ 0 + H1 =');
+  await tap('calculator-speak');
+  expect(speaker.said[0].language).toBe(LANGUAGES[language].tag);
+  expect(heard()).toEqual(transcript.split('|'));
+});
+
+test.each([
+  [
+    {},
+    [
+      'not allowed',
+      'one',
+      'divided by',
+      'zero',
+      'cannot divide by zero',
+      'delete zero',
+      'incomplete expression',
+      'four',
+      'equals zero point two five',
+      'equals zero point two five',
+    ],
+  ],
+  [
+    { onKeys: false },
+    ['cannot divide by zero', 'incomplete expression', 'zero point two five', 'zero point two five'],
+  ],
+  [
+    { onResults: false },
+    [
+      'not allowed',
+      'one',
+      'divided by',
+      'zero',
+      'equals',
+      'delete zero',
+      'equals',
+      'four',
+      'equals',
+      'equals',
+    ],
+  ],
+  [{ onKeys: false, onResults: false }, []],
+])('the switches %j decide what is said', async (switches, expected) => {
+  await launchWith(switches);
+  await type('× 1 ÷ 0 = ⌫ = 4 = =');
+  expect(heard()).toEqual(expected);
+});
+
+test('a paste says what went in', async () => {
+  await launchWith({});
+  phone.clipboard = '$1,200 x 5%';
+  await longPress(screen.getByLabelText(/^Expression/));
+  expect(heard()).toEqual(['one thousand two hundred times five percent']);
+});
+
+test('the speaker button and Read aloud work with readout off', async () => {
+  await launch();
+  await type('12 × 3 =');
+  await longPress(byId('calculator-speak'));
+  await longPress(byId('history-entry'));
+  await tap('history-speak');
+  expect(heard()).toEqual(['one two times three equals three six', 'twelve times three equals thirty-six']);
+});
+
+test('the toggle turns both kinds on at first, and later restores what was on', async () => {
+  await launch();
+  await tap('calculator-readout-toggle');
+  expect(await stored('voice')).toMatchObject({ onKeys: true, onResults: true });
+  await tap('tab-settings');
+  await tap('setting-voice-keys');
+  await tap('tab-calculator');
+  await tap('calculator-readout-toggle');
+  await restart();
+  expect(byId('calculator-readout-toggle')).not.toBeChecked();
+  await tap('calculator-readout-toggle');
+  expect(await stored('voice')).toMatchObject({ onKeys: false, onResults: true });
+});
+
+test('the highlight follows the digits, and ends with the speech or the next key', async () => {
+  await launchWith({ mode: 'char', onKeys: false });
+  await type('120 + 3 =');
+  const reach = (charIndex) => act(() => speaker.options.onWord('one two three', charIndex, LANGUAGES.en));
+  reach(4);
+  expect([text('spoken-digit'), text('calculator-result')]).toEqual(['2', '123']);
+  act(() => speaker.options.onDone());
+  expect(screen.queryByTestId('spoken-digit')).toBeNull();
+  reach(8);
+  await type('9');
+  expect(screen.queryByTestId('spoken-digit')).toBeNull();
+});
+
+test('a change of mode, language or speed plays the sample, and persists', async () => {
+  await launchWith({}, '/settings');
+  await tap('setting-language-zh');
+  await tap('setting-mode-char');
+  fireEvent(byId('setting-rate'), 'valueChange', 1.2000000476837158);
+  expect(speaker.said.at(-1)).toEqual({ text: '一，二 三 四 點 五', language: 'zh-TW', rate: 1.2 });
+  expect(heard()[0]).toBe('一千兩百三十四點五');
+  await restart('/settings');
+  await tap('setting-voice-sample');
+  expect(speaker.said).toEqual([{ text: '一，二 三 四 點 五', language: 'zh-TW', rate: 1.2 }]);
+  expect(text('setting-voice-sample')).toContain('一，二 三 四 點 五');
+  expect(screen.queryByText(/silent switch/) !== null).toBe(Platform.OS === 'ios');
+});
+
+test('the notice of a missing voice shows once across restarts', async () => {
+  speaker.missing = true;
+  await launchWith({ language: 'zh' });
+  expect(text('toast')).toContain('no Chinese voice');
+  await restart();
+  await type('1');
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test('leaving the tab or the app stops speech', async () => {
+  await launchWith({});
+  speaker.stops = 0;
+  await tap('tab-units');
+  expect(speaker.stops).toBe(1);
+  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
+  act(() => listeners.at(-1)[1]('background'));
+  expect(speaker.stops).toBe(2);
+});
+
+test.each([true, false])(
+  'a screen reader announces results in the app’s place (readout on: %s)',
+  async (on) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+    const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+    await launchWith({ onKeys: on, onResults: on });
+    await settle();
+    await type('6 × 7 =');
+    expect([announce.mock.calls, speaker.said]).toEqual([[['forty-two', { queue: true }]], []]);
+  },
+);
+
+test('the converters speak their keys and their results', async () => {
+  await store('rates', {
+    base: 'USD',
+    rates: { TWD: '32', JPY: '150' },
+    fetchedAt: new Date().toISOString(),
+  });
+  await launchWith({}, '/currency');
+  await type('2 =', 'currency');
+  await tap('tab-base');
+  await tap('base-select-16');
+  await type('A', 'base');
+  await tap('base-speak');
+  await tap('tab-units');
+  await tap('units-swap');
+  await type('1', 'units');
+  await tap('units-speak');
+  expect(heard()).toEqual([
+    'two',
+    'equals sixty-four New Taiwan dollars, three hundred Japanese yen',
+    'A',
+    'hexadecimal, A',
+    'one',
+    'zero point three zero four eight metres',
+  ]);
+});
