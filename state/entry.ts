@@ -2,13 +2,16 @@ import { createStore, type StoreApi } from 'zustand';
 import { readClipboard } from '@/device/clipboard';
 import { showToast } from '@/device/toast';
 import { moveTo, press, refuse } from '@/lib/expression/editor';
+import { layOut, type LineLayout } from '@/lib/expression/layout';
 import type { Edit, EditEvent, Key, Line } from '@/lib/expression/line';
 import { refusal } from '@/lib/expression/messages';
 import { DECIMAL, type Notation } from '@/lib/expression/notation';
+import { memoizeLast } from '@/lib/memoize';
 import { paste } from '@/lib/paste/paste';
 import type { Script } from '@/lib/readout/style';
 import { copy } from './clipboard';
 import { readEdit, say } from './readout';
+import type { Readable } from './record';
 import { feel } from './settings';
 import { voice } from './voice';
 
@@ -27,10 +30,12 @@ interface Tab<T extends Line> {
 
 /** A tab's expression, and all that a user can do to it. */
 export interface Entry {
-  record: Pick<StoreApi<Line>, 'getState' | 'getInitialState' | 'subscribe'>;
+  record: Readable<Line>;
   /** Counts the failed `=` presses. */
   failures: StoreApi<number>;
   notation(): Notation;
+  /** The expression as it is drawn. */
+  layout(): LineLayout;
   /** Makes an edit and gives its feedback. Every change to the expression comes through here. */
   edit(change: (line: Line, notation: Notation) => Edit): void;
   press(key: Key): void;
@@ -48,11 +53,13 @@ function signal(event: EditEvent): void {
 
 export function createEntry<T extends Line>(tab: Tab<T>): Entry {
   const { record } = tab;
+  const layOutOnce = memoizeLast(layOut);
 
   const entry: Entry = {
     record,
     failures: createStore(() => 0),
     notation: () => tab.notation?.(record.getState()) ?? DECIMAL,
+    layout: () => layOutOnce(record.getState(), entry.notation()),
     edit(change) {
       const notation = entry.notation();
       const { line, event } = change(record.getState(), notation);

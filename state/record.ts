@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { readRecord, writeRecord, type RecordName } from '@/device/storage';
 import { showToast } from '@/device/toast';
 
+export type Readable<T> = Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>;
+
 /** A store that is saved at each change. Read it in a component with zustand's `useStore`. */
 export interface StoredRecord<T> extends StoreApi<T> {
   /** Reads it from storage, falling back to its defaults. Writes nothing. */
@@ -12,7 +14,7 @@ export interface StoredRecord<T> extends StoreApi<T> {
 }
 
 /** How to save each record whose last write failed. One toast serves until they all save again. */
-const unsaved = new Map<RecordName, () => Promise<void>>();
+const unsaved = new Map<RecordName, () => void>();
 
 /**
  * `merge` is for a record too valuable to overwrite unread. If loading it threw, it is read again
@@ -39,8 +41,7 @@ export function createRecord<T>(
   }
 
   /** One write at a time, always of the newest state, so that fast typing builds no queue. */
-  async function save(): Promise<void> {
-    changed = true;
+  async function flush(): Promise<void> {
     if (saving) return;
     saving = true;
     while (changed) {
@@ -49,7 +50,7 @@ export function createRecord<T>(
         await write();
         unsaved.delete(name);
         // Storage works again, so the others need not wait for their own next change.
-        for (const retry of unsaved.values()) void retry();
+        for (const retry of unsaved.values()) retry();
       } catch {
         if (unsaved.size === 0)
           showToast('Could not save on this device. Changes last until you close the app.');
@@ -59,15 +60,21 @@ export function createRecord<T>(
     saving = false;
   }
 
+  /** The write is a task of its own, so that the display does not wait for it. */
+  function save(): void {
+    changed = true;
+    setTimeout(flush);
+  }
+
   return {
     ...store,
     setState(...update: Parameters<StoreApi<T>['setState']>) {
       const before = store.getState();
       store.setState(...update);
-      if (store.getState() !== before) void save();
+      if (store.getState() !== before) save();
     },
     async load() {
-      unread = false;
+      unread = changed = false;
       unsaved.delete(name);
       const stored = await readRecord(name, schema).catch(() => {
         unread = true;
@@ -77,7 +84,7 @@ export function createRecord<T>(
     reset() {
       unread = false;
       store.setState(defaults, true);
-      void save();
+      save();
     },
   } as StoredRecord<T>;
 }

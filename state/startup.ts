@@ -28,6 +28,9 @@ export const RECORDS = {
   settings,
 } satisfies Record<RecordName, unknown>;
 
+/** Work that the first screen does not need waits this long. */
+export const AFTER_START_MS = 400;
+
 export const recordsLoaded = createStore(() => false);
 
 /** Reads the records once. After that memory is the truth, as storage may have failed to keep up. */
@@ -45,6 +48,9 @@ export function startServices(): () => void {
     watchForeground((inFront) => (inFront ? refreshStaleRates() : hush())),
   ];
   warmUp();
-  refreshStaleRates();
-  return () => stops.forEach((stop) => stop());
+  const timer = setTimeout(refreshStaleRates, AFTER_START_MS);
+  return () => {
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+  };
 }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { SpeakButton } from '@/components/display/DisplayButtons';
 import { DisplayCard } from '@/components/display/DisplayCard';
 import { ExpressionLine } from '@/components/display/ExpressionLine';
+import { LiveText } from '@/components/display/LiveText';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { BASE_KEYS } from '@/components/keypad/layouts';
 import { Choices } from '@/components/ui/Choices';
@@ -50,7 +51,6 @@ function BaseChoice(): ReactNode {
 
 function Input(): ReactNode {
   const { colours, sizes } = useTheme();
-  const note = useStore(base, noteOn);
   return (
     <InputCard>
       <SpeakButton tab="base" entry={baseEntry} />
@@ -58,7 +58,7 @@ function Input(): ReactNode {
         <ExpressionLine tab="base" entry={baseEntry} size={Math.round(sizes.row * 0.5 * sizes.fontScale)} />
       </Lines>
       <NoteText testID="base-note" aria-live="polite" $size={12} $colour={colours.display.text}>
-        {note}
+        <LiveText store={base} select={noteOn} />
       </NoteText>
     </InputCard>
   );

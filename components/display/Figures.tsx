@@ -17,7 +17,7 @@ interface Props {
 
 /**
  * Text of known glyph widths, for numbers. The caller applies the system's font scale, as it must
- * know the size to fit it. This redraws on every key, so it builds no style sheet.
+ * know the size to fit it. Sizes vary too much to give each a style sheet.
  */
 export function Figures({ size, colour, bold, testID, children }: Props): ReactNode {
   return (

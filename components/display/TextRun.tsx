@@ -1,6 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { Entry } from '@/state/entry';
 import { Figures } from './Figures';
+import { LiveText } from './LiveText';
 
 const styles = StyleSheet.create({
   run: { justifyContent: 'center' },
@@ -8,26 +11,33 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  text: string;
+  entry: Entry;
+  index: number;
   size: number;
   colour: string;
-  /** How far along the text the cursor stands, from 0 to 1, if it is in this run. */
-  cursorAt?: number;
 }
 
-/** Part of the expression line. The cursor lies over the text, so that it never shifts a digit. */
-export const TextRun = memo(function TextRun({ text, size, colour, cursorAt }: Props): ReactNode {
+/** Lies over the text, so that it never shifts a digit. */
+function Cursor({ entry, index, size, colour }: Props): ReactNode {
+  const at = useStore(entry.record, () => entry.layout().runs[index]?.cursorAt);
+  if (at === undefined) return null;
+  return (
+    <View
+      testID="cursor"
+      style={[styles.cursor, { left: `${at * 100}%`, height: size * 1.1, backgroundColor: colour }]}
+    />
+  );
+}
+
+/** One run of the expression line. */
+export function TextRun(props: Props): ReactNode {
+  const { entry, index, size, colour } = props;
   return (
     <View style={styles.run}>
       <Figures size={size} colour={colour}>
-        {text}
+        <LiveText store={entry.record} select={() => entry.layout().runs[index]?.text ?? ''} />
       </Figures>
-      {cursorAt !== undefined && (
-        <View
-          testID="cursor"
-          style={[styles.cursor, { left: `${cursorAt * 100}%`, height: size * 1.1, backgroundColor: colour }]}
-        />
-      )}
+      <Cursor {...props} />
     </View>
   );
-});
+}

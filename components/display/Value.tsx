@@ -1,20 +1,21 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { useStore, type StoreApi } from 'zustand';
+import { useStore } from 'zustand';
+import { memoizeLast } from '@/lib/memoize';
 import { digitPosition } from '@/lib/readout/highlight';
 import { inkOn } from '@/lib/theme/shades';
 import { emWidth, fitSize } from '@/lib/theme/textWidth';
 import { highlight } from '@/state/readout';
+import type { Readable } from '@/state/record';
 import { Figures } from './Figures';
+import { LiveText } from './LiveText';
 import { useWidth } from './useWidth';
 
-const styles = StyleSheet.create({
-  box: { flex: 1, justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ box: { flex: 1, justifyContent: 'center' } });
 
 export interface ValueProps<State> {
-  store: Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+  store: Readable<State>;
   select(state: State): string;
   /** The font size while the text fits. */
   size: number;
@@ -26,35 +27,39 @@ export interface ValueProps<State> {
   spoken?: boolean;
 }
 
-function Fitted<State>(props: ValueProps<State> & { width: number }): ReactNode {
-  const { store, select, size, leastSize = 9, colour, testID, spoken, width } = props;
-  const { colours } = useTheme();
-  const text = useStore(store, select);
-  const marked = useStore(highlight, (digit) => (spoken && digit !== null ? digitPosition(text, digit) : -1));
-  const ink = colour ?? colours.text;
+function Highlighted({ text, digit, ink }: { text: string; digit: number; ink: string }): ReactNode {
+  const position = digitPosition(text, digit);
+  if (position < 0) return text;
   return (
-    <Figures bold testID={testID} size={fitSize(emWidth(text), width, leastSize, size)} colour={ink}>
-      {marked < 0 ? (
-        text
-      ) : (
-        <>
-          {text.slice(0, marked)}
-          <Text testID="spoken-digit" style={{ backgroundColor: ink, color: inkOn(ink) }}>
-            {text[marked]}
-          </Text>
-          {text.slice(marked + 1)}
-        </>
-      )}
-    </Figures>
+    <>
+      {text.slice(0, position)}
+      <Text testID="spoken-digit" style={{ backgroundColor: ink, color: inkOn(ink) }}>
+        {text[position]}
+      </Text>
+      {text.slice(position + 1)}
+    </>
   );
 }
 
-/** A live number that fills the rest of a row and shrinks to fit. Only its text redraws when it changes. */
+/** A live number that fills the rest of a row and shrinks to fit. */
 export function Value<State>(props: ValueProps<State>): ReactNode {
+  const { store, select, size, leastSize = 9, colour, testID, spoken } = props;
+  const { colours } = useTheme();
   const [width, onLayout] = useWidth();
+  const textOf = useMemo(() => memoizeLast(select), [select]);
+  const fitted = useStore(store, (state) => fitSize(emWidth(textOf(state)), width, leastSize, size));
+  const digit = useStore(highlight, (current) => (spoken ? current : null));
+  const ink = colour ?? colours.text;
+
   return (
     <View style={styles.box} onLayout={onLayout}>
-      <Fitted {...props} width={width} />
+      <Figures bold testID={testID} size={fitted} colour={ink}>
+        {digit === null ? (
+          <LiveText store={store} select={textOf} />
+        ) : (
+          <Highlighted text={textOf(store.getState())} digit={digit} ink={ink} />
+        )}
+      </Figures>
     </View>
   );
 }

@@ -1,40 +1,39 @@
-import { useMemo, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
+import type { Entry } from '@/state/entry';
 
 /** How much of the line stays in view on each side of the cursor. */
 const MARGIN = 32;
 
-export interface CursorInView {
-  scrollProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
-  /** Scrolls, if need be, to the cursor at this fraction of the line. */
-  follow(fraction: number): void;
-}
-
-/** Keeps a cursor visible in a horizontal scroll view that is `width` wide. */
-export function useCursorInView(width: number): CursorInView {
+/** The props that keep an entry's cursor visible in a horizontal scroll view that is `width` wide. */
+export function useCursorInView(
+  entry: Entry,
+  width: number,
+): ScrollViewProps & { ref: RefObject<ScrollView | null> } {
   const ref = useRef<ScrollView>(null);
-  const view = useRef({ offset: 0, contentWidth: 0, fraction: 1 });
+  const offset = useRef(0);
+  const contentWidth = useRef(0);
 
-  return useMemo(() => {
-    function follow(fraction: number): void {
-      const { offset, contentWidth } = Object.assign(view.current, { fraction });
-      if (width === 0 || contentWidth <= width) return;
-      const cursor = fraction * contentWidth;
-      const x = Math.max(cursor + MARGIN - width, Math.min(offset, cursor - MARGIN));
-      view.current.offset = Math.max(0, Math.min(x, contentWidth - width));
-      ref.current?.scrollTo({ x: view.current.offset, animated: false });
-    }
-    return {
-      follow,
-      scrollProps: {
-        ref,
-        scrollEventThrottle: 50,
-        onScroll: ({ nativeEvent }) => void (view.current.offset = nativeEvent.contentOffset.x),
-        onContentSizeChange(contentWidth) {
-          view.current.contentWidth = contentWidth;
-          follow(view.current.fraction);
-        },
-      },
-    };
-  }, [width]);
+  const follow = useCallback(() => {
+    if (width === 0 || contentWidth.current <= width) return;
+    const cursor = entry.layout().cursorAt * contentWidth.current;
+    const nearest = Math.max(cursor + MARGIN - width, Math.min(offset.current, cursor - MARGIN));
+    offset.current = Math.max(0, Math.min(nearest, contentWidth.current - width));
+    ref.current?.scrollTo({ x: offset.current, animated: false });
+  }, [entry, width]);
+
+  useEffect(() => {
+    follow();
+    return entry.record.subscribe(() => void requestAnimationFrame(follow));
+  }, [entry, follow]);
+
+  return {
+    ref,
+    scrollEventThrottle: 50,
+    onScroll: ({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.x),
+    onContentSizeChange(newWidth) {
+      contentWidth.current = newWidth;
+      follow();
+    },
+  };
 }

@@ -8,13 +8,11 @@ import { Themed } from '@/components/theme/Themed';
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import { preloadDeferred } from '@/components/ui/deferred';
 import { TAB_NAMES, TABS } from '@/constants/tabs';
-import { loadRecords, recordsLoaded, startServices } from '@/state/startup';
+import { AFTER_START_MS, loadRecords, recordsLoaded, startServices } from '@/state/startup';
 import { TabBar } from './TabBar';
 import { Toasts } from './Toasts';
 
 void SplashScreen.preventAutoHideAsync();
-
-const PRELOAD_AFTER_MS = 500;
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
@@ -27,7 +25,7 @@ function RunningApp(): ReactNode {
   // A browser fetches the other tabs' code once the first is up, so that they open offline later.
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    const timer = setTimeout(preloadDeferred, PRELOAD_AFTER_MS);
+    const timer = setTimeout(preloadDeferred, AFTER_START_MS);
     return () => clearTimeout(timer);
   }, []);
 

@@ -2,18 +2,20 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 
 /** The loaders that `preloadDeferred` has yet to run. */
-const waiting: (() => Promise<void>)[] = [];
+const waiting: (() => unknown)[] = [];
 
 /**
  * A component whose code stays out of start-up. Unlike `React.lazy`, it draws at once when
- * preloaded, and tries a failed download again when it is next mounted.
+ * preloaded, and tries a failed download again when it is next mounted. `prefetch` takes the
+ * place of preloading, for code too heavy to run before it is wanted.
  */
 export function deferred<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
+  prefetch?: () => void,
 ): ComponentType<Props> {
   const loaded = createStore<{ Part?: ComponentType<Props> }>(() => ({}));
   const fetchPart = async (): Promise<void> => loaded.setState({ Part: await load() });
-  waiting.push(fetchPart);
+  waiting.push(prefetch ?? fetchPart);
 
   return function Deferred(props: Props): ReactNode {
     const Part = useStore(loaded, (state) => state.Part);

@@ -16,9 +16,10 @@ export interface Run {
 
 export interface LineLayout {
   runs: Run[];
-  /** The line's width, and the cursor's distance from its start. */
+  /** The line's width. */
   ems: number;
-  cursorEms: number;
+  /** How far along the whole line the cursor stands, from 0 to 1. With no cursor, the end. */
+  cursorAt: number;
 }
 
 function labelsOf({ input, evaluated }: Line, notation: Notation): readonly string[] {
@@ -44,7 +45,7 @@ export function layOut(line: Line, notation: Notation): LineLayout {
     runs.push(run);
     ems += width;
   }
-  return { runs, ems, cursorEms: cursorEms ?? ems };
+  return { runs, ems, cursorAt: ems && (cursorEms ?? ems) / ems };
 }
 
 /** The cursor position nearest to a point, given as a fraction of the line's width. */

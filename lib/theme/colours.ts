@@ -47,7 +47,7 @@ function customDisplay({ background, displayText }: Palette): Colours['display']
   const away = isLighter(displayText, background) ? BLACK : WHITE;
   const lean = (opacity: number): string => wash(background, away, opacity);
   const gradient = [lean(0.7), lean(0.5), lean(0.3)] as const;
-  return { gradient, text: displayText, control: readableOn(displayText, gradient[2], gradient[0]) };
+  return { gradient, text: displayText, control: readableOn(displayText, ...gradient) };
 }
 
 /** All the colours of one tab, given its own accent. */

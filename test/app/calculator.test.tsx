@@ -78,7 +78,7 @@ test('copy gives a toast and a light haptic', async () => {
 });
 
 test('a long press pastes, and a refused paste loses nothing', async () => {
-  for (phone.clipboard of ['NT$ 1,200', '12 apples']) await longPress(screen.getByLabelText(/^Expression/));
+  for (phone.clipboard of ['NT$ 1,200', '12 apples']) await longPress(byId('calculator-edit'));
   expect(lines()).toEqual(['1,200', '1,200']);
   expect(text('toast')).toContain('“apples”');
 });

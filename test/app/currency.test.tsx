@@ -88,7 +88,7 @@ test('a tapped row becomes primary with its unrounded amount, and cross rates wo
 test('paste, copy, errors, tiny amounts, missing rates and four decimals', async () => {
   await launchWithRates(MINUTE);
   phone.clipboard = '1,000';
-  await longPress(screen.getByLabelText(/^Expression/));
+  await longPress(byId('currency-edit'));
   await tap('currency-copy-TWD');
   expect(phone.clipboard).toBe('32000.00');
   await pick('JPY', 'EUR');

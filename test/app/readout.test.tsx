@@ -92,7 +92,7 @@ test.each([
 test('a paste says what went in', async () => {
   await launchWith({});
   phone.clipboard = '$1,200 x 5%';
-  await longPress(screen.getByLabelText(/^Expression/));
+  await longPress(byId('calculator-edit'));
   expect(heard()).toEqual(['one thousand two hundred times five percent']);
 });
 

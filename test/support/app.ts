@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { faceOf } from '@/components/keypad/faces';
 import { rateStatus } from '@/state/rates';
-import { recordsLoaded } from '@/state/startup';
+import { AFTER_START_MS, recordsLoaded } from '@/state/startup';
 import { keysOf } from './cases';
 
 export { act, fireEvent, screen };
@@ -19,7 +19,7 @@ export async function launch(path = '/', overrides = {}) {
   rateStatus.setState(rateStatus.getInitialState());
   renderRouter({ appDir: './app', overrides }, { initialUrl: path });
   await settle();
-  await settle();
+  await settle(AFTER_START_MS);
 }
 
 export async function restart(path = '/') {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculate } from '@/lib/expression/decimal';
 import { press } from '@/lib/expression/editor';
 import { valueText } from '@/lib/expression/figure';

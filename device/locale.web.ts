@@ -1,0 +1,2 @@
+/** expo-localization would load Intl's number formats, which slows start-up. */
+export const deviceLanguage = (): string | null => navigator.language.split('-')[0] ?? null;

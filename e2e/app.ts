@@ -1,0 +1,90 @@
+import { test as base, expect } from '@playwright/test';
+import { faceOf } from '@/components/keypad/faces';
+import { interceptRates, seedRecords } from '@/scripts/browserSetup';
+import { serve } from '@/scripts/serve';
+import { keysOf } from '@/test/support/cases';
+
+export { expect };
+
+export const snapshot = (minutesOld = 1) => ({
+  base: 'USD',
+  rates: { USD: '1', TWD: '32', JPY: '150', INR: '83' },
+  fetchedAt: new Date(Date.now() - minutesOld * 60_000).toISOString(),
+});
+
+function drive(page, url) {
+  const app = {
+    page,
+    id: (id) => page.getByTestId(id),
+    ready: () => page.getByRole('main').waitFor(),
+    async open(path = '/', records = {}) {
+      await seedRecords(page.context(), records);
+      await page.goto(url + path);
+      await app.ready();
+    },
+    async restart() {
+      await page.reload();
+      await app.ready();
+    },
+    async tap(...ids) {
+      for (const id of ids) await app.id(id).first().tap();
+    },
+    /** Touches the keys of a script such as `12 × 3 = AC H1`. */
+    async type(script, tab = 'calculator') {
+      for (const key of keysOf(script)) {
+        if (key === 'left') await page.keyboard.press('ArrowLeft');
+        else if (/^H\d/.test(key))
+          await app
+            .id('history-entry')
+            .nth(key[1] - 1)
+            .tap();
+        else await app.tap(`${tab}-key-${faceOf(key).id}`);
+      }
+    },
+    async paste(text) {
+      await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+      await page.keyboard.press('ControlOrMeta+v');
+    },
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+    async centre(id) {
+      const box = await app.id(id).first().boundingBox();
+      return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+    },
+    /** Sends a real touch event. `touchEnd` takes the fingers that lift; the others take all that are down. */
+    async touch(type, ...touchPoints) {
+      app.devtools ??= await page.context().newCDPSession(page);
+      await app.devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    },
+    async hold(id, ms = 900) {
+      await app.touch('touchStart', await app.centre(id));
+      await page.waitForTimeout(ms);
+      await app.touch('touchEnd');
+    },
+  };
+  return app;
+}
+
+/** Each test gets the built app with the rates call intercepted, and fails on any console error. */
+export const test = base.extend({
+  site: [
+    async ({ browserName: _unused }, provide) => {
+      const site = await serve('dist');
+      await provide(site);
+      site.close();
+    },
+    { scope: 'worker' },
+  ],
+  errors: async ({ page }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !message.text().includes('net::ERR')) errors.push(message.text());
+    });
+    await provide(errors);
+    expect(errors).toEqual([]);
+  },
+  app: async ({ page, context, site, errors: _watched }, provide) => {
+    await interceptRates(context);
+    await provide(drive(page, site.url));
+  },
+});

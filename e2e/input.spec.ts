@@ -1,0 +1,88 @@
+import { expect, test } from './app';
+
+test.beforeEach(({ app }) => app.open());
+
+const expression = (app, tab = 'calculator') => app.id(`${tab}-expression`);
+
+for (const by of ['touch', 'mouse', 'keyboard']) {
+  test(`500 rapid presses by ${by} lose and double none`, async ({ app, page }) => {
+    const names = Array.from({ length: 500 }, (_, index) =>
+      index % 4 === 2 ? 'plus' : String(1 + (Math.floor(index / 2) % 9)),
+    );
+    const places = {};
+    for (const name of new Set(names)) places[name] = await app.centre(`calculator-key-${name}`);
+    for (const name of names) {
+      const { x, y } = places[name];
+      if (by === 'keyboard') await page.keyboard.press(name.replace('plus', '+'));
+      else await (by === 'touch' ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+    }
+    await expect(expression(app)).toHaveText(names.join('').replaceAll('plus', '+'));
+  });
+}
+
+test('overlapping touches each count once', async ({ app }) => {
+  const left = { ...(await app.centre('calculator-key-1')), id: 0 };
+  const right = { ...(await app.centre('calculator-key-9')), id: 1 };
+  await app.touch('touchStart', left);
+  for (let round = 0; round < 3; round++) {
+    await app.touch('touchStart', left, right);
+    await app.touch('touchEnd', left);
+    await app.touch('touchStart', left, right);
+    await app.touch('touchEnd', right);
+  }
+  await app.touch('touchEnd');
+  await expect(expression(app)).toHaveText('1,919,191');
+  // As a screen reader presses.
+  await app.id('calculator-key-5').evaluate((key) => key.click());
+  await expect(expression(app)).toHaveText('19,191,915');
+});
+
+test('holding backspace repeats', async ({ app, page }) => {
+  await page.keyboard.type('12345');
+  await app.touch('touchStart', await app.centre('calculator-key-backspace'));
+  await expect(expression(app)).toHaveText('');
+  await app.touch('touchEnd');
+});
+
+test('the keyboard types, evaluates, copies and clears, also after a click', async ({ app, page }) => {
+  await app.id('calculator-key-8').click();
+  await page.keyboard.press('Enter');
+  await expect(expression(app)).toHaveText('8=');
+  await page.keyboard.type('x(1.5-3)/50%*2+77');
+  for (const key of ['Backspace', 'Enter', 'ControlOrMeta+c', 'Control+1']) await page.keyboard.press(key);
+  await expect(expression(app)).toHaveText('8×(1.5−3)÷50%×2+7=');
+  await expect.poll(app.clipboard).toBe('-41');
+  await page.keyboard.press('Escape');
+  await expect(expression(app)).toHaveText('');
+});
+
+test('Enter and Space activate a control reached with Tab, once, and its focus shows', async ({
+  app,
+  page,
+}) => {
+  await app.id('calculator-key-7').click();
+  for (const key of ['Tab', 'Enter', 'Space']) await page.keyboard.press(key);
+  await expect(expression(app)).toHaveText('788');
+  await expect(app.id('calculator-key-8')).toHaveCSS('outline-style', 'solid');
+  await app.id('calculator-readout-toggle').press('Space');
+  await expect(app.id('calculator-readout-toggle')).toBeChecked();
+  await page.keyboard.press('Enter');
+  await expect(app.id('calculator-readout-toggle')).not.toBeChecked();
+});
+
+test('the keyboard serves the active tab, and leaves sheets and fields alone', async ({ app, page }) => {
+  await page.keyboard.type('1');
+  await app.tap('tab-currency', 'currency-key-2', 'currency-flag-TWD');
+  await page.keyboard.type('3');
+  await app.id('picker-search').pressSequentially('4');
+  await page.keyboard.press('Escape');
+  await expect(app.id('picker-search')).toBeHidden();
+  await expect(expression(app, 'currency')).toHaveText('2');
+
+  await app.tap('tab-base', 'base-select-8');
+  await page.keyboard.type('78a.');
+  await page.keyboard.press('Enter');
+  await expect(expression(app, 'base')).toHaveText('7');
+  await expect(expression(app)).toHaveText('1');
+  await expect(app.id('calculator-key-1')).toBeHidden();
+});

@@ -1,0 +1,114 @@
+import axe from 'axe-core';
+import { expect, snapshot, test } from './app';
+
+const LONG = '-1234567890123456';
+const line = (input) => ({ input, cursor: input.length, evaluated: false });
+
+/** A full history and 16-digit values everywhere. */
+const CROWDED = {
+  history: Array.from({ length: 8 }, (_, id) => ({
+    id: String(id),
+    expression: `[${LONG}]×1.0${id}`,
+    result: id % 2 ? LONG : '-3.3333333333333333333e-108',
+    createdAt: '2027-01-01T00:00:00Z',
+  })),
+  rates: snapshot(),
+  calculator: line('−1234567890123456'),
+  currency: { primary: 'USD', secondaries: ['TWD', 'JPY'], recent: [], ...line('12345678901234.56') },
+  base: { base: 10, ...line('4294967295÷2') },
+  units: { category: 'weight', fromUnit: 'liang', toUnit: 'jin', ...line('1234567890123456') },
+};
+
+const HOSTILE = {
+  background: '#767676',
+  displayText: '#FFFFFF',
+  numberKey: '#777777',
+  operatorKey: '#FF0000',
+  accent: '#787878',
+};
+
+/** The taps that lead from each view to the next. */
+const VIEWS = [
+  ['calculator-key-equals', 'calculator-copy'],
+  ['history-clear'],
+  ['sheet-close', 'menu'],
+  ['sheet-close', 'tab-currency', 'currency-key-1'],
+  ['currency-flag-TWD'],
+  ['sheet-close', 'tab-base', 'base-key-1'],
+  ['tab-units', 'units-key-clear'],
+  ['units-to'],
+  ['sheet-close', 'tab-settings', 'setting-voice-results'],
+  ['setting-theme-custom'],
+  ['palette-pick-accent'],
+];
+
+for (const [mode, height] of [
+  ['light', 844],
+  ['dark', 568],
+  ['custom', 844],
+]) {
+  test(`axe finds nothing on any tab or sheet, in ${mode}`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 390, height });
+    await page.addInitScript(axe.source);
+    await app.open('/', { ...CROWDED, theme: { mode, custom: HOSTILE } });
+    for (const steps of VIEWS) {
+      for (const id of steps)
+        await (id === 'menu' ? app.id('history-entry').first().press('Shift+Enter') : app.tap(id));
+      // A control that was just pressed is dimmed for a moment.
+      await page.waitForTimeout(300);
+      const { violations } = await page.evaluate(() => window.axe.run());
+      expect(
+        violations.map(({ id, nodes }) => [steps.at(-1), id, nodes[0].html, nodes[0].failureSummary]),
+      ).toEqual([]);
+    }
+  });
+}
+
+const RESULTS = {
+  calculator: 'calculator-result',
+  currency: /^currency-value-/,
+  base: /^base-value-/,
+  units: 'units-result',
+};
+
+for (const [width, height, insets, leastKey, historyRows] of [
+  [320, 568, { top: 20 }, 40, 1],
+  [360, 640, { top: 20 }, 44, 1],
+  [390, 844, { top: 47, bottom: 34 }, 44, 3],
+  [820, 1180, { top: 24, bottom: 20 }, 44, 3],
+]) {
+  test(`at ${width}×${height}, input, results and keys are whole and on screen together`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await app.open('/', CROWDED);
+    await page.evaluate(() => document.fonts.ready);
+    await expect(app.id('history-entry').nth(historyRows - 1)).toBeInViewport({ ratio: 0.99 });
+
+    for (const [tab, results] of Object.entries(RESULTS)) {
+      await app.tap(`tab-${tab}`);
+      await expect(app.id(`${tab}-expression`)).toBeInViewport({ ratio: 0.99 });
+      for (const result of await app.id(results).all()) {
+        await expect(result).toBeInViewport({ ratio: 0.99 });
+        // Only Base may wrap a value.
+        const lines = () =>
+          result.evaluate((text) => text.clientHeight / parseFloat(getComputedStyle(text).fontSize));
+        if (tab !== 'base') await expect.poll(lines).toBeLessThan(2);
+      }
+      const ad = await app.id('ad-slot').boundingBox();
+      expect(ad.height).toBeLessThanOrEqual(50);
+      const keys = await app
+        .id(new RegExp(`^${tab}-key-`))
+        .evaluateAll((all) => all.map((key) => key.getBoundingClientRect().toJSON()));
+      expect(keys).toHaveLength(tab === 'base' ? 24 : 22);
+      expect(
+        keys.filter(
+          (key) => Math.min(key.width, key.height) < leastKey || key.bottom > ad.y || key.right > width,
+        ),
+      ).toEqual([]);
+    }
+  });
+}

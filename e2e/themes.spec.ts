@@ -1,0 +1,34 @@
+import { expect, test } from './app';
+
+test.beforeEach(async ({ app }) => {
+  await app.open();
+  await app.tap('tab-settings', 'setting-theme-custom');
+});
+
+test('check 4: red operator keys survive a restart', async ({ app }) => {
+  await app.id('palette-operatorKey').fill('f00');
+  await app.tap('tab-calculator');
+  await app.restart();
+  for (const name of ['plus', 'minus', 'times', 'divide']) {
+    await expect(app.id(`calculator-key-${name}`)).toHaveCSS('background-color', 'rgb(255, 0, 0)');
+  }
+});
+
+test('dragging in the picker sets a colour, and Reset restores it', async ({ app, page }) => {
+  await app.tap('palette-pick-operatorKey');
+  const { x, y } = await app.id('colour-picker').boundingBox();
+  await page.mouse.move(x + 60, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 250, y + 100, { steps: 8 });
+  await page.mouse.up();
+  await expect(app.id('palette-operatorKey')).not.toHaveValue('#DBEAFE');
+  await app.tap('sheet-close', 'palette-reset');
+  await expect(app.id('palette-operatorKey')).toHaveValue('#DBEAFE');
+});
+
+test('opening the picker changes no colour', async ({ app }) => {
+  await app.tap('palette-pick-displayText');
+  await expect(app.id('colour-picker')).toBeVisible();
+  await app.tap('sheet-close');
+  await expect(app.id('palette-displayText')).toHaveValue('#0B1120');
+});
