@@ -15,7 +15,8 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 const screenZones = SCREENS.map((screen) => ({
   target: `components/!(${screen})/**`,
   from: `components/${screen}/**`,
-  message: 'A screen is imported by its route alone. Move what is shared out of its folder.',
+  message:
+    'A screen is imported by its route or by laterScreens alone. Move what is shared out of its folder.',
 }));
 
 module.exports = defineConfig([

@@ -1,5 +1,2 @@
-import { deferred } from '@/components/ui/deferred';
-
+export { CurrencyScreen as default } from '@/components/laterScreens';
 export { ErrorScreen as ErrorBoundary } from '@/components/frame/ErrorScreen';
-
-export default deferred(async () => (await import('@/components/currency/CurrencyScreen')).CurrencyScreen);

@@ -1,7 +1,7 @@
 import axios from 'axios';
+import * as v from 'valibot';
 import { CURRENCY_CODES } from '@/constants/currencies';
 import type { RateSource } from '@/lib/rates';
-import * as v from '@/lib/validation';
 
 const TIMEOUT_MS = 10_000;
 

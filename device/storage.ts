@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as v from '@/lib/validation';
+import * as v from 'valibot';
 
 /** Every stored record, with the version of its format. */
 export const RECORD_VERSIONS = {

@@ -1,5 +1,5 @@
+import * as v from 'valibot';
 import { CURRENCY_CODES, type CurrencyCode } from '@/constants/currencies';
-import * as v from '@/lib/validation';
 
 export interface RateSnapshot {
   base: 'USD';

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { EMPTY_LINE } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/messages';
 import { INTEGER, RADIXES, type Radix } from '@/lib/expression/notation';
@@ -6,7 +7,6 @@ import { tokenize } from '@/lib/expression/tokens';
 import { memoizeLast } from '@/lib/memoize';
 import { calculateInteger, convertLine, writeInteger } from '@/lib/radix';
 import { integerWords } from '@/lib/readout/conversions';
-import * as v from '@/lib/validation';
 import { createEntry } from './entry';
 import { createRecord } from './record';
 

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { calculate } from '@/lib/expression/decimal';
 import { insert, load } from '@/lib/expression/editor';
 import type { Outcome } from '@/lib/expression/evaluate';
@@ -11,7 +12,6 @@ import type { HistoryEntry } from '@/lib/history';
 import { memoizeLast } from '@/lib/memoize';
 import { calculationWords, expressionWords, valueWords } from '@/lib/readout/expressions';
 import type { Script } from '@/lib/readout/style';
-import * as v from '@/lib/validation';
 import { createEntry } from './entry';
 import { saveCalculation } from './history';
 import { say } from './readout';

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { CURRENCY_CODES, type CurrencyCode } from '@/constants/currencies';
 import { RECENT_CURRENCIES } from '@/constants/limits';
 import { withCurrency, withRecent } from '@/lib/currencyRows';
@@ -9,7 +10,6 @@ import { exchange, moneyPlain, toMoney, type Money } from '@/lib/money';
 import type { RateSnapshot } from '@/lib/rates';
 import { moneyWords } from '@/lib/readout/conversions';
 import { withPauses } from '@/lib/readout/style';
-import * as v from '@/lib/validation';
 import { createEntry } from './entry';
 import { rates } from './rates';
 import { createRecord } from './record';

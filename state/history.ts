@@ -1,9 +1,9 @@
+import * as v from 'valibot';
 import { Decimal, toResult } from '@/lib/expression/decimal';
 import { DECIMAL } from '@/lib/expression/notation';
 import { isExpression } from '@/lib/expression/schema';
 import { VALUE_PATTERN } from '@/lib/expression/tokens';
 import { mergeHistory, withCalculation, type History } from '@/lib/history';
-import * as v from '@/lib/validation';
 import { createRecord } from './record';
 
 const VALUE = new RegExp(`^${VALUE_PATTERN}$`);

@@ -1,7 +1,7 @@
+import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { rateSource } from '@/device/rateSource';
 import { acceptSnapshot, needsRefresh, snapshotSchema, type RateSnapshot } from '@/lib/rates';
-import * as v from '@/lib/validation';
 import { createRecord } from './record';
 
 export const rates = createRecord<RateSnapshot | null>('rates', v.nullable(snapshotSchema), null);

@@ -1,5 +1,5 @@
+import * as v from 'valibot';
 import { playHaptic, type Haptic } from '@/device/haptics';
-import * as v from '@/lib/validation';
 import { createRecord } from './record';
 
 export const CURRENCY_DECIMALS = [2, 4] as const;

@@ -1,6 +1,6 @@
+import * as v from 'valibot';
 import { FIRST_PALETTE } from '@/constants/tokens';
 import { PALETTE_FIELDS, THEME_MODES, type PaletteField, type ThemeSetting } from '@/lib/theme/palette';
-import * as v from '@/lib/validation';
 import { createRecord } from './record';
 
 export const theme = createRecord<ThemeSetting>(

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { CATEGORIES, FIRST_UNITS, UNIT_IDS, UNITS, type Category, type UnitId } from '@/constants/units';
 import { amountOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
@@ -7,7 +8,6 @@ import { outcomeText } from '@/lib/expression/messages';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { measureWords } from '@/lib/readout/conversions';
 import { convertUnit } from '@/lib/units';
-import * as v from '@/lib/validation';
 import { createEntry } from './entry';
 import { createRecord } from './record';
 

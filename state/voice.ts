@@ -1,7 +1,7 @@
+import * as v from 'valibot';
 import { deviceLanguage } from '@/device/locale';
 import { LANGUAGE_CODES } from '@/lib/readout/languages';
 import { MODES } from '@/lib/readout/style';
-import * as v from '@/lib/validation';
 import { createRecord } from './record';
 
 export const RATE = { least: 0.5, most: 2, step: 0.1 } as const;

@@ -4,9 +4,9 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { preloadLaterScreens } from '@/components/laterScreens';
 import { Themed } from '@/components/theme/Themed';
 import { useAppFonts } from '@/components/theme/useAppFonts';
-import { preloadDeferred } from '@/components/ui/deferred';
 import { TAB_NAMES, TABS } from '@/constants/tabs';
 import { AFTER_START_MS, loadRecords, recordsLoaded, startServices } from '@/state/startup';
 import { TabBar } from './TabBar';
@@ -25,7 +25,7 @@ function RunningApp(): ReactNode {
   // A browser fetches the other tabs' code once the first is up, so that they open offline later.
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    const timer = setTimeout(preloadDeferred, AFTER_START_MS);
+    const timer = setTimeout(preloadLaterScreens, AFTER_START_MS);
     return () => clearTimeout(timer);
   }, []);
 

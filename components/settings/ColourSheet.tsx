@@ -7,13 +7,7 @@ import { feel } from '@/state/settings';
 import { setColour, theme } from '@/state/theme';
 import { PalettePreview } from './PalettePreview';
 
-/** Metro's way to download a module without running it. */
-declare function __prefetchImport(path: string): void;
-
-const ColourPicker = deferred(
-  async () => (await import('./ColourPicker')).ColourPicker,
-  () => __prefetchImport('./ColourPicker'),
-);
+const ColourPicker = deferred(async () => (await import('./ColourPicker')).ColourPicker);
 
 function LivePreview({ draft }: { draft: StoreApi<Palette> }): ReactNode {
   return <PalettePreview palette={useStore(draft)} />;

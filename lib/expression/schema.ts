@@ -1,4 +1,4 @@
-import * as v from '@/lib/validation';
+import * as v from 'valibot';
 import { calculate } from './decimal';
 import type { Line } from './line';
 import { allows, DECIMAL, type Notation } from './notation';
