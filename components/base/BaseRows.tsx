@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import styled from 'styled-components/native';
 import { useStore } from 'zustand';
-import { Value } from '@/components/display/Value';
 import { IconButton } from '@/components/ui/IconButton';
 import { Card, Row } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { RADIXES } from '@/lib/expression/notation';
 import { RADIX_NAME } from '@/lib/radix';
-import { base, plainInBase, textInBase } from '@/state/base';
+import { base, plainInBase } from '@/state/base';
 import { copy } from '@/state/clipboard';
+import { BaseValue } from './BaseValue';
 
 const Rows = styled(Card)`
   flex: 1;
@@ -26,9 +26,8 @@ const Name = styled(Caption)`
   margin-right: ${SPACE.sm}px;
 `;
 
-/** The value in each base. A long one wraps, and the rows then scroll. */
+/** The value in each base. The rows scroll once wrapped values make them too tall. */
 export function BaseRows(): ReactNode {
-  const { sizes } = useTheme();
   const chosen = useStore(base, (state) => state.base);
   return (
     <Rows>
@@ -36,13 +35,7 @@ export function BaseRows(): ReactNode {
         {RADIXES.map((radix) => (
           <ResultRow key={radix} $chosen={radix === chosen}>
             <Name>{RADIX_NAME[radix]}</Name>
-            <Value
-              testID={`base-value-${radix}`}
-              store={base}
-              select={(state) => textInBase(radix, state)}
-              size={Math.round((9 + sizes.row / 4) * sizes.fontScale)}
-              leastSize={13 * sizes.fontScale}
-            />
+            <BaseValue radix={radix} />
             <IconButton
               testID={`base-copy-${radix}`}
               icon="copy-outline"

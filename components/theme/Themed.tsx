@@ -3,11 +3,20 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { useStore } from 'zustand';
-import { TABS, type TabName } from '@/constants/tabs';
-import { buildColours } from '@/lib/theme/colours';
+import { TAB_NAMES, TABS, type TabName } from '@/constants/tabs';
+import { memoizeLast } from '@/lib/memoize';
+import { buildColours, type Colours } from '@/lib/theme/colours';
 import type { ThemeSetting } from '@/lib/theme/palette';
 import { buildSizes } from '@/lib/theme/sizes';
 import { theme } from '@/state/theme';
+
+/** A tab's colours serve its screen and the tab bar, and are worked out once for each setting. */
+const COLOURS = Object.fromEntries(
+  TAB_NAMES.map((tab) => [
+    tab,
+    memoizeLast((setting: ThemeSetting) => buildColours(setting, TABS[tab].accent)),
+  ]),
+) as Record<TabName, (setting: ThemeSetting) => Colours>;
 
 interface Props {
   /** Whose accent to use. */
@@ -23,7 +32,7 @@ export function Themed({ tab, setting, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const value = useMemo(
     () => ({
-      colours: buildColours(chosen, TABS[tab].accent),
+      colours: COLOURS[tab](chosen),
       sizes: buildSizes(width, height - top - bottom, fontScale),
     }),
     [chosen, tab, width, height, top, bottom, fontScale],

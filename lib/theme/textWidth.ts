@@ -3,29 +3,31 @@
  * 0.03. Knowing them places the cursor and fits a number without waiting for a layout pass.
  */
 const FIGURE = 0.62;
-const OTHERS: Record<string, number> = {
-  '.': 0.276,
-  ',': 0.273,
-  '(': 0.389,
-  ')': 0.383,
-  '%': 0.765,
-  '-': 0.443,
-  ' ': 0.255,
-  e: 0.584,
-  A: 0.632,
-  B: 0.663,
-  C: 0.643,
-  D: 0.665,
-  E: 0.559,
-  F: 0.537,
-};
+const OTHERS = new Map(
+  Object.entries({
+    '.': 0.276,
+    ',': 0.273,
+    '(': 0.389,
+    ')': 0.383,
+    '%': 0.765,
+    '-': 0.443,
+    ' ': 0.255,
+    e: 0.584,
+    A: 0.632,
+    B: 0.663,
+    C: 0.643,
+    D: 0.665,
+    E: 0.559,
+    F: 0.537,
+  }),
+);
 
 /** Covers the bold weight's wider punctuation, and rounding to pixels. */
 const SLACK = 1.03;
 
 export function emWidth(text: string): number {
   let width = 0;
-  for (const character of text) width += OTHERS[character] ?? FIGURE;
+  for (const character of text) width += OTHERS.get(character) ?? FIGURE;
   return width;
 }
 
