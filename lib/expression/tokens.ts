@@ -14,6 +14,7 @@ export const DIGITS = '0123456789ABCDEF';
 export const VALUE_PATTERN = String.raw`-?\d+(?:\.\d+)?(?:e[+-]\d{1,4})?`;
 
 const TOKEN = new RegExp(String.raw`\[${VALUE_PATTERN}\]|[^]`, 'g');
+const ITEM = new RegExp(`[${DIGITS}.]+|${TOKEN.source}`, 'g');
 
 export const tokenize = memoizeLast((input: string): Tokens => input.match(TOKEN) ?? []);
 
@@ -21,7 +22,8 @@ export const toPiece = (value: string): Token => `[${value}]`;
 export const pieceValue = (piece: Token): string => piece.slice(1, -1);
 
 export const isPiece = (token?: Token): boolean => token !== undefined && token.length > 1;
-export const isDigit = (token?: Token): boolean => token?.length === 1 && DIGITS.includes(token);
+export const isDigit = (token: Token = ''): boolean =>
+  (token >= '0' && token <= '9') || (token >= 'A' && token <= 'F');
 export const isNumberPart = (token?: Token): boolean => token === '.' || isDigit(token);
 export const isOperator = (token?: Token): token is Operator =>
   token === '+' || token === '−' || token === '×' || token === '÷';
@@ -61,14 +63,7 @@ export function countBrackets(tokens: Tokens): { open: number; stray: number } {
 }
 
 /** Joins each typed number's characters into one item, and leaves the other tokens as they are. */
-export function toItems(tokens: Tokens): string[] {
-  const items: string[] = [];
-  tokens.forEach((token, index) => {
-    if (isNumberPart(token) && isNumberPart(tokens[index - 1])) items[items.length - 1] += token;
-    else items.push(token);
-  });
-  return items;
-}
+export const toItems = (tokens: Tokens): string[] => tokens.join('').match(ITEM) ?? [];
 
 /** Whether an item from `toItems` is a typed number. */
 export const isNumber = (item: string): boolean => isNumberPart(item[0]);
