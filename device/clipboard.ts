@@ -4,5 +4,5 @@ import * as Clipboard from 'expo-clipboard';
 export const writeClipboard = (text: string): Promise<boolean> =>
   Clipboard.setStringAsync(text).catch(() => false);
 
-/** Null if the system refuses. */
-export const readClipboard = (): Promise<string | null> => Clipboard.getStringAsync().catch(() => null);
+/** Empty if the system refuses, as iOS itself reports it. */
+export const readClipboard = (): Promise<string> => Clipboard.getStringAsync().catch(() => '');

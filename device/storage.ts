@@ -18,7 +18,7 @@ export const RECORD_VERSIONS = {
 
 export type RecordName = keyof typeof RECORD_VERSIONS;
 
-const keyOf = (name: RecordName): string => `saysum:${name}`;
+export const keyOf = (name: RecordName): string => `saysum:${name}`;
 
 /** Undefined if the record is absent, damaged or of another version. Rejects if storage fails. */
 export async function readRecord<T>(

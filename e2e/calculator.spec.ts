@@ -122,3 +122,14 @@ test('a failed = shakes the display, or outlines it under reduced motion', async
   await app.type('=');
   await expect.poll(moves).toBeGreaterThan(1);
 });
+
+test('two windows share one history', async ({ app, page, context }) => {
+  const other = await context.newPage();
+  await other.goto(page.url());
+  await other.getByRole('main').waitFor();
+  await app.type('1 + 1 =');
+  await expect(other.getByTestId('history-entry')).toHaveCount(1);
+  await other.keyboard.type('9+9=');
+  await expect(app.id('history-entry')).toHaveText(['9+9 = 18', '1+1 = 2']);
+  await expectLines(app, '1+1=', '2');
+});

@@ -86,3 +86,25 @@ test('the keyboard serves the active tab, and leaves sheets and fields alone', a
   await expect(expression(app)).toHaveText('1');
   await expect(app.id('calculator-key-1')).toBeHidden();
 });
+
+test('Enter evaluates after a start on Settings, and a character that is no key is refused aloud', async ({
+  app,
+  page,
+}) => {
+  await app.open('/settings');
+  await app.id('tab-calculator').click();
+  await expect(app.id('calculator-key-1')).toBeVisible();
+  await page.keyboard.type('2^');
+  await expect(app.id('toast')).toHaveText('“^” is not a key here');
+  await page.keyboard.press('Enter');
+  await expect(expression(app)).toHaveText('2=');
+});
+
+test('Enter picks a search’s only match, and Back closes a sheet with its tab', async ({ app, page }) => {
+  await app.tap('tab-currency', 'currency-flag-TWD');
+  await app.id('picker-search').fill('eur');
+  await page.keyboard.press('Enter');
+  await app.tap('currency-flag-EUR');
+  await page.goBack();
+  await expect(app.id('picker-search')).toHaveCount(0);
+});

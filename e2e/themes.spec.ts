@@ -32,3 +32,9 @@ test('opening the picker changes no colour', async ({ app }) => {
   await app.tap('sheet-close');
   await expect(app.id('palette-displayText')).toHaveValue('#0B1120');
 });
+
+test('one tap on Reset works while a field is being edited', async ({ app }) => {
+  await app.id('palette-background').fill('000');
+  await app.id('palette-reset').click();
+  await expect(app.id('palette-background')).toHaveValue('#F0F4F8');
+});

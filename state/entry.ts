@@ -40,6 +40,7 @@ export interface Entry {
   edit(change: (line: Line, notation: Notation) => Edit): void;
   press(key: Key): void;
   moveTo(position: number): void;
+  refuse(message: string): void;
   paste(text: string): void;
   pasteClipboard(): Promise<void>;
   copy(): void;
@@ -72,11 +73,12 @@ export function createEntry<T extends Line>(tab: Tab<T>): Entry {
     },
     press: (key) => entry.edit((line, notation) => press(line, key, notation)),
     moveTo: (position) => entry.edit((line) => moveTo(line, position)),
+    refuse: (message) => entry.edit((line) => refuse(line, refusal(message))),
     paste: (text) => entry.edit((line, notation) => paste(line, text, notation)),
     async pasteClipboard() {
       const text = await readClipboard();
-      if (text !== null) entry.paste(text);
-      else entry.edit((line) => refuse(line, refusal('Allow access to the clipboard to paste')));
+      if (text) entry.paste(text);
+      else entry.refuse('The clipboard is empty, or access to it was not allowed');
     },
     copy: () => void copy(tab.plain(record.getState())),
     speak(inOtherMode) {

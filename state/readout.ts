@@ -78,7 +78,11 @@ export function readEdit(event: EditEvent, notation: Notation, result: Script): 
         : undefined;
 
   if (outcome) announce(outcome(styleOf(setting)), LANGUAGES[setting.language].tag);
-  if (isScreenReaderRunning()) return;
+  if (isScreenReaderRunning()) {
+    // It has just named the key, so a refusal with no toast would sound accepted.
+    if (event.type === 'refused' && !event.message) say((style) => eventWords(style, event, notation));
+    return;
+  }
 
   if (outcome && onResults) {
     const isResult = event.type === 'result';

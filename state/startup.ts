@@ -1,8 +1,10 @@
 import { createStore } from 'zustand';
 import { watchForeground } from '@/device/appState';
 import { watchConnection } from '@/device/network';
+import { watchOtherWindows } from '@/device/otherWindows';
 import { watchScreenReader } from '@/device/screenReader';
-import type { RecordName } from '@/device/storage';
+import { speaker } from '@/device/speech/speaker';
+import { keyOf, type RecordName } from '@/device/storage';
 import { base } from './base';
 import { calculator } from './calculator';
 import { currency } from './currency';
@@ -40,12 +42,35 @@ export async function loadRecords(): Promise<void> {
   recordsLoaded.setState(true);
 }
 
+/** Browser windows share these. Each keeps its own expressions. */
+const SHARED: readonly RecordName[] = [
+  'history',
+  'voice',
+  'voiceToggle',
+  'voiceNotice',
+  'rates',
+  'theme',
+  'settings',
+];
+
+/** Takes in another window's change, which this one's next write would otherwise erase. */
+function followRecord(key: string | null): void {
+  const name = SHARED.find((shared) => keyOf(shared) === key);
+  if (name) void RECORDS[name].load();
+}
+
+function onReturn(): void {
+  refreshStaleRates();
+  speaker.refreshVoices();
+}
+
 /** Starts what runs beside the screens. Returns how to stop. */
 export function startServices(): () => void {
   const stops = [
     watchScreenReader(),
     watchConnection(reportConnection),
-    watchForeground((inFront) => (inFront ? refreshStaleRates() : hush())),
+    watchForeground((inFront) => (inFront ? onReturn() : hush())),
+    watchOtherWindows(followRecord),
   ];
   warmUp();
   const timer = setTimeout(refreshStaleRates, AFTER_START_MS);

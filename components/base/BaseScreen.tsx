@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { SpeakButton } from '@/components/display/DisplayButtons';
 import { DisplayCard } from '@/components/display/DisplayCard';
 import { ExpressionLine } from '@/components/display/ExpressionLine';
-import { LiveText } from '@/components/display/LiveText';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { BASE_KEYS } from '@/components/keypad/layouts';
 import { Choices } from '@/components/ui/Choices';
 import { Label } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { SPACE } from '@/constants/tokens';
 import { RADIXES } from '@/lib/expression/notation';
 import { RADIX_NAME } from '@/lib/radix';
@@ -49,17 +49,26 @@ function BaseChoice(): ReactNode {
   );
 }
 
+function Note(): ReactNode {
+  const { colours } = useTheme();
+  const note = useStore(base, noteOn);
+  useAnnouncement(note);
+  return (
+    <NoteText testID="base-note" aria-live="polite" $size={12} $colour={colours.display.text}>
+      {note}
+    </NoteText>
+  );
+}
+
 function Input(): ReactNode {
-  const { colours, sizes } = useTheme();
+  const { sizes } = useTheme();
   return (
     <InputCard>
       <SpeakButton tab="base" entry={baseEntry} />
       <Lines>
         <ExpressionLine tab="base" entry={baseEntry} size={Math.round(sizes.row * 0.5 * sizes.fontScale)} />
       </Lines>
-      <NoteText testID="base-note" aria-live="polite" $size={12} $colour={colours.display.text}>
-        <LiveText store={base} select={noteOn} />
-      </NoteText>
+      <Note />
     </InputCard>
   );
 }

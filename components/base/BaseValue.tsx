@@ -41,8 +41,9 @@ export function BaseValue({ radix }: { radix: Radix }): ReactNode {
   const leastSize = LEAST_SIZE * sizes.fontScale;
 
   if (runs === 0) {
-    const size = Math.round((9 + sizes.row / 4) * sizes.fontScale);
-    return <Value testID={testID} store={base} select={textOf} size={size} leastSize={leastSize} />;
+    return (
+      <Value testID={testID} store={base} select={textOf} size={sizes.rowFigure} leastSize={leastSize} />
+    );
   }
   return (
     <ScrollView

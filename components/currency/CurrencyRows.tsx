@@ -85,7 +85,7 @@ export function SecondaryRow(props: Props): ReactNode {
           testID={`currency-value-${code}`}
           store={currency}
           select={select}
-          size={Math.round((12 + sizes.row / 4) * sizes.fontScale)}
+          size={sizes.rowFigure}
           colour={colours.accentText}
         />
       </Amount>

@@ -24,7 +24,7 @@ const Credit = styled(Link)`
 `;
 
 const Underlined = styled(Label)`
-  text-decoration: underline;
+  text-decoration-line: underline;
 `;
 
 /** How old the rates are, or that there are none. */

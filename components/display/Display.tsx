@@ -3,7 +3,7 @@ import { Animated } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Fill, Row } from '@/components/ui/layout';
 import { Label } from '@/components/ui/text';
-import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import { SPACE, TOUCH } from '@/constants/tokens';
 import type { Entry } from '@/state/entry';
 import { SpeakButton } from './DisplayButtons';
 import { DisplayCard } from './DisplayCard';
@@ -35,7 +35,7 @@ const Outline = styled.View`
   bottom: 0;
   left: 0;
   border: 4px solid ${({ theme }) => theme.colours.danger};
-  border-radius: ${({ theme }) => (theme.sizes.roomy ? RADIUS.xl : RADIUS.lg)}px;
+  border-radius: ${({ theme }) => theme.sizes.displayRadius}px;
   pointer-events: none;
 `;
 

@@ -2,7 +2,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { RADIUS } from '@/constants/tokens';
 
 const START = { x: 0, y: 0 };
 const END = { x: 1, y: 1 };
@@ -10,7 +9,7 @@ const END = { x: 1, y: 1 };
 /** The gradient ground of every display. */
 export function DisplayCard({ style, ...rest }: ViewProps): ReactNode {
   const { colours, sizes } = useTheme();
-  const shape = { borderRadius: sizes.roomy ? RADIUS.xl : RADIUS.lg, overflow: 'hidden' } as const;
+  const shape = { borderRadius: sizes.displayRadius, overflow: 'hidden' } as const;
   return (
     <LinearGradient
       colors={colours.display.gradient}

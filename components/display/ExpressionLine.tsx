@@ -44,7 +44,7 @@ export function ExpressionLine({ tab, entry, size }: Props): ReactNode {
 
   function moveCursor({ nativeEvent: { pageX } }: GestureResponderEvent): void {
     const box = text.current?.getBoundingClientRect();
-    // The keyboard and screen readers press with no position, which means the end.
+    // The keyboard and TalkBack press with no position, which means the end.
     const fraction = pageX && box?.width ? (pageX - box.left) / box.width : 1;
     entry.moveTo(positionAt(entry.record.getState(), entry.notation(), fraction));
   }
@@ -66,6 +66,8 @@ export function ExpressionLine({ tab, entry, size }: Props): ReactNode {
         accessibilityHint="Edits the expression"
         style={styles.target}
         onPress={moveCursor}
+        // Without this, VoiceOver would touch the middle of the line.
+        onAccessibilityTap={() => entry.moveTo(Infinity)}
         second={{ label: 'Paste', run: entry.pasteClipboard }}
       >
         <View ref={text} collapsable={false} style={styles.line}>

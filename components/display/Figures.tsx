@@ -3,8 +3,14 @@ import { StyleSheet, Text } from 'react-native';
 import { FONT } from '@/constants/tokens';
 
 const styles = StyleSheet.create({
-  medium: { fontFamily: FONT.medium, fontVariant: ['tabular-nums'], textAlign: 'right' },
-  bold: { fontFamily: FONT.bold, fontVariant: ['tabular-nums'], textAlign: 'right' },
+  // Android's font padding would make a line taller than its row.
+  figures: {
+    fontFamily: FONT.medium,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'right',
+    includeFontPadding: false,
+  },
+  bold: { fontFamily: FONT.bold },
 });
 
 interface Props {
@@ -24,7 +30,7 @@ export function Figures({ size, colour, bold, testID, children }: Props): ReactN
     <Text
       testID={testID}
       allowFontScaling={false}
-      style={[bold ? styles.bold : styles.medium, { fontSize: size, color: colour }]}
+      style={[styles.figures, bold && styles.bold, { fontSize: size, color: colour }]}
     >
       {children}
     </Text>

@@ -27,7 +27,6 @@ const Dot = styled.View`
 const Unseen = styled.View`
   height: 1px;
   overflow: hidden;
-  opacity: 0;
 `;
 
 /** On a short screen only a screen reader finds the title. */

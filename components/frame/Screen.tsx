@@ -1,6 +1,6 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Themed } from '@/components/theme/Themed';
@@ -29,14 +29,18 @@ const CIRCLES = [
 ];
 
 /** The frame of every tab: its theme, backdrop and header. */
-export function Screen({ tab, children, ...rest }: ViewProps & { tab: TabName }): ReactNode {
+export function Screen({ tab, children }: { tab: TabName; children: ReactNode }): ReactNode {
   const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   useFocusEffect(useCallback(() => hush, []));
 
   return (
     <Themed tab={tab}>
-      <Page role="main" $shown={isFocused} style={{ paddingLeft: left, paddingRight: right }} {...rest}>
+      <Page
+        role="main"
+        $shown={isFocused || Platform.OS !== 'web'}
+        style={{ paddingLeft: left, paddingRight: right }}
+      >
         {CIRCLES.map((place) => (
           <Circle key={place.top} style={place} />
         ))}

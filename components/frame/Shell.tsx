@@ -4,11 +4,14 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { appTouchHandlers } from '@/components/keypad/input';
 import { preloadLaterScreens } from '@/components/laterScreens';
 import { Themed } from '@/components/theme/Themed';
 import { useAppFonts } from '@/components/theme/useAppFonts';
+import { Fill } from '@/components/ui/layout';
 import { TAB_NAMES, TABS } from '@/constants/tabs';
 import { AFTER_START_MS, loadRecords, recordsLoaded, startServices } from '@/state/startup';
+import { SystemBars } from './SystemBars';
 import { TabBar } from './TabBar';
 import { Toasts } from './Toasts';
 
@@ -30,7 +33,8 @@ function RunningApp(): ReactNode {
   }, []);
 
   return (
-    <>
+    <Fill {...appTouchHandlers}>
+      <SystemBars />
       <Tabs
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colours.page } }}
@@ -40,7 +44,7 @@ function RunningApp(): ReactNode {
         ))}
       </Tabs>
       <Toasts />
-    </>
+    </Fill>
   );
 }
 

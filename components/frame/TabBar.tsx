@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Themed } from '@/components/theme/Themed';
 import { Icon } from '@/components/ui/Icon';
@@ -33,12 +33,18 @@ const Target = styled(Tap)`
   justify-content: center;
 `;
 
+/** iOS has no role for a tab: there it is a button in a tab bar. */
 function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNode {
   const { colours } = useTheme();
   const { title, href, icon } = TABS[name];
   const colour = selected ? colours.accentText : colours.muted;
   return (
-    <Target testID={`tab-${name}`} role="tab" aria-selected={selected} onPress={() => router.navigate(href)}>
+    <Target
+      testID={`tab-${name}`}
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-selected={selected}
+      onPress={() => router.navigate(href)}
+    >
       <Icon name={selected ? icon : `${icon}-outline`} colour={colour} size={22} />
       <Body $size={11} $bold={selected} $colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1}>
         {title}
@@ -47,23 +53,18 @@ function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNod
   );
 }
 
-function ThemedStatusBar(): ReactNode {
-  return <StatusBar style={useTheme().colours.isDark ? 'light' : 'dark'} />;
-}
-
-/** What every tab shares: the ad slot, the tabs, and the status bar's shade. */
+/** The tabs, under the strip that holds the ad slot. */
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const active =
     TAB_NAMES.find((name) => TABS[name].route === state.routes[state.index]?.name) ?? 'calculator';
   return (
     <Themed tab={active}>
-      <ThemedStatusBar />
       <Ground>
         <AdSlot>
           <AdPlaceholder />
         </AdSlot>
         <Bar role="navigation" style={{ paddingBottom: insets.bottom }}>
-          <TabList role="tablist">
+          <TabList {...(Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' })}>
             {TAB_NAMES.map((name) => (
               <Tab key={name} name={name} selected={name === active} />
             ))}

@@ -1,9 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import styled, { useTheme } from 'styled-components/native';
 import { Label } from '@/components/ui/text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/tokens';
 
 const Bubble = styled.View`
@@ -18,9 +18,7 @@ const Bubble = styled.View`
 
 function Message({ text }: { text: string }): ReactNode {
   const { colours } = useTheme();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return (
     <Bubble testID="toast" role="alert">
       <Label $size={14} $colour={colours.page}>

@@ -1,11 +1,10 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Screen } from '@/components/frame/Screen';
 import { centred } from '@/components/ui/layout';
 import type { TabName } from '@/constants/tabs';
 import type { Entry } from '@/state/entry';
-import { listenToKeyboard } from './hardwareKeyboard';
 import { createKeypadInput } from './input';
 import { Keypad } from './Keypad';
 import type { Layout } from './layouts';
@@ -27,11 +26,10 @@ interface Props {
 
 export function KeypadScreen({ tab, entry, layout, children }: Props): ReactNode {
   const input = useMemo(() => createKeypadInput(entry, layout), [entry, layout]);
-  useFocusEffect(useCallback(() => listenToKeyboard(entry), [entry]));
-  useFocusEffect(useCallback(() => input.liftAll, [input]));
+  useFocusEffect(input.listen);
 
   return (
-    <Screen tab={tab} {...input.screen}>
+    <Screen tab={tab}>
       <Column>
         {children}
         <Keypad tab={tab} entry={entry} layout={layout} input={input} />

@@ -1,6 +1,79 @@
+import type { Key } from '@/lib/expression/line';
 import type { Entry } from '@/state/entry';
 
-/** Types into an entry from a hardware keyboard, on the web alone. Returns how to stop. */
-export function listenToKeyboard(_entry: Entry): () => void {
-  return () => {};
+const NAMED_KEYS: Record<string, Key> = {
+  '-': '−',
+  '*': '×',
+  X: '×',
+  '/': '÷',
+  ENTER: '=',
+  BACKSPACE: 'backspace',
+  ESCAPE: 'clear',
+  ARROWLEFT: 'left',
+  ARROWRIGHT: 'right',
+};
+
+function keyOf(event: KeyboardEvent, isInteger: boolean): Key | undefined {
+  // Some layouts put a comma on the number pad's point.
+  const typed =
+    event.code === 'NumpadDecimal' && event.key === ',' ? '.' : event.key.normalize('NFKC').toUpperCase();
+  const key = NAMED_KEYS[typed] ?? (/^[\d.+−×÷()%=A-F]$/.test(typed) ? (typed as Key) : undefined);
+  return key && (isInteger ? key === '=' : /^[A-F]$/.test(key)) ? undefined : key;
+}
+
+const isOthersBusiness = ({ target }: Event): boolean =>
+  target instanceof HTMLInputElement ||
+  target instanceof HTMLTextAreaElement ||
+  document.querySelector('[aria-modal="true"]') !== null;
+
+/** Types into an entry from a browser's keyboard. Returns how to stop. */
+export function listenToKeyboard(entry: Entry): () => void {
+  // Controls that hold the focus only because they were used: the tab's own button, and those
+  // clicked since the last Tab. On them, Enter still means `=`.
+  let clicked = new WeakSet<Element>([document.activeElement ?? document.body]);
+
+  function onPointerDown({ target }: PointerEvent): void {
+    const control = target instanceof Element && target.closest('button, [tabindex]');
+    if (control) clicked.add(control);
+  }
+
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key === 'Tab') clicked = new WeakSet();
+    if (event.isComposing || isOthersBusiness(event)) return;
+
+    if ((event.ctrlKey || event.metaKey || event.altKey) && !event.getModifierState('AltGraph')) {
+      const isCopy = event.key.toLowerCase() === 'c' && !event.altKey && !event.shiftKey;
+      if (isCopy && !document.getSelection()?.toString()) entry.copy();
+      return;
+    }
+
+    const focused = document.activeElement;
+    const isChosenFocus = focused !== null && focused !== document.body && !clicked.has(focused);
+    if (event.key === 'Enter' && (isChosenFocus || event.shiftKey)) return;
+
+    const key = keyOf(event, entry.notation().integer);
+    if (!key && event.key !== 'Enter') {
+      // Dropped in silence, the comma of 1,5 or the caret of 2^3 would leave another number.
+      if (/^[^\s=]$/.test(event.key)) entry.refuse(`“${event.key}” is not a key here`);
+      return;
+    }
+    event.preventDefault();
+    event.stopPropagation();
+    if (key) entry.press(key);
+    // Typing would otherwise draw a focus ring on the control that was last clicked.
+    if (!isChosenFocus && focused !== document.body && focused instanceof HTMLElement) focused.blur();
+  }
+
+  function onPaste(event: ClipboardEvent): void {
+    if (isOthersBusiness(event)) return;
+    event.preventDefault();
+    entry.paste(event.clipboardData?.getData('text/plain') ?? '');
+  }
+
+  const listening = new AbortController();
+  const options = { capture: true, signal: listening.signal };
+  window.addEventListener('pointerdown', onPointerDown, options);
+  window.addEventListener('keydown', onKeyDown, options);
+  window.addEventListener('paste', onPaste, options);
+  return () => listening.abort();
 }

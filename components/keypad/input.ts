@@ -1,46 +1,60 @@
-import type { View, ViewProps } from 'react-native';
 import type { Ref } from 'react';
+import type { NativeTouchEvent, View, ViewProps } from 'react-native';
 import type { PadKey } from '@/lib/expression/line';
 import type { Entry } from '@/state/entry';
-import { createFingers } from './fingers';
+import { createFingers, type Fingers } from './fingers';
 import { keyAt, type Layout } from './layouts';
 
 type Bindings = ViewProps & { ref?: Ref<View> };
 
-/** The props that connect a screen, its keypad and each key to the platform's events. */
+/** Connects a keypad and each of its keys to the platform's events. */
 export interface KeypadInput {
-  screen: ViewProps;
   pad: Bindings;
   key(key: PadKey): Bindings;
-  liftAll(): void;
+  /** Takes the user's input, while this keypad's tab is in front. Returns how to stop. */
+  listen(): () => void;
 }
+
+let inFront: { fingers: Fingers; land(touches: NativeTouchEvent[]): void } | undefined;
+
+const lift: ViewProps['onTouchEnd'] = ({ nativeEvent }) => {
+  for (const { identifier } of nativeEvent.changedTouches) inFront?.fingers.up(identifier);
+};
+
+/**
+ * For a view around the whole app. Android sends a second finger to whichever view the first one
+ * landed on, key or not, so such a finger's key is found by where it is.
+ */
+export const appTouchHandlers: ViewProps = {
+  onTouchStart({ nativeEvent: { touches, changedTouches } }) {
+    if (touches.length > 1) inFront?.land(changedTouches);
+  },
+  onTouchEnd: lift,
+  onTouchCancel: lift,
+};
 
 export function createKeypadInput(entry: Entry, layout: Layout): KeypadInput {
   const fingers = createFingers(entry, (view, opacity) => view.setNativeProps({ opacity }));
   let pad: View | null = null;
 
-  const lift: ViewProps['onTouchEnd'] = ({ nativeEvent }) => {
-    for (const { identifier } of nativeEvent.changedTouches) fingers.up(identifier);
-  };
+  function land(touches: NativeTouchEvent[]): void {
+    pad?.measure((_x, _y, width, height, left, top) => {
+      for (const { identifier, pageX, pageY } of touches) {
+        const key = keyAt(layout, (pageX - left) / width, (pageY - top) / height);
+        if (key) fingers.down(identifier, key);
+      }
+    });
+  }
 
   return {
-    liftAll: fingers.liftAll,
-    pad: { collapsable: false, ref: (view) => void (pad = view) },
-    screen: {
-      // Android sends a second finger to whichever view the first one landed on, key or not.
-      // So the screen finds such a finger's key by where it is.
-      onTouchStart({ nativeEvent: { touches, changedTouches } }) {
-        if (touches.length < 2) return;
-        pad?.measure((_x, _y, width, height, left, top) => {
-          for (const { identifier, pageX, pageY } of changedTouches) {
-            const key = keyAt(layout, (pageX - left) / width, (pageY - top) / height);
-            if (key) fingers.down(identifier, key);
-          }
-        });
-      },
-      onTouchEnd: lift,
-      onTouchCancel: lift,
+    listen() {
+      inFront = { fingers, land };
+      return () => {
+        fingers.liftAll();
+        if (inFront?.fingers === fingers) inFront = undefined;
+      };
     },
+    pad: { collapsable: false, ref: (view) => void (pad = view) },
     key: (key) => ({
       ref: (view) => fingers.attach(key, view),
       // Half the widest gap between keys, so that no touch falls between two.

@@ -1,11 +1,15 @@
 import type { MouseEvent } from 'react';
-import type { PointerEvent, ViewStyle } from 'react-native';
+import type { PointerEvent, ViewProps, ViewStyle } from 'react-native';
 import type { Entry } from '@/state/entry';
 import { createFingers } from './fingers';
+import { listenToKeyboard } from './hardwareKeyboard';
 import type { KeypadInput } from './input';
 
 /** No scroll, zoom or selection may take a touch away from a key. */
 const PAD_STYLE = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
+
+/** A browser sends each pointer to the key under it. */
+export const appTouchHandlers: ViewProps = {};
 
 export function createKeypadInput(entry: Entry): KeypadInput {
   const fingers = createFingers(entry, (view, opacity) => {
@@ -16,8 +20,13 @@ export function createKeypadInput(entry: Entry): KeypadInput {
   let clickIsDue = false;
 
   return {
-    liftAll: fingers.liftAll,
-    screen: {},
+    listen() {
+      const stopKeyboard = listenToKeyboard(entry);
+      return () => {
+        stopKeyboard();
+        fingers.liftAll();
+      };
+    },
     pad: { style: PAD_STYLE },
     key: (key) => ({
       ref: (view) => fingers.attach(key, view),

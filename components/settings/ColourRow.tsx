@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Field } from '@/components/ui/Field';
 import { Fill, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { Tap } from '@/components/ui/Tap';
 import { Body } from '@/components/ui/text';
 import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
@@ -74,9 +75,10 @@ export function ColourRow({ field, colour }: { field: PaletteField; colour: stri
         />
       </Row>
       {draft?.refused && (
-        <Body role="alert" $size={13} $tone="danger">
-          {`“${draft.text.slice(0, 24)}” is not a hex colour. Use 3 or 6 digits, such as #F00 or #FF0000.`}
-        </Body>
+        <Notice
+          tone="danger"
+          text={`“${draft.text.slice(0, 24)}” is not a hex colour. Use 3 or 6 digits, such as #F00 or #FF0000.`}
+        />
       )}
       {picking && <ColourSheet field={field} title={title} onClose={() => setPicking(false)} />}
     </>

@@ -14,7 +14,7 @@ const Page = styled(Card)`
   background-color: ${({ theme }) => theme.colours.page};
 `;
 
-const Screen = styled(DisplayCard)`
+const SampleDisplay = styled(DisplayCard)`
   padding: ${SPACE.sm}px ${SPACE.lg}px;
   align-items: flex-end;
 `;
@@ -30,11 +30,11 @@ export function PalettePreview({ palette }: { palette: Palette }): ReactNode {
   return (
     <Themed tab="calculator" setting={{ mode: 'custom', custom: palette }}>
       <Page testID="palette-preview" accessible role="img" aria-label="Preview of the palette">
-        <Screen>
+        <SampleDisplay>
           <Label $size={24} $bold $colour={palette.displayText} aria-hidden>
             1,234.5
           </Label>
-        </Screen>
+        </SampleDisplay>
         <Keys>
           {(['7', '8', '×', '='] as const).map((key) => (
             <KeyCap key={key} name={key} />

@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { TOUCH } from '@/constants/tokens';
 import { RATE } from '@/state/voice';
@@ -9,22 +10,36 @@ export interface RateSliderProps {
   onChange(rate: number): void;
 }
 
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A screen reader adjusts the view around the slider, since VoiceOver cannot adjust the library's own. */
 export function RateSlider({ rate, onChange }: RateSliderProps): ReactNode {
   const { colours } = useTheme();
   return (
-    <Slider
+    <View
       testID="setting-rate"
-      accessibilityLabel="Speed"
-      accessibilityValue={{ text: `${rate} times` }}
-      style={{ height: TOUCH }}
-      minimumValue={RATE.least}
-      maximumValue={RATE.most}
-      step={RATE.step}
-      value={rate}
-      onValueChange={onChange}
-      minimumTrackTintColor={colours.accentText}
-      maximumTrackTintColor={colours.muted}
-      thumbTintColor={colours.accentText}
-    />
+      accessible
+      accessibilityRole="adjustable"
+      aria-label="Speed"
+      aria-valuetext={`${rate} times`}
+      accessibilityActions={ADJUSTMENTS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+        onChange(rate + (actionName === 'increment' ? RATE.step : -RATE.step))
+      }
+    >
+      <Slider
+        testID="setting-rate-track"
+        importantForAccessibility="no-hide-descendants"
+        style={{ height: TOUCH }}
+        minimumValue={RATE.least}
+        maximumValue={RATE.most}
+        step={RATE.step}
+        value={rate}
+        onValueChange={onChange}
+        minimumTrackTintColor={colours.accentText}
+        maximumTrackTintColor={colours.muted}
+        thumbTintColor={colours.accentText}
+      />
+    </View>
   );
 }

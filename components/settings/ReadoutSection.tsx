@@ -8,7 +8,7 @@ import { LANGUAGE_CODES, LANGUAGES } from '@/lib/readout/languages';
 import { MODES } from '@/lib/readout/style';
 import { changeVoice, SAMPLE, sampleScript, say, styleOf } from '@/state/readout';
 import { feel } from '@/state/settings';
-import { voice } from '@/state/voice';
+import { RATE, voice } from '@/state/voice';
 import { RateSlider } from './RateSlider';
 import { ActionRow, Block, Section, SettingRow, SwitchRow } from './rows';
 
@@ -16,7 +16,7 @@ const MODE_NAMES = { fluent: 'Fluent', char: 'By character' };
 
 function changeRate(position: number): void {
   // A native slider reports its steps as floats, such as 1.2000000476837158.
-  const rate = Number(position.toFixed(1));
+  const rate = Math.max(RATE.least, Math.min(Number(position.toFixed(1)), RATE.most));
   if (rate === voice.getState().rate) return;
   changeVoice({ rate });
   feel('touch');

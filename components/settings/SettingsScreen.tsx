@@ -48,7 +48,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen tab="settings">
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView>
           <Column>
             <ThemeSection />
             <ReadoutSection />

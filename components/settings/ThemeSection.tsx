@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
+import { Fill, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/Notice';
 import { Body } from '@/components/ui/text';
 import { PALETTE_FIELDS, THEME_MODES, type Palette } from '@/lib/theme/palette';
 import { isReadable } from '@/lib/theme/shades';
@@ -21,24 +23,32 @@ function PaletteEditor({ palette }: { palette: Palette }): ReactNode {
   const [resets, setResets] = useState(0);
   return (
     <Block>
+      {/* Above the notices, which would move it from under a finger as a field lost focus. */}
+      <Row>
+        <Fill>
+          <Body $bold>Your colours</Body>
+        </Fill>
+        <Button
+          testID="palette-reset"
+          icon="refresh"
+          label="Reset"
+          onPress={() => {
+            resetPalette();
+            setResets(resets + 1);
+          }}
+        />
+      </Row>
       <PalettePreview palette={palette} />
       {!isReadable(palette.displayText, palette.background) && (
-        <Body testID="palette-warning" role="alert" $size={13} $tone="warning">
-          The display text is hard to read on this background.
-        </Body>
+        <Notice
+          testID="palette-warning"
+          tone="warning"
+          text="The display text is hard to read on this background."
+        />
       )}
       {PALETTE_FIELDS.map((field) => (
         <ColourRow key={`${field}${resets}`} field={field} colour={palette[field]} />
       ))}
-      <Button
-        testID="palette-reset"
-        icon="refresh"
-        label="Reset"
-        onPress={() => {
-          resetPalette();
-          setResets(resets + 1);
-        }}
-      />
     </Block>
   );
 }

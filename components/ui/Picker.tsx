@@ -30,6 +30,11 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
   const [query, setQuery] = useState('');
   const found = options.filter(({ label, name }) => matchesQuery(`${label} ${name}`, query));
 
+  function choose(id: T): void {
+    onChoose(id);
+    onClose();
+  }
+
   return (
     <Sheet tall title={title} onClose={onClose}>
       <Field
@@ -39,6 +44,7 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
         autoCapitalize="none"
         enterKeyHint="search"
         onChangeText={setQuery}
+        onSubmitEditing={() => found.length === 1 && found[0] && choose(found[0].id)}
       />
       <ScrollView keyboardShouldPersistTaps="handled">
         {found.length === 0 ? (
@@ -53,10 +59,7 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
                 aria-checked={id === chosen}
                 $first={index === 0}
                 $chosen={id === chosen}
-                onPress={() => {
-                  onChoose(id);
-                  onClose();
-                }}
+                onPress={() => choose(id)}
               >
                 {flag && (
                   <Label $size={22} aria-hidden>

@@ -1,4 +1,5 @@
-import { useRef, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Modal, Platform, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -44,7 +45,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Touches bubble through React's tree, where the keypad's screen lies under the sheet. */
+/** Touches bubble through React's tree, to the handlers of the keypad under the sheet. */
 const keepInside = (event: GestureResponderEvent): void => event.stopPropagation();
 
 /** A bottom sheet, open for as long as it is mounted. */
@@ -52,6 +53,12 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   // The finger that opened the sheet by a long press can lift off the scrim, which is no tap on it.
   const scrimPressed = useRef(false);
+  // A browser's Back button can change the tab under an open sheet.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
+
   return (
     <Modal
       transparent

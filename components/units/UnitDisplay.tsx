@@ -5,7 +5,7 @@ import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons'
 import { Picker } from '@/components/ui/Picker';
 import { UNITS } from '@/constants/units';
 import { unitsOf } from '@/lib/units';
-import { swapUnits, textInUnit, units, unitsEntry } from '@/state/units';
+import { plainInUnit, swapUnits, textInUnit, units, unitsEntry } from '@/state/units';
 
 const SIDES = {
   fromUnit: { testID: 'units-from', title: 'Convert from' },
@@ -41,6 +41,7 @@ function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
 export function UnitDisplay(): ReactNode {
   const from = useStore(units, (state) => state.fromUnit);
   const to = useStore(units, (state) => state.toUnit);
+  const hasValue = useStore(units, (state) => plainInUnit(state.toUnit, state) !== undefined);
   return (
     <Display
       tab="units"
@@ -53,7 +54,7 @@ export function UnitDisplay(): ReactNode {
         </>
       }
       result={{ testID: 'units-result', store: units, select: (state) => textInUnit(state.toUnit, state) }}
-      suffixes={[UNITS[from].label, UNITS[to].label]}
+      suffixes={[UNITS[from].label, hasValue ? UNITS[to].label : '']}
     />
   );
 }

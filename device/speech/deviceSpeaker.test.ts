@@ -141,3 +141,12 @@ test('a long text is split at pauses, and its words are still placed in the whol
   secondOptions.onBoundary({ charIndex: 5 });
   expect([onWord.mock.calls, onDone.mock.calls]).toEqual([[[text, first.length + 1, LANGUAGES.en]], []]);
 });
+
+test('a voice that was added while the app was away is used', async () => {
+  await startWith(async () => voices('en-US'));
+  Speech.getAvailableVoicesAsync.mockResolvedValue(voices('en-US', 'zh-TW'));
+  speaker.refreshVoices();
+  speaker.speak(...CHINESE);
+  await wait(10);
+  expect(lastSpoken().text).toBe('五');
+});

@@ -10,6 +10,8 @@ import { createVoiceList } from './voiceList';
 /** Android refuses a text of about 4,000 characters. */
 const MAX_TEXT_LENGTH = 3900;
 
+const stopEngine = (): Promise<void> => Speech.stop().catch(() => {});
+
 /** On iOS a rate of 2 is the engine's maximum, far above double speed. */
 const engineRate = (rate: number): number => (Platform.OS === 'ios' && rate > 1 ? 1 + (rate - 1) / 4 : rate);
 
@@ -38,7 +40,7 @@ export function createDeviceSpeaker(): Speaker {
     const listed = list.load();
     if (Platform.OS === 'android') await listed;
     if (turn !== newest) return;
-    await Speech.stop().catch(() => {});
+    await stopEngine();
     if (turn !== newest) return;
 
     const wanted = Object.values(LANGUAGES).find(({ tag }) => tag === utterance.language) ?? LANGUAGES.en;
@@ -70,8 +72,9 @@ export function createDeviceSpeaker(): Speaker {
       // Even a stop would start Android's engine, which a user who never listens does not need.
       if (newest === 0) return;
       newest++;
-      Speech.stop().catch(() => {});
+      void stopEngine();
     },
+    refreshVoices: list.refresh,
     async lacksVoice(language) {
       await list.load();
       return list.voices.length > 0 && !findVoice(list.voices, language);

@@ -23,4 +23,6 @@ export interface Speaker {
   stop(): void;
   /** Whether the device is known to have no voice for a language. Asking starts the engine. */
   lacksVoice(language: Language): Promise<boolean>;
+  /** Lists the voices again, as the user may have added one. */
+  refreshVoices(): void;
 }

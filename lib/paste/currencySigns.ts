@@ -6,7 +6,7 @@ const DOT_GROUPING = String.raw`Rp\.?|₫|đ|VNĐ|IDR|VND`;
 const DOT_UNSURE = String.raw`€|EUR|R\$|BRL|kr\.?|DKK|NOK|SEK|₺|[歐欧]元`;
 const OTHER = [
   String.raw`(?:NT|US|HK|NZ|SG|AU|CA|MX|Mex|S|A|C)?\$|(?:JP|CN)?¥|[£₩₱₹฿₽₪]`,
-  String.raw`NTD?|RMB?|Rs\.?|Fr\.?|${CURRENCY_CODES.join('|')}`,
+  String.raw`NTD?|RMB?|Rs\.?|Fr\.?|R(?= ?\d)|${CURRENCY_CODES.join('|')}`,
   '新?[台臺]幣|人民[幣币]|港[幣币元]|美[元金]|日[圓元幣]|韓[元圓]|英鎊|元整?|[圓円塊块원]',
 ].join('|');
 

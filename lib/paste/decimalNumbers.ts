@@ -7,8 +7,13 @@ import { cannotPaste, matchAt, type NumberScanner } from './scanner';
 import { isGroupedBy, withoutGrouping } from './separators';
 
 const WRITTEN = String.raw`(?:[.,]?\d+(?:[., ']\d+)*)`;
-/** A number, then its exponent or the dash that ends a round price (`100,-`). */
-const NUMBER = new RegExp(String.raw`(${WRITTEN}(?:\.(?!-$))?)(?:e([+-]?\d+)|[.,/]-$)?`, 'iy');
+/** The dash that ends a round price, as in `100,-` or `500/-`. Before an operand it is a minus. */
+const PRICE_DASH = String.raw`[.,:/]-(?=$|[+*/x×÷)]| (?![\d.(]))`;
+const NUMBER = new RegExp(
+  String.raw`(${WRITTEN}(?:(?!${PRICE_DASH})\.)?)(?:e([+-]?\d+)|(${PRICE_DASH}))?`,
+  'iy',
+);
+const SEVERAL_DOTS = /\d\.\d+\.\d/;
 const OTHER_BASE = /0(?:x[\da-f]+|b[01]+|o[0-7]+)/iy;
 /** How far from a number its currency sign can start or end. */
 const SIGN_REACH = 6;
@@ -17,7 +22,8 @@ const hasDecimalComma = (written: string): boolean => /,\d+$/.test(written) && !
 
 export function decimalScanner(text: string): NumberScanner {
   const commasAreDecimal = (text.match(new RegExp(WRITTEN, 'g')) ?? []).some(hasDecimalComma);
-  const dotsMayGroup = commasAreDecimal || DOT_CURRENCY.test(text);
+  const dotsMayGroup =
+    commasAreDecimal || text.includes(',-') || SEVERAL_DOTS.test(text) || DOT_CURRENCY.test(text);
 
   return (position) => {
     const prefixed = matchAt(OTHER_BASE, text, position);
@@ -25,9 +31,11 @@ export function decimalScanner(text: string): NumberScanner {
     const match = matchAt(NUMBER, text, position);
     if (!match) return null;
 
-    const [{ length }, written = '', exponent] = match;
+    const [{ length }, written = '', exponent, dash] = match;
     const end = position + length;
     const dotsGroup =
+      dash === ',-' ||
+      dash === ':-' ||
       DOT_GROUPING_BEFORE.test(text.slice(Math.max(0, position - SIGN_REACH), position)) ||
       DOT_GROUPING_AFTER.test(text.slice(end, end + SIGN_REACH));
     const marks = written.replace(/\d/g, '');

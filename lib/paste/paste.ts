@@ -25,6 +25,8 @@ const WORD = /(?:[a-z]+|[^\s\d]){1,20}/iy;
 /** A line or cell that ends in an operand, then one that starts with an operand or a sign. */
 const SEVERAL_CELLS = /[^-+*/x×÷(\n]\n(?![*/x×÷)]|[-+]\s)/i;
 const BRACKETED_AMOUNT = /^[^\d(]*\([^-+*/x×÷()]+\)[^\d)]*$/;
+const GROUPED = /\d,\d{3}/;
+const DATE = /^(19|20)\d\d([-/])(0\d|1[0-2])\2[0-3]\d$/;
 
 function addSymbol(tokens: Token[], symbol: Token): Refusal | undefined {
   const previous = tokens.at(-1);
@@ -73,7 +75,8 @@ function readTokens(text: string, notation: Notation): Tokens | Refusal {
   if (tokens.length === 0) return refusal('There is no number to paste');
   if (SEVERAL_CELLS.test(text)) return refusal('Cannot paste: the text holds several lines or cells');
   if (countBrackets(tokens).stray > 0) return cannotPaste(')', 'closes no bracket');
-  if (hasCurrency && BRACKETED_AMOUNT.test(text)) {
+  if (DATE.test(text)) return cannotPaste(text, 'looks like a date');
+  if (BRACKETED_AMOUNT.test(text) && (hasCurrency || GROUPED.test(text))) {
     return cannotPaste(text, 'is ambiguous: accounts write a negative amount that way');
   }
   return tokens;

@@ -31,10 +31,13 @@ export function measureWords(style: Style, id: UnitId, { value, fault }: Outcome
 export function integerWords(style: Style, radix: Radix, { value, fault }: Outcome<IntegerResult>): string {
   const { faults, radixes, words } = style.language;
   if (fault) return faults[fault];
+  const written = writeInteger(value.integer, radix);
+  // A letter needs a pause before it, after the sign too.
+  const parts = /^−[A-F]/.test(written) ? ['−', written.slice(1)] : [written];
   return withPauses(
     style,
     radix !== 10 && radixes[radix],
-    expressionWords(style, [...writeInteger(value.integer, radix)], INTEGER[radix]),
+    ...parts.map((part) => expressionWords(style, [...part], INTEGER[radix])),
     value.truncated && words.integerDivision,
   );
 }

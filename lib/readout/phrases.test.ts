@@ -118,6 +118,7 @@ test('every currency and unit has a phrase of its own with a place for the numbe
 test.each([
   [2, 5n, 'binary, one zero one', '二進位，一 零 一'],
   [16, 0x12a3n, 'hexadecimal, one two, A, three', '十六進位，一 二，A，三'],
+  [16, -0xa1n, 'hexadecimal, negative, A, one', '十六進位，負，A，一'],
   [10, -255n, 'negative two hundred fifty-five', '負兩百五十五'],
 ])('base %d', (radix, integer, ...expected) => {
   expect(both((style) => integerWords(style, radix, { value: { integer, truncated: false } }))).toEqual(

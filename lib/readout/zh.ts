@@ -31,7 +31,7 @@ function spellWhole(digits: string, counting: boolean): string {
   return spelled.replace(/^一十/, '十') || '零';
 }
 
-const CURRENCIES: Record<CurrencyCode, string> = {
+const CURRENCY_PHRASES: Record<CurrencyCode, string> = {
   AUD: '澳幣#元',
   BRL: '#巴西里爾',
   CAD: '加幣#元',
@@ -59,7 +59,7 @@ const CURRENCIES: Record<CurrencyCode, string> = {
   ZAR: '南非幣#元',
 };
 
-const UNITS: Record<UnitId, string> = {
+const UNIT_PHRASES: Record<UnitId, string> = {
   mm: '#公釐',
   cm: '#公分',
   m: '#公尺',
@@ -144,6 +144,6 @@ export const chinese: Language = {
   percent: '百分之#',
   power: '乘以十的#次方',
   radixes: { 2: '二進位', 8: '八進位', 10: '十進位', 16: '十六進位' },
-  currency: (code) => CURRENCIES[code],
-  unit: (id) => UNITS[id],
+  currency: (code) => CURRENCY_PHRASES[code],
+  unit: (id) => UNIT_PHRASES[id],
 };

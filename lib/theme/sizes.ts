@@ -1,4 +1,4 @@
-import { MAX_FONT_SCALE, SPACE, TOUCH } from '@/constants/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACE, TOUCH } from '@/constants/tokens';
 
 /** The measures that follow the screen, in points. */
 export interface Sizes {
@@ -12,6 +12,9 @@ export interface Sizes {
   /** A row of a converter. */
   row: number;
   display: number;
+  displayRadius: number;
+  /** The font size of a number in a converter's row. */
+  rowFigure: number;
   tabBar: number;
   ad: number;
   fontScale: number;
@@ -26,16 +29,20 @@ export function buildSizes(width: number, height: number, fontScale: number): Si
   const roomy = height >= 740;
   const tablet = height >= 1000;
   const leastKey = tiny ? 40 : TOUCH;
+  const row = clamp(height * 0.074, leastKey, 88);
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
   return {
     roomy,
     gutter: width < 360 ? SPACE.md : SPACE.lg,
     gap: tablet ? SPACE.md : roomy ? SPACE.sm : 6,
     keyGap: tablet ? SPACE.sm : roomy ? 6 : SPACE.xs,
     key: clamp(height * 0.063, leastKey, 76),
-    row: clamp(height * 0.074, leastKey, 88),
+    row,
+    rowFigure: Math.round((11 + row / 4) * scale),
+    displayRadius: roomy ? RADIUS.xl : RADIUS.lg,
     display: clamp(height * 0.19, 116, 240),
     tabBar: roomy ? 52 : 46,
     ad: tablet ? 50 : roomy ? 32 : 24,
-    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
+    fontScale: scale,
   };
 }

@@ -55,4 +55,6 @@ test('Units picks, swaps, copies from the list and persists', async () => {
   await tap('units-swap');
   await restart('/units');
   expect([text('units-expression'), text('units-result')]).toEqual(['3×4', '0.12']);
+  await type('÷ 0', 'units');
+  expect(text('units-display')).toMatch(/Cannot divide by 0$/);
 });

@@ -46,10 +46,10 @@ describe('overlapping touches', () => {
     expect(text('calculator-expression')).toBe('737');
   });
 
-  test('a key works while a thumb rests on the display', () => {
+  test.each(['calculator-result', 'ad-slot'])('a key works while a thumb rests on %s', (id) => {
     const resting = { identifier: 0, pageX: 50, pageY: 100 };
-    touch(byId('calculator-result'), 'onTouchStart', resting, [resting]);
-    touch(targetOf(byId('calculator-result'), key(3)), 'onTouchStart', three, [resting, three]);
+    touch(byId(id), 'onTouchStart', resting, [resting]);
+    touch(targetOf(byId(id), key(3)), 'onTouchStart', three, [resting, three]);
     expect(text('calculator-expression')).toBe('3');
   });
 });
@@ -59,6 +59,13 @@ test('a screen reader or keyboard activates a key once', () => {
   else fireEvent(key(5), 'click', { nativeEvent: {} });
   fireEvent(key(5), 'click', { nativeEvent: { pointerType: 'touch' } });
   expect(text('calculator-expression')).toBe('5');
+});
+
+test('VoiceOver activates the expression at its end', async () => {
+  await type('12 + 3 =');
+  fireEvent(byId('calculator-edit'), 'accessibilityTap');
+  await type('5');
+  expect(text('calculator-expression')).toBe('12+35');
 });
 
 test('holding backspace repeats until the finger lifts', async () => {

@@ -136,7 +136,12 @@ test('a change of mode, language or speed plays the sample, and persists', async
   await launchWith({}, '/settings');
   await tap('setting-language-zh');
   await tap('setting-mode-char');
-  fireEvent(byId('setting-rate'), 'valueChange', 1.2000000476837158);
+  fireEvent(
+    screen.getByTestId('setting-rate-track', { includeHiddenElements: true }),
+    'valueChange',
+    1.100000023841858,
+  );
+  fireEvent(byId('setting-rate'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(speaker.said.at(-1)).toEqual({ text: '一，二 三 四 點 五', language: 'zh-TW', rate: 1.2 });
   expect(heard()[0]).toBe('一千兩百三十四點五');
   await restart('/settings');
@@ -172,8 +177,17 @@ test.each([true, false])(
     const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
     await launchWith({ onKeys: on, onResults: on });
     await settle();
-    await type('6 × 7 =');
-    expect([announce.mock.calls, speaker.said]).toEqual([[['forty-two', { queue: true }]], []]);
+    await type('× 6 × 7 =');
+    await tap('calculator-copy');
+    await tap('tab-base');
+    await type('1 ÷ 0', 'base');
+    expect(announce.mock.calls.map(([words]) => words)).toEqual([
+      'not allowed',
+      'forty-two',
+      'Copied',
+      'Cannot divide by 0',
+    ]);
+    expect(speaker.said).toEqual([]);
   },
 );
 

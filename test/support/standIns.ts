@@ -32,6 +32,7 @@ export const speaker = {
     speaker.options = options;
   },
   stop: () => void speaker.stops++,
+  refreshVoices() {},
   lacksVoice: async () => speaker.missing,
 };
 

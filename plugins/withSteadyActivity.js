@@ -1,0 +1,14 @@
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
+/** expo-speech shuts its engine down for good when the activity is destroyed, as these changes would do. */
+const HANDLED_CHANGES = ['fontScale', 'density', 'locale', 'layoutDirection'];
+
+module.exports = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
+    const changes = new Set([...activity['android:configChanges'].split('|'), ...HANDLED_CHANGES]);
+    activity['android:configChanges'] = [...changes].join('|');
+    // Half a phone's screen cannot hold the keypad.
+    activity['android:resizeableActivity'] = 'false';
+    return mod;
+  });
