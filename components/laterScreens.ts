@@ -1,3 +1,4 @@
+import { prefetchPickerImages } from './pickerImages';
 import { deferred } from './ui/deferred';
 
 /** Metro's way to download a module without running it. */
@@ -19,4 +20,5 @@ export async function preloadLaterScreens(): Promise<void> {
   );
   // Running the colour picker's code would hold up the keys.
   __prefetchImport('./settings/ColourPicker');
+  prefetchPickerImages();
 }

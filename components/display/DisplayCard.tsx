@@ -9,14 +9,12 @@ const END = { x: 1, y: 1 };
 /** The gradient ground of every display. */
 export function DisplayCard({ style, ...rest }: ViewProps): ReactNode {
   const { colours, sizes } = useTheme();
-  const shape = { borderRadius: sizes.displayRadius, overflow: 'hidden' } as const;
-  return (
-    <LinearGradient
-      colors={colours.display.gradient}
-      start={START}
-      end={END}
-      style={[shape, style]}
-      {...rest}
-    />
-  );
+  const { gradient, border } = colours.display;
+  const shape = {
+    borderRadius: sizes.displayRadius,
+    overflow: 'hidden',
+    borderWidth: border ? 1 : 0,
+    borderColor: border,
+  } as const;
+  return <LinearGradient colors={gradient} start={START} end={END} style={[shape, style]} {...rest} />;
 }

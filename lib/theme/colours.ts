@@ -24,7 +24,7 @@ export interface Colours extends Surfaces {
   tint: string;
   /** A control filled with the accent. */
   solid: Swatch;
-  display: { gradient: readonly [string, string, string]; text: string; control: string };
+  display: { gradient: readonly [string, string, string]; text: string; control: string; border?: string };
   keys: Record<KeyKind, Swatch>;
 }
 
@@ -47,7 +47,12 @@ function customDisplay({ background, displayText }: Palette): Colours['display']
   const away = isLighter(displayText, background) ? BLACK : WHITE;
   const lean = (opacity: number): string => wash(background, away, opacity);
   const gradient = [lean(0.7), lean(0.5), lean(0.3)] as const;
-  return { gradient, text: displayText, control: readableOn(displayText, ...gradient) };
+  return {
+    gradient,
+    text: displayText,
+    control: readableOn(displayText, ...gradient),
+    border: blend(background, inkOn(background), 0.15),
+  };
 }
 
 /** All the colours of one tab, given its own accent. */
