@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 /** Every stored record, with the version of its format. */
-export const RECORD_VERSIONS = {
+const RECORD_VERSIONS = {
   calculator: 1,
   history: 1,
   voice: 1,
