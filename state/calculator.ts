@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { calculate } from '@/lib/expression/decimal';
+import { outcomeOf } from '@/lib/expression/decimal';
 import { insert, load } from '@/lib/expression/editor';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { valuePlain, valueText } from '@/lib/expression/figure';
@@ -9,7 +9,6 @@ import { DECIMAL } from '@/lib/expression/notation';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { tokenize, toPiece } from '@/lib/expression/tokens';
 import type { HistoryEntry } from '@/lib/history';
-import { memoizeLast } from '@/lib/memoize';
 import { calculationWords, expressionWords, valueWords } from '@/lib/readout/expressions';
 import type { Script } from '@/lib/readout/style';
 import { createEntry } from './entry';
@@ -25,8 +24,6 @@ export const calculator = createRecord<Line>(
   ),
   EMPTY_LINE,
 );
-
-const outcomeOf = memoizeLast((input: string): Outcome<string> => calculate(tokenize(input)));
 
 /** The result line. A malformed expression has no preview. */
 export function resultText({ input }: Line): string {

@@ -36,7 +36,7 @@ export interface Entry {
   notation(): Notation;
   /** The expression as it is drawn. */
   layout(): LineLayout;
-  /** Makes an edit and gives its feedback. Every change to the expression comes through here. */
+  /** Makes an edit and gives its feedback. Every key, paste and reuse comes through here. */
   edit(change: (line: Line, notation: Notation) => Edit): void;
   press(key: Key): void;
   moveTo(position: number): void;
@@ -63,13 +63,14 @@ export function createEntry<T extends Line>(tab: Tab<T>): Entry {
     layout: () => layOutOnce(record.getState(), entry.notation()),
     edit(change) {
       const notation = entry.notation();
-      const { line, event } = change(record.getState(), notation);
-      record.setState(line as Partial<T>);
+      const before = record.getState();
+      const { line, event } = change(before, notation);
+      if (line !== before) record.setState(line as Partial<T>);
       const state = record.getState();
       if (event.type === 'result' && !event.repeated) tab.onResult?.(state, event.value);
       if (event.type === 'error') entry.failures.setState((count) => count + 1);
       signal(event);
-      readEdit(event, notation, (style) => tab.result(state)(style));
+      readEdit(event, notation, tab.result(state));
     },
     press: (key) => entry.edit((line, notation) => press(line, key, notation)),
     moveTo: (position) => entry.edit((line) => moveTo(line, position)),

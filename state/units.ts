@@ -6,6 +6,7 @@ import { figurePlain, figureText, type Figure } from '@/lib/expression/figure';
 import { EMPTY_LINE } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/messages';
 import { isLine, lineEntries } from '@/lib/expression/schema';
+import { memoizeLast } from '@/lib/memoize';
 import { measureWords } from '@/lib/readout/conversions';
 import { convertUnit } from '@/lib/units';
 import { createEntry } from './entry';
@@ -35,6 +36,9 @@ export const units = createRecord<UnitState>('units', unitsSchema, {
 const measureIn = (id: UnitId, { input, fromUnit }: UnitState): Outcome<Figure> =>
   convertUnit(amountOf(input), fromUnit, id);
 
+/** The value in the chosen unit, which the display and the readout share. */
+export const resultOf = memoizeLast((state: UnitState) => measureIn(state.toUnit, state));
+
 export const textInUnit = (id: UnitId, state: UnitState): string =>
   outcomeText(measureIn(id, state), figureText);
 
@@ -45,7 +49,7 @@ export function plainInUnit(id: UnitId, state: UnitState): string | undefined {
 
 export const unitsEntry = createEntry({
   record: units,
-  result: (state) => (style) => measureWords(style, state.toUnit, measureIn(state.toUnit, state)),
+  result: (state) => (style) => measureWords(style, state.toUnit, resultOf(state)),
   plain: (state) => plainInUnit(state.toUnit, state),
 });
 

@@ -4,8 +4,10 @@ import { Display } from '@/components/display/Display';
 import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
 import { Picker } from '@/components/ui/Picker';
 import { UNITS } from '@/constants/units';
+import { figureText } from '@/lib/expression/figure';
+import { outcomeText } from '@/lib/expression/messages';
 import { unitsOf } from '@/lib/units';
-import { plainInUnit, swapUnits, textInUnit, units, unitsEntry } from '@/state/units';
+import { resultOf, swapUnits, units, unitsEntry } from '@/state/units';
 
 const SIDES = {
   fromUnit: { testID: 'units-from', title: 'Convert from' },
@@ -41,7 +43,7 @@ function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
 export function UnitDisplay(): ReactNode {
   const from = useStore(units, (state) => state.fromUnit);
   const to = useStore(units, (state) => state.toUnit);
-  const hasValue = useStore(units, (state) => plainInUnit(state.toUnit, state) !== undefined);
+  const hasValue = useStore(units, (state) => !resultOf(state).fault);
   return (
     <Display
       tab="units"
@@ -53,7 +55,11 @@ export function UnitDisplay(): ReactNode {
           <UnitChoice side="toUnit" />
         </>
       }
-      result={{ testID: 'units-result', store: units, select: (state) => textInUnit(state.toUnit, state) }}
+      result={{
+        testID: 'units-result',
+        store: units,
+        select: (state) => outcomeText(resultOf(state), figureText),
+      }}
       suffixes={[UNITS[from].label, hasValue ? UNITS[to].label : '']}
     />
   );

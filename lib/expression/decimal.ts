@@ -30,8 +30,8 @@ function operate(operation: 'add' | 'mul' | 'div', left: Amount, right: Amount):
 }
 
 function add(left: Amount, right: Amount): Amount {
-  if (left.value.isZero() || right.value.isZero()) return operate('add', left, right);
   const sum = operate('add', left, right);
+  if (left.value.isZero() || right.value.isZero()) return sum;
   const exponent = Math.max(left.value.e, right.value.e);
 
   // An operand too small to reach even the wide digits was lost as well.
@@ -81,6 +81,9 @@ export function calculate(tokens: Tokens): Outcome<string> {
   const { value: amount, fault } = evaluate(tokens, DECIMALS);
   return fault ? { fault } : toResult(amount.value, amount.rounded);
 }
+
+/** The value of a line's input. The preview, `=` and the readout share one evaluation. */
+export const outcomeOf = memoizeLast((input: string): Outcome<string> => calculate(tokenize(input)));
 
 /** The value of as much as is typed in full, so that a converter does not flicker. */
 export const amountOf = memoizeLast((input: string): Outcome<string> =>

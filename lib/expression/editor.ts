@@ -1,5 +1,6 @@
+import { clamp } from '@/lib/clamp';
 import { enter, place, remove, toggleSign, type Change, type Draft } from './changes';
-import { calculate } from './decimal';
+import { outcomeOf } from './decimal';
 import { EMPTY_LINE, toLine, type Edit, type Key, type Line, type Refusal } from './line';
 import { refusal, tooLong } from './messages';
 import { allows, type Notation } from './notation';
@@ -19,7 +20,7 @@ const draftOf = ({ input, cursor }: Line): Draft => ({ tokens: tokenize(input), 
 
 /** After `=`, a new expression that starts from the result. */
 function continuation(line: Line): Draft {
-  const { value } = calculate(tokenize(line.input));
+  const { value } = outcomeOf(line.input);
   return value === undefined ? draftOf(line) : { tokens: [toPiece(value)], cursor: 1 };
 }
 
@@ -37,7 +38,7 @@ function apply(line: Line, draft: Draft, change: Change, notation: Notation): Ed
 function finish(line: Line): Edit {
   const tokens = tokenize(line.input);
   if (tokens.length === 0) return { line, event: { type: 'nothingToEvaluate' } };
-  const { value, fault } = calculate(tokens);
+  const { value, fault } = outcomeOf(line.input);
   if (fault) return { line, event: { type: 'error', fault } };
 
   const event = { type: 'result', value, repeated: line.evaluated } as const;
@@ -48,7 +49,7 @@ function finish(line: Line): Edit {
 
 /** Moves the cursor, which also reopens an evaluated line. */
 export function moveTo(line: Line, position: number, key?: 'left' | 'right'): Edit {
-  const cursor = Math.max(0, Math.min(position, tokenize(line.input).length));
+  const cursor = clamp(position, 0, tokenize(line.input).length);
   return {
     line: { input: line.input, cursor, evaluated: false },
     event: line.evaluated ? { type: 'reopened' } : { type: 'moved', key },

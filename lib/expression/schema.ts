@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { calculate } from './decimal';
+import { outcomeOf } from './decimal';
 import type { Line } from './line';
 import { allows, DECIMAL, type Notation } from './notation';
 import { tokenize } from './tokens';
@@ -17,5 +17,5 @@ export const isExpression = (input: string, notation: Notation): boolean =>
 export function isLine({ input, cursor, evaluated }: Line, notation: Notation = DECIMAL): boolean {
   const tokens = tokenize(input);
   if (!isExpression(input, notation) || cursor > tokens.length) return false;
-  return !evaluated || (!notation.integer && tokens.length > 0 && !calculate(tokens).fault);
+  return !evaluated || (!notation.integer && tokens.length > 0 && !outcomeOf(input).fault);
 }

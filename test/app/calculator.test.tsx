@@ -101,3 +101,8 @@ test('reduced motion has a still cue instead', async () => {
   expect(screen.queryByTestId('failure-cue')).toBeNull();
   expect([text('calculator-result'), texts('history-entry')]).toEqual(['Cannot divide by 0', []]);
 });
+
+test('a refused key writes nothing', async () => {
+  await type('× )');
+  expect(await stored('calculator')).toBeUndefined();
+});
