@@ -2,7 +2,7 @@ import type { CurrencyCode } from '@/constants/currencies';
 import { SHOWN_DIGITS } from '@/constants/limits';
 import { Decimal, scale } from './expression/decimal';
 import type { Outcome } from './expression/evaluate';
-import { figureFrom, figurePlain, figureText, toFigure, type Figure } from './expression/figure';
+import { figureFrom, figurePlain, figureText, toFigure, valuePlain, type Figure } from './expression/figure';
 import type { RateSnapshot } from './rates';
 
 export interface Money {
@@ -41,4 +41,4 @@ export const moneyText = ({ figure, tiny }: Money): string =>
 
 /** "< 0.01" is not a number, so a tiny amount is copied as its value. */
 export const moneyPlain = ({ value, figure, tiny }: Money): string =>
-  figurePlain(tiny ? toFigure(value) : figure);
+  tiny ? valuePlain(value) : figurePlain(figure);

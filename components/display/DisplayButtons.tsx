@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
-import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Entry } from '@/state/entry';
 
 export function DisplayButton(props: ComponentProps<typeof IconButton>): ReactNode {
@@ -24,7 +24,7 @@ export function SpeakButton({ tab, entry }: { tab: string; entry: Entry }): Reac
 }
 
 const PillTarget = styled(Tap)`
-  height: ${({ theme }) => Math.min(TOUCH, theme.sizes.row)}px;
+  height: ${({ theme }) => theme.sizes.control}px;
   flex-shrink: 1;
   justify-content: center;
   border-radius: ${RADIUS.md}px;

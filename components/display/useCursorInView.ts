@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
+import { clamp } from '@/lib/clamp';
 import type { Entry } from '@/state/entry';
 
 /** How much of the line stays in view on each side of the cursor. */
@@ -17,8 +18,8 @@ export function useCursorInView(
   const follow = useCallback(() => {
     if (width === 0 || contentWidth.current <= width) return;
     const cursor = entry.layout().cursorAt * contentWidth.current;
-    const nearest = Math.max(cursor + MARGIN - width, Math.min(offset.current, cursor - MARGIN));
-    offset.current = Math.max(0, Math.min(nearest, contentWidth.current - width));
+    const nearest = clamp(offset.current, cursor + MARGIN - width, cursor - MARGIN);
+    offset.current = clamp(nearest, 0, contentWidth.current - width);
     ref.current?.scrollTo({ x: offset.current, animated: false });
   }, [entry, width]);
 

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Choices } from '@/components/ui/Choices';
 import { Body } from '@/components/ui/text';
+import { clamp } from '@/lib/clamp';
 import { valueText } from '@/lib/expression/figure';
 import { LANGUAGE_CODES, LANGUAGES } from '@/lib/readout/languages';
 import { MODES } from '@/lib/readout/style';
@@ -16,7 +17,7 @@ const MODE_NAMES = { fluent: 'Fluent', char: 'By character' };
 
 function changeRate(position: number): void {
   // A native slider reports its steps as floats, such as 1.2000000476837158.
-  const rate = Math.max(RATE.least, Math.min(Number(position.toFixed(1)), RATE.most));
+  const rate = clamp(Number(position.toFixed(1)), RATE.least, RATE.most);
   if (rate === voice.getState().rate) return;
   changeVoice({ rate });
   feel('touch');

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import type { Swatch } from '@/lib/theme/colours';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Label } from './text';
 
 const Pill = styled(Tap)<{ $swatch: Swatch }>`
-  min-height: ${({ theme }) => Math.min(TOUCH, theme.sizes.row)}px;
+  min-height: ${({ theme }) => theme.sizes.control}px;
   padding: 0 ${SPACE.lg}px;
   flex-direction: row;
   align-items: center;

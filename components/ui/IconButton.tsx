@@ -6,7 +6,7 @@ import { Tap, type TapProps } from './Tap';
 
 const Target = styled(Tap)`
   width: ${TOUCH}px;
-  height: ${({ theme }) => Math.min(TOUCH, theme.sizes.row)}px;
+  height: ${({ theme }) => theme.sizes.control}px;
   border-radius: ${RADIUS.md}px;
   align-items: center;
   justify-content: center;

@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/clamp';
 import { Decimal, toResult } from '@/lib/expression/decimal';
 import { FAULT_TEXT, refusal, tooManyDigits } from '@/lib/expression/messages';
 import { DECIMAL } from '@/lib/expression/notation';
@@ -55,7 +56,7 @@ export function decimalScanner(text: string): NumberScanner {
     if (exponent === undefined) return { tokens: [...number], length };
 
     // Past decimal.js's own range, a tiny value would silently be 0.
-    const power = Math.max(-1e6, Math.min(Number(exponent), 1e6));
+    const power = clamp(Number(exponent), -1e6, 1e6);
     const { value, fault } = toResult(new Decimal(`${number}e${power}`));
     return fault ? refusal(FAULT_TEXT[fault]) : { tokens: [toPiece(value)], length };
   };

@@ -1,4 +1,5 @@
 import { MAX_FONT_SCALE, RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import { clamp } from '@/lib/clamp';
 
 /** The measures that follow the screen, in points. */
 export interface Sizes {
@@ -11,6 +12,8 @@ export interface Sizes {
   key: number;
   /** A row of a converter. */
   row: number;
+  /** The height of a button or chip. */
+  control: number;
   display: number;
   displayRadius: number;
   /** The font size of a number in a converter's row. */
@@ -20,8 +23,8 @@ export interface Sizes {
   fontScale: number;
 }
 
-const clamp = (value: number, least: number, most: number): number =>
-  Math.round(Math.max(least, Math.min(value, most)));
+const pointsWithin = (value: number, least: number, most: number): number =>
+  Math.round(clamp(value, least, most));
 
 /** `height` is what the status bar and the home bar leave. */
 export function buildSizes(width: number, height: number, fontScale: number): Sizes {
@@ -29,18 +32,19 @@ export function buildSizes(width: number, height: number, fontScale: number): Si
   const roomy = height >= 740;
   const tablet = height >= 1000;
   const leastKey = tiny ? 40 : TOUCH;
-  const row = clamp(height * 0.074, leastKey, 88);
+  const row = pointsWithin(height * 0.074, leastKey, 88);
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
   return {
     roomy,
     gutter: width < 360 ? SPACE.md : SPACE.lg,
     gap: tablet ? SPACE.md : roomy ? SPACE.sm : 6,
     keyGap: tablet ? SPACE.sm : roomy ? 6 : SPACE.xs,
-    key: clamp(height * 0.063, leastKey, 76),
+    key: pointsWithin(height * 0.063, leastKey, 76),
     row,
+    control: Math.min(TOUCH, row),
     rowFigure: Math.round((11 + row / 4) * scale),
     displayRadius: roomy ? RADIUS.xl : RADIUS.lg,
-    display: clamp(height * 0.19, 116, 240),
+    display: pointsWithin(height * 0.19, 116, 240),
     tabBar: roomy ? 52 : 46,
     ad: tablet ? 50 : roomy ? 32 : 24,
     fontScale: scale,

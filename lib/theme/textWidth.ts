@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/clamp';
+
 /**
  * Advance widths of Space Grotesk with tabular figures, in em; the two weights differ by less than
  * 0.03. Knowing them places the cursor and fits a number without waiting for a layout pass.
@@ -33,4 +35,4 @@ export function emWidth(text: string): number {
 
 /** The largest font size, within bounds, at which a text `ems` wide fits in `width` points. */
 export const fitSize = (ems: number, width: number, least: number, most: number): number =>
-  width > 0 ? Math.max(least, Math.min(Math.floor(width / (ems * SLACK)), most)) : most;
+  width > 0 ? clamp(Math.floor(width / (ems * SLACK)), least, most) : most;
