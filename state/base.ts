@@ -7,7 +7,7 @@ import { tokenize } from '@/lib/expression/tokens';
 import { memoizeLast } from '@/lib/memoize';
 import { calculateInteger, convertLine, writeInteger } from '@/lib/radix';
 import { integerWords } from '@/lib/readout/conversions';
-import { createEntry } from './entry';
+import { createLineEditor } from './lineEditor';
 import { createRecord } from './record';
 
 const baseSchema = v.pipe(
@@ -37,7 +37,7 @@ export function plainInBase(radix: Radix, state: BaseState): string | undefined 
   return textInBase(radix, state).replace('−', '-') || undefined;
 }
 
-export const baseEntry = createEntry({
+export const baseEditor = createLineEditor({
   record: base,
   notation: (state) => INTEGER[state.base],
   result: (state) => (style) => integerWords(style, state.base, integerOf(state.input, state.base)),

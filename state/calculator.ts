@@ -10,8 +10,8 @@ import { isLine, lineEntries } from '@/lib/expression/schema';
 import { tokenize, toPiece } from '@/lib/expression/tokens';
 import type { HistoryEntry } from '@/lib/history';
 import { calculationWords, expressionWords, valueWords } from '@/lib/readout/expressions';
-import type { Script } from '@/lib/readout/style';
-import { createEntry } from './entry';
+import type { Phrasing } from '@/lib/readout/style';
+import { createLineEditor } from './lineEditor';
 import { saveCalculation } from './history';
 import { say } from './readout';
 import { createRecord } from './record';
@@ -31,18 +31,18 @@ export function resultText({ input }: Line): string {
   return outcome.fault === 'malformed' ? '' : outcomeText(outcome, valueText);
 }
 
-const calculationScript =
-  (input: string, outcome: Outcome<string>): Script =>
+const calculationPhrasing =
+  (input: string, outcome: Outcome<string>): Phrasing =>
   (style) =>
     calculationWords(style, expressionWords(style, tokenize(input), DECIMAL), outcome);
 
-export const calculatorEntry = createEntry({
+export const calculatorEditor = createLineEditor({
   record: calculator,
   result:
     ({ input }) =>
     (style) =>
       valueWords(style, outcomeOf(input).value ?? '0'),
-  reading: ({ input }) => calculationScript(input, outcomeOf(input)),
+  reading: ({ input }) => calculationPhrasing(input, outcomeOf(input)),
   plain({ input }) {
     const { value } = outcomeOf(input);
     return value && valuePlain(value);
@@ -51,13 +51,13 @@ export const calculatorEntry = createEntry({
 });
 
 export function reuseResult({ result }: HistoryEntry): void {
-  calculatorEntry.edit((line, notation) => insert(line, [toPiece(result)], notation));
+  calculatorEditor.edit((line, notation) => insert(line, [toPiece(result)], notation));
 }
 
 export function reuseExpression({ expression }: HistoryEntry): void {
-  calculatorEntry.edit(() => load(expression));
+  calculatorEditor.edit(() => load(expression));
 }
 
 export function readAloud({ expression, result }: HistoryEntry): void {
-  say(calculationScript(expression, { value: result }));
+  say(calculationPhrasing(expression, { value: result }));
 }

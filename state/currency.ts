@@ -10,7 +10,7 @@ import { exchange, moneyPlain, toMoney, type Money } from '@/lib/money';
 import type { RateSnapshot } from '@/lib/rates';
 import { moneyWords } from '@/lib/readout/conversions';
 import { withPauses } from '@/lib/readout/style';
-import { createEntry } from './entry';
+import { createLineEditor } from './lineEditor';
 import { rates } from './rates';
 import { createRecord } from './record';
 import { settings } from './settings';
@@ -56,7 +56,7 @@ export function plainIn(code: CurrencyCode, state: CurrencyState): string | unde
   return money && moneyPlain(money);
 }
 
-export const currencyEntry = createEntry({
+export const currencyEditor = createLineEditor({
   record: currency,
   result: (state) => (style) =>
     withPauses(

@@ -8,16 +8,19 @@ import { equalsWords, eventWords } from '@/lib/readout/events';
 import { valueWords } from '@/lib/readout/expressions';
 import { spokenDigit } from '@/lib/readout/highlight';
 import { LANGUAGES } from '@/lib/readout/languages';
-import type { Mode, Script, Style } from '@/lib/readout/style';
+import type { Mode, Phrasing, SpeechStyle } from '@/lib/readout/style';
 import { isReadoutOn, voice, voiceNotice, voiceToggle, type VoiceSetting } from './voice';
 
 export const SAMPLE = '1234.5';
-export const sampleScript: Script = (style) => valueWords(style, SAMPLE);
+export const samplePhrasing: Phrasing = (style) => valueWords(style, SAMPLE);
 
 /** The digit of the result that is being spoken, counted from its last. */
 export const highlight = createStore<number | null>(() => null);
 
-export const styleOf = ({ language, mode }: VoiceSetting): Style => ({ language: LANGUAGES[language], mode });
+export const styleOf = ({ language, mode }: VoiceSetting): SpeechStyle => ({
+  language: LANGUAGES[language],
+  mode,
+});
 
 /** Starts the engine, and tells the user, once ever, if their language has no voice. */
 async function checkVoice(): Promise<void> {
@@ -41,9 +44,9 @@ interface Delivery {
 }
 
 /** Speaks now, whatever the switches say. A running screen reader speaks in the app's place. */
-export function say(script: Script, { mode = voice.getState().mode, highlights }: Delivery = {}): void {
+export function say(phrasing: Phrasing, { mode = voice.getState().mode, highlights }: Delivery = {}): void {
   const style = { ...styleOf(voice.getState()), mode };
-  const text = script(style);
+  const text = phrasing(style);
   if (!text) return;
   if (isScreenReaderRunning()) return announce(text, style.language.tag);
 
@@ -52,7 +55,7 @@ export function say(script: Script, { mode = voice.getState().mode, highlights }
   speaker.speak(
     { text, language: style.language.tag, rate: voice.getState().rate },
     {
-      translate: (language) => script({ language, mode }),
+      translate: (language) => phrasing({ language, mode }),
       onWord: (spoken, charIndex, language) => {
         if (highlights && mode === 'char') highlight.setState(spokenDigit(spoken, charIndex, language));
       },
@@ -67,10 +70,10 @@ export function hush(): void {
 }
 
 /** Reads an edit as the switches ask. `result` words the value that a successful `=` gave. */
-export function readEdit(event: EditEvent, notation: Notation, result: Script): void {
+export function readEdit(event: EditEvent, notation: Notation, result: Phrasing): void {
   const setting = voice.getState();
   const { onKeys, onResults } = setting;
-  const outcome: Script | undefined =
+  const outcome: Phrasing | undefined =
     event.type === 'error'
       ? ({ language }) => language.faults[event.fault]
       : event.type === 'result'
@@ -106,7 +109,7 @@ export function changeVoice(change: Partial<VoiceSetting>): void {
     voiceToggle.setState({ onKeys: before.onKeys, onResults: before.onResults });
     hush();
   }
-  if (isOn && (change.mode ?? change.language ?? change.rate) !== undefined) say(sampleScript);
+  if (isOn && (change.mode ?? change.language ?? change.rate) !== undefined) say(samplePhrasing);
   else warmUp();
 }
 

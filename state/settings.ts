@@ -11,6 +11,6 @@ export const settings = createRecord(
 );
 
 /** Every haptic goes through here, so that the setting holds for all of them. */
-export function feel(haptic: Haptic): void {
+export function giveHaptic(haptic: Haptic): void {
   if (settings.getState().haptics) playHaptic(haptic);
 }

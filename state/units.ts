@@ -9,7 +9,7 @@ import { isLine, lineEntries } from '@/lib/expression/schema';
 import { memoizeLast } from '@/lib/memoize';
 import { measureWords } from '@/lib/readout/conversions';
 import { convertUnit } from '@/lib/units';
-import { createEntry } from './entry';
+import { createLineEditor } from './lineEditor';
 import { createRecord } from './record';
 
 const unitsSchema = v.pipe(
@@ -47,7 +47,7 @@ export function plainInUnit(id: UnitId, state: UnitState): string | undefined {
   return value && figurePlain(value);
 }
 
-export const unitsEntry = createEntry({
+export const unitsEditor = createLineEditor({
   record: units,
   result: (state) => (style) => measureWords(style, state.toUnit, resultOf(state)),
   plain: (state) => plainInUnit(state.toUnit, state),

@@ -12,7 +12,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { SPACE } from '@/constants/tokens';
 import { RADIXES } from '@/lib/expression/notation';
 import { RADIX_NAME } from '@/lib/radix';
-import { base, baseEntry, chooseBase, noteOn } from '@/state/base';
+import { base, baseEditor, chooseBase, noteOn } from '@/state/base';
 import { BaseRows } from './BaseRows';
 
 const InputCard = styled(DisplayCard)`
@@ -64,9 +64,9 @@ function Input(): ReactNode {
   const { sizes } = useTheme();
   return (
     <InputCard>
-      <SpeakButton tab="base" entry={baseEntry} />
+      <SpeakButton tab="base" editor={baseEditor} />
       <Lines>
-        <ExpressionLine tab="base" entry={baseEntry} size={Math.round(sizes.row * 0.5 * sizes.fontScale)} />
+        <ExpressionLine tab="base" editor={baseEditor} size={Math.round(sizes.row * 0.5 * sizes.fontScale)} />
       </Lines>
       <Note />
     </InputCard>
@@ -75,7 +75,7 @@ function Input(): ReactNode {
 
 export function BaseScreen(): ReactNode {
   return (
-    <KeypadScreen tab="base" entry={baseEntry} layout={BASE_KEYS}>
+    <KeypadScreen tab="base" editor={baseEditor} layout={BASE_KEYS}>
       <BaseChoice />
       <Input />
       <BaseRows />

@@ -4,7 +4,7 @@ import { Display } from '@/components/display/Display';
 import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CALCULATOR_KEYS } from '@/components/keypad/layouts';
-import { calculator, calculatorEntry, resultText } from '@/state/calculator';
+import { calculator, calculatorEditor, resultText } from '@/state/calculator';
 import { toggleReadout } from '@/state/readout';
 import { isReadoutOn, voice } from '@/state/voice';
 import { HistoryStrip } from './HistoryStrip';
@@ -27,17 +27,17 @@ function ReadoutToggle(): ReactNode {
 
 export function CalculatorScreen(): ReactNode {
   return (
-    <KeypadScreen tab="calculator" entry={calculatorEntry} layout={CALCULATOR_KEYS}>
+    <KeypadScreen tab="calculator" editor={calculatorEditor} layout={CALCULATOR_KEYS}>
       <Display
         tab="calculator"
-        entry={calculatorEntry}
+        editor={calculatorEditor}
         left={<ReadoutToggle />}
         right={
           <DisplayButton
             testID="calculator-copy"
             icon="copy-outline"
             label="Copy result"
-            onPress={calculatorEntry.copy}
+            onPress={calculatorEditor.copy}
           />
         }
         result={{ testID: 'calculator-result', store: calculator, select: resultText, spoken: true }}

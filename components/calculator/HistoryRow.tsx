@@ -39,7 +39,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, first, onMenu }: Pro
       accessibilityHint="Inserts this result"
       $first={first}
       onPress={() => reuseResult(entry)}
-      second={{ label: 'More actions', run: () => onMenu(entry) }}
+      longPress={{ label: 'More actions', run: () => onMenu(entry) }}
     >
       <Part $size={14} $tone="muted" numberOfLines={1}>
         {expressionText(entry)}

@@ -11,7 +11,7 @@ import { Label } from '@/components/ui/text';
 import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
 import { SPACE } from '@/constants/tokens';
 import { copy } from '@/state/clipboard';
-import { currency, currencyEntry, makePrimary, plainIn } from '@/state/currency';
+import { currency, currencyEditor, makePrimary, plainIn } from '@/state/currency';
 import { useMoneyText } from './useMoneyText';
 
 const RowCard = styled(Card)`
@@ -60,7 +60,7 @@ export function PrimaryRow(props: Props): ReactNode {
   return (
     <Display
       tab="currency"
-      entry={currencyEntry}
+      editor={currencyEditor}
       testID={`currency-row-${code}`}
       left={<DisplayPill text={`${CURRENCIES[code].flag} ${code}`} {...flagProps(props)} />}
       right={<DisplayButton {...copyProps(code)} />}

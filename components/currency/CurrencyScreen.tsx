@@ -8,7 +8,7 @@ import { CONVERTER_KEYS } from '@/components/keypad/layouts';
 import { Picker } from '@/components/ui/Picker';
 import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
 import { pickerOrder } from '@/lib/currencyRows';
-import { chooseCurrency, currency, currencyEntry } from '@/state/currency';
+import { chooseCurrency, currency, currencyEditor } from '@/state/currency';
 import { refreshRates, refreshStaleRates } from '@/state/rates';
 import { PrimaryRow, SecondaryRow } from './CurrencyRows';
 import { RatesFooter } from './RatesFooter';
@@ -62,7 +62,7 @@ function Conversion(): ReactNode {
 export function CurrencyScreen(): ReactNode {
   useFocusEffect(refreshStaleRates);
   return (
-    <KeypadScreen tab="currency" entry={currencyEntry} layout={CONVERTER_KEYS}>
+    <KeypadScreen tab="currency" editor={currencyEditor} layout={CONVERTER_KEYS}>
       <Conversion />
     </KeypadScreen>
   );

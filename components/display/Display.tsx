@@ -4,7 +4,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { Fill, Row } from '@/components/ui/layout';
 import { Label } from '@/components/ui/text';
 import { SPACE, TOUCH } from '@/constants/tokens';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 import { SpeakButton } from './DisplayButtons';
 import { DisplayCard } from './DisplayCard';
 import { ExpressionLine } from './ExpressionLine';
@@ -44,7 +44,7 @@ const EXPRESSION_SHARE = 0.44;
 
 interface Props<State> {
   tab: string;
-  entry: Entry;
+  editor: LineEditor;
   testID?: string;
   /** Controls at the top left, and beside the speaker button. */
   left: ReactNode;
@@ -57,7 +57,7 @@ interface Props<State> {
 /** The card with an expression, its result and their controls. It shakes when `=` fails. */
 export function Display<State>({
   tab,
-  entry,
+  editor,
   testID,
   left,
   right,
@@ -65,7 +65,7 @@ export function Display<State>({
   suffixes,
 }: Props<State>): ReactNode {
   const { colours, sizes } = useTheme();
-  const { shift, outlined } = useFailureCue(entry.failures);
+  const { shift, outlined } = useFailureCue(editor.failures);
   const lines = sizes.display - TOUCH - SPACE.xs;
   // At the largest font scale each line just fits its row.
   const sizeFor = (share: number, usual: number): number =>
@@ -84,10 +84,10 @@ export function Display<State>({
           {left}
           <Fill />
           {right}
-          <SpeakButton tab={tab} entry={entry} />
+          <SpeakButton tab={tab} editor={editor} />
         </Tools>
         <Line $share={EXPRESSION_SHARE}>
-          <ExpressionLine tab={tab} entry={entry} size={sizeFor(EXPRESSION_SHARE, 0.62)} />
+          <ExpressionLine tab={tab} editor={editor} size={sizeFor(EXPRESSION_SHARE, 0.62)} />
           {suffix(0)}
         </Line>
         <Line $share={1 - EXPRESSION_SHARE}>

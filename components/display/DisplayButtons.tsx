@@ -5,20 +5,20 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 
 export function DisplayButton(props: ComponentProps<typeof IconButton>): ReactNode {
   return <IconButton colour={useTheme().colours.display.control} {...props} />;
 }
 
-export function SpeakButton({ tab, entry }: { tab: string; entry: Entry }): ReactNode {
+export function SpeakButton({ tab, editor }: { tab: string; editor: LineEditor }): ReactNode {
   return (
     <DisplayButton
       testID={`${tab}-speak`}
       icon="volume-high-outline"
       label="Read aloud"
-      onPress={() => entry.speak(false)}
-      second={{ label: 'Read in the other mode', run: () => entry.speak(true) }}
+      onPress={() => editor.speak(false)}
+      longPress={{ label: 'Read in the other mode', run: () => editor.speak(true) }}
     />
   );
 }

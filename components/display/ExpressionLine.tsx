@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Tap } from '@/components/ui/Tap';
 import { positionAt } from '@/lib/expression/layout';
 import { fitSize } from '@/lib/theme/textWidth';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 import { TextRun } from './TextRun';
 import { useCursorInView } from './useCursorInView';
 import { useWidth } from './useWidth';
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
 
 interface Props {
   tab: string;
-  entry: Entry;
+  editor: LineEditor;
   /** The font size while the line fits. */
   size: number;
 }
@@ -32,21 +32,23 @@ interface Props {
  * The expression with its cursor. It shrinks a little, then scrolls. A tap moves the cursor and a
  * long press pastes.
  */
-export function ExpressionLine({ tab, entry, size }: Props): ReactNode {
+export function ExpressionLine({ tab, editor, size }: Props): ReactNode {
   const { colours, sizes } = useTheme();
   const [width, onLayout] = useWidth();
-  const scrollProps = useCursorInView(entry, width);
+  const scrollProps = useCursorInView(editor, width);
   const text = useRef<View>(null);
   const least = Math.min(LEAST_SIZE * sizes.fontScale, size);
-  const fitted = useStore(entry.record, () => fitSize(entry.layout().ems, width - 2 * PADDING, least, size));
-  const runCount = useStore(entry.record, () => entry.layout().runs.length);
-  const isEmpty = useStore(entry.record, (line) => line.input === '');
+  const fitted = useStore(editor.record, () =>
+    fitSize(editor.layout().ems, width - 2 * PADDING, least, size),
+  );
+  const runCount = useStore(editor.record, () => editor.layout().runs.length);
+  const isEmpty = useStore(editor.record, (line) => line.input === '');
 
   function moveCursor({ nativeEvent: { pageX } }: GestureResponderEvent): void {
     const box = text.current?.getBoundingClientRect();
     // The keyboard and TalkBack press with no position, which means the end.
     const fraction = pageX && box?.width ? (pageX - box.left) / box.width : 1;
-    entry.moveTo(positionAt(entry.record.getState(), entry.notation(), fraction));
+    editor.moveTo(positionAt(editor.record.getState(), editor.notation(), fraction));
   }
 
   return (
@@ -67,12 +69,12 @@ export function ExpressionLine({ tab, entry, size }: Props): ReactNode {
         style={styles.target}
         onPress={moveCursor}
         // Without this, VoiceOver would touch the middle of the line.
-        onAccessibilityTap={() => entry.moveTo(Infinity)}
-        second={{ label: 'Paste', run: entry.pasteClipboard }}
+        onAccessibilityTap={() => editor.moveTo(Infinity)}
+        longPress={{ label: 'Paste', run: editor.pasteClipboard }}
       >
         <View ref={text} collapsable={false} style={styles.line}>
           {Array.from({ length: runCount }, (_, index) => (
-            <TextRun key={index} entry={entry} index={index} size={fitted} colour={colours.display.text} />
+            <TextRun key={index} editor={editor} index={index} size={fitted} colour={colours.display.text} />
           ))}
         </View>
       </Tap>

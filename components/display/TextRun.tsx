@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 import { Figures } from './Figures';
 import { LiveText } from './LiveText';
 
@@ -11,15 +11,15 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  entry: Entry;
+  editor: LineEditor;
   index: number;
   size: number;
   colour: string;
 }
 
 /** Lies over the text, so that it never shifts a digit. */
-function Cursor({ entry, index, size, colour }: Props): ReactNode {
-  const at = useStore(entry.record, () => entry.layout().runs[index]?.cursorAt);
+function Cursor({ editor, index, size, colour }: Props): ReactNode {
+  const at = useStore(editor.record, () => editor.layout().runs[index]?.cursorAt);
   if (at === undefined) return null;
   return (
     <View
@@ -31,11 +31,11 @@ function Cursor({ entry, index, size, colour }: Props): ReactNode {
 
 /** One run of the expression line. */
 export function TextRun(props: Props): ReactNode {
-  const { entry, index, size, colour } = props;
+  const { editor, index, size, colour } = props;
   return (
     <View style={styles.run}>
       <Figures size={size} colour={colour}>
-        <LiveText store={entry.record} select={() => entry.layout().runs[index]?.text ?? ''} />
+        <LiveText store={editor.record} select={() => editor.layout().runs[index]?.text ?? ''} />
       </Figures>
       <Cursor {...props} />
     </View>

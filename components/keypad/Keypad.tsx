@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 import { faceOf } from './faces';
 import { isDisabled } from './fingers';
 import type { KeypadInput } from './input';
@@ -25,13 +25,13 @@ const Cell = styled.View<{ $share: number }>`
 
 interface Props {
   tab: string;
-  entry: Entry;
+  editor: LineEditor;
   layout: Layout;
   input: KeypadInput;
 }
 
-export function Keypad({ tab, entry, layout, input }: Props): ReactNode {
-  const notation = useStore(entry.record, entry.notation);
+export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
+  const notation = useStore(editor.record, editor.notation);
   return (
     <Pad testID={`${tab}-keypad`} {...input.pad}>
       {layout.map((row) => (

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Screen } from '@/components/frame/Screen';
 import { centred } from '@/components/ui/layout';
 import type { TabName } from '@/constants/tabs';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 import { createKeypadInput } from './input';
 import { Keypad } from './Keypad';
 import type { Layout } from './layouts';
@@ -18,21 +18,21 @@ const Column = styled.View`
 
 interface Props {
   tab: TabName;
-  entry: Entry;
+  editor: LineEditor;
   layout: Layout;
   /** What stands above the keypad. One child must take the height that is left. */
   children: ReactNode;
 }
 
-export function KeypadScreen({ tab, entry, layout, children }: Props): ReactNode {
-  const input = useMemo(() => createKeypadInput(entry, layout), [entry, layout]);
+export function KeypadScreen({ tab, editor, layout, children }: Props): ReactNode {
+  const input = useMemo(() => createKeypadInput(editor, layout), [editor, layout]);
   useFocusEffect(input.listen);
 
   return (
     <Screen tab={tab}>
       <Column>
         {children}
-        <Keypad tab={tab} entry={entry} layout={layout} input={input} />
+        <Keypad tab={tab} editor={editor} layout={layout} input={input} />
       </Column>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { PRESSED_OPACITY } from '@/constants/tokens';
 import type { PadKey } from '@/lib/expression/line';
 import { allows, type Notation } from '@/lib/expression/notation';
 import { isDigit } from '@/lib/expression/tokens';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 
 const REPEAT_AFTER_MS = 450;
 const REPEAT_EVERY_MS = 70;
@@ -25,7 +25,10 @@ export interface Fingers {
 }
 
 /** `setOpacity` shows a press without a render. */
-export function createFingers(entry: Entry, setOpacity: (view: View, opacity: number) => void): Fingers {
+export function createFingers(
+  editor: LineEditor,
+  setOpacity: (view: View, opacity: number) => void,
+): Fingers {
   const views = new Map<PadKey, View | null>();
   const held = new Map<number | string, PadKey>();
   let repeat: ReturnType<typeof setTimeout> | undefined;
@@ -37,8 +40,8 @@ export function createFingers(entry: Entry, setOpacity: (view: View, opacity: nu
 
   function repeatBackspace(delay: number): void {
     repeat = setTimeout(() => {
-      if (entry.record.getState().cursor === 0) return;
-      entry.press('backspace');
+      if (editor.record.getState().cursor === 0) return;
+      editor.press('backspace');
       repeatBackspace(REPEAT_EVERY_MS);
     }, delay);
   }
@@ -55,16 +58,16 @@ export function createFingers(entry: Entry, setOpacity: (view: View, opacity: nu
     attach: (key, view) => void views.set(key, view),
     up,
     down(finger, key) {
-      if (held.has(finger) || isDisabled(key, entry.notation())) return;
+      if (held.has(finger) || isDisabled(key, editor.notation())) return;
       held.set(finger, key);
       clearTimeout(repeat);
-      entry.press(key);
+      editor.press(key);
       show(key, PRESSED_OPACITY);
       if (key === 'backspace') repeatBackspace(REPEAT_AFTER_MS);
     },
     liftAll: () => [...held.keys()].forEach(up),
     activate(key) {
-      if (!isDisabled(key, entry.notation())) entry.press(key);
+      if (!isDisabled(key, editor.notation())) editor.press(key);
     },
   };
 }

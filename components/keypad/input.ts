@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import type { NativeTouchEvent, View, ViewProps } from 'react-native';
 import type { PadKey } from '@/lib/expression/line';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 import { createFingers, type Fingers } from './fingers';
 import { keyAt, type Layout } from './layouts';
 
@@ -33,8 +33,8 @@ export const appTouchHandlers: ViewProps = {
   onTouchCancel: lift,
 };
 
-export function createKeypadInput(entry: Entry, layout: Layout): KeypadInput {
-  const fingers = createFingers(entry, (view, opacity) => view.setNativeProps({ opacity }));
+export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInput {
+  const fingers = createFingers(editor, (view, opacity) => view.setNativeProps({ opacity }));
   let pad: View | null = null;
 
   function land(touches: NativeTouchEvent[]): void {

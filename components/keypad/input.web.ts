@@ -1,8 +1,8 @@
 import type { MouseEvent } from 'react';
 import type { PointerEvent, ViewProps, ViewStyle } from 'react-native';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 import { createFingers } from './fingers';
-import { listenToKeyboard } from './hardwareKeyboard';
+import { listenToKeyboard } from './hardwareKeyboard.web';
 import type { KeypadInput } from './input';
 
 /** No scroll, zoom or selection may take a touch away from a key. */
@@ -11,8 +11,8 @@ const PAD_STYLE = { touchAction: 'none', userSelect: 'none' } as ViewStyle;
 /** A browser sends each pointer to the key under it. */
 export const appTouchHandlers: ViewProps = {};
 
-export function createKeypadInput(entry: Entry): KeypadInput {
-  const fingers = createFingers(entry, (view, opacity) => {
+export function createKeypadInput(editor: LineEditor): KeypadInput {
+  const fingers = createFingers(editor, (view, opacity) => {
     (view as unknown as HTMLElement).style.opacity = String(opacity);
   });
   const lift = ({ nativeEvent }: PointerEvent): void => fingers.up(nativeEvent.pointerId);
@@ -21,7 +21,7 @@ export function createKeypadInput(entry: Entry): KeypadInput {
 
   return {
     listen() {
-      const stopKeyboard = listenToKeyboard(entry);
+      const stopKeyboard = listenToKeyboard(editor);
       return () => {
         stopKeyboard();
         fingers.liftAll();

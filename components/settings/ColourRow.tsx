@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Body } from '@/components/ui/text';
 import { RADIUS, SPACE, TOUCH } from '@/constants/tokens';
 import { readHexColour, type PaletteField } from '@/lib/theme/palette';
-import { feel } from '@/state/settings';
+import { giveHaptic } from '@/state/settings';
 import { setColour } from '@/state/theme';
 import { ColourSheet } from './ColourSheet';
 
@@ -47,7 +47,7 @@ export function ColourRow({ field, colour }: { field: PaletteField; colour: stri
     if (!draft) return;
     const typed = readHexColour(draft.text);
     if (typed) setColour(field, typed);
-    else feel('refusal');
+    else giveHaptic('refusal');
     setDraft(typed ? undefined : { ...draft, refused: true });
   }
 

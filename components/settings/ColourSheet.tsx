@@ -3,7 +3,7 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 import { deferred } from '@/components/ui/deferred';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Palette, PaletteField } from '@/lib/theme/palette';
-import { feel } from '@/state/settings';
+import { giveHaptic } from '@/state/settings';
 import { setColour, theme } from '@/state/theme';
 import { PalettePreview } from './PalettePreview';
 
@@ -31,7 +31,7 @@ export function ColourSheet({ field, title, onClose }: Props): ReactNode {
         onComplete={(colour) => {
           draft.setState({ [field]: colour });
           setColour(field, colour);
-          feel('touch');
+          giveHaptic('touch');
         }}
       />
     </Sheet>

@@ -7,8 +7,8 @@ import { clamp } from '@/lib/clamp';
 import { valueText } from '@/lib/expression/figure';
 import { LANGUAGE_CODES, LANGUAGES } from '@/lib/readout/languages';
 import { MODES } from '@/lib/readout/style';
-import { changeVoice, SAMPLE, sampleScript, say, styleOf } from '@/state/readout';
-import { feel } from '@/state/settings';
+import { changeVoice, SAMPLE, samplePhrasing, say, styleOf } from '@/state/readout';
+import { giveHaptic } from '@/state/settings';
 import { RATE, voice } from '@/state/voice';
 import { RateSlider } from './RateSlider';
 import { ActionRow, Block, Section, SettingRow, SwitchRow } from './rows';
@@ -20,7 +20,7 @@ function changeRate(position: number): void {
   const rate = clamp(Number(position.toFixed(1)), RATE.least, RATE.most);
   if (rate === voice.getState().rate) return;
   changeVoice({ rate });
-  feel('touch');
+  giveHaptic('touch');
 }
 
 export function ReadoutSection(): ReactNode {
@@ -78,8 +78,8 @@ export function ReadoutSection(): ReactNode {
         testID="setting-voice-sample"
         icon="play"
         title={`Hear ${valueText(SAMPLE)}`}
-        detail={sampleScript(styleOf(setting))}
-        onPress={() => say(sampleScript)}
+        detail={samplePhrasing(styleOf(setting))}
+        onPress={() => say(samplePhrasing)}
       />
     </Section>
   );

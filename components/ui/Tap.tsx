@@ -7,13 +7,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { PRESSED_OPACITY } from '@/constants/tokens';
-import { feel } from '@/state/settings';
-import { tapExtras, type SecondAction } from './tapExtras';
+import { giveHaptic } from '@/state/settings';
+import { tapExtras, type LongPressAction } from './tapExtras';
 
 export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress' | 'style'> {
   onPress(event: GestureResponderEvent): void;
   /** What a long press does. */
-  second?: SecondAction;
+  longPress?: LongPressAction;
   /** For a control that edits the expression, as the edit gives its own haptic. */
   edits?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -22,12 +22,12 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress'
 const PRESSED = { opacity: PRESSED_OPACITY };
 
 /** Every control but a key: it has a role, shows that it is pressed, and gives a haptic. */
-export function Tap({ onPress, second, edits, role = 'button', style, ...rest }: TapProps): ReactNode {
-  const felt = second && {
-    label: second.label,
+export function Tap({ onPress, longPress, edits, role = 'button', style, ...rest }: TapProps): ReactNode {
+  const felt = longPress && {
+    label: longPress.label,
     run() {
-      feel('touch');
-      second.run();
+      giveHaptic('touch');
+      longPress.run();
     },
   };
   return (
@@ -39,7 +39,7 @@ export function Tap({ onPress, second, edits, role = 'button', style, ...rest }:
       onLongPress={felt?.run}
       onPress={(event) => {
         onPress(event);
-        if (!edits) feel('touch');
+        if (!edits) giveHaptic('touch');
       }}
     />
   );

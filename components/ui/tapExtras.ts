@@ -1,16 +1,16 @@
 import type { PressableProps } from 'react-native';
 
-export interface SecondAction {
+export interface LongPressAction {
   /** What a screen reader calls it. */
   label: string;
   run(): void;
 }
 
 /** The ways to a control's actions besides touch. On a phone, that is the screen reader's menu. */
-export function tapExtras(_role: PressableProps['role'], second?: SecondAction): PressableProps {
-  if (!second) return {};
+export function tapExtras(_role: PressableProps['role'], longPress?: LongPressAction): PressableProps {
+  if (!longPress) return {};
   return {
-    accessibilityActions: [{ name: 'longpress', label: second.label }],
-    onAccessibilityAction: second.run,
+    accessibilityActions: [{ name: 'longpress', label: longPress.label }],
+    onAccessibilityAction: longPress.run,
   };
 }

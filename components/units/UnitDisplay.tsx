@@ -7,7 +7,7 @@ import { UNITS } from '@/constants/units';
 import { figureText } from '@/lib/expression/figure';
 import { outcomeText } from '@/lib/expression/messages';
 import { unitsOf } from '@/lib/units';
-import { resultOf, swapUnits, units, unitsEntry } from '@/state/units';
+import { resultOf, swapUnits, units, unitsEditor } from '@/state/units';
 
 const SIDES = {
   fromUnit: { testID: 'units-from', title: 'Convert from' },
@@ -47,7 +47,7 @@ export function UnitDisplay(): ReactNode {
   return (
     <Display
       tab="units"
-      entry={unitsEntry}
+      editor={unitsEditor}
       left={
         <>
           <UnitChoice side="fromUnit" />

@@ -6,7 +6,7 @@ import { CONVERTER_KEYS } from '@/components/keypad/layouts';
 import { Choices } from '@/components/ui/Choices';
 import type { IconName } from '@/components/ui/Icon';
 import { CATEGORIES, type Category } from '@/constants/units';
-import { chooseCategory, units, unitsEntry } from '@/state/units';
+import { chooseCategory, units, unitsEditor } from '@/state/units';
 import { UnitDisplay } from './UnitDisplay';
 import { UnitList } from './UnitList';
 
@@ -38,7 +38,7 @@ function CategoryChoice(): ReactNode {
 
 export function UnitsScreen(): ReactNode {
   return (
-    <KeypadScreen tab="units" entry={unitsEntry} layout={CONVERTER_KEYS}>
+    <KeypadScreen tab="units" editor={unitsEditor} layout={CONVERTER_KEYS}>
       <CategoryChoice />
       <UnitDisplay />
       <UnitList />

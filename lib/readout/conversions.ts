@@ -7,10 +7,10 @@ import type { Money } from '@/lib/money';
 import { writeInteger, type IntegerResult } from '@/lib/radix';
 import { expressionWords } from './expressions';
 import { figureWords } from './numbers';
-import { join, withPauses, type Style } from './style';
+import { join, withPauses, type SpeechStyle } from './style';
 
 /** `money` is null for a currency with no rate. */
-export function moneyWords(style: Style, code: CurrencyCode, money: Outcome<Money> | null): string {
+export function moneyWords(style: SpeechStyle, code: CurrencyCode, money: Outcome<Money> | null): string {
   const { words, faults, currency } = style.language;
   if (!money) return words.noRate;
   if (money.fault) return faults[money.fault];
@@ -23,12 +23,16 @@ export function moneyWords(style: Style, code: CurrencyCode, money: Outcome<Mone
   );
 }
 
-export function measureWords(style: Style, id: UnitId, { value, fault }: Outcome<Figure>): string {
+export function measureWords(style: SpeechStyle, id: UnitId, { value, fault }: Outcome<Figure>): string {
   const { faults, unit } = style.language;
   return fault ? faults[fault] : figureWords(style, value, (one) => unit(id, one));
 }
 
-export function integerWords(style: Style, radix: Radix, { value, fault }: Outcome<IntegerResult>): string {
+export function integerWords(
+  style: SpeechStyle,
+  radix: Radix,
+  { value, fault }: Outcome<IntegerResult>,
+): string {
   const { faults, radixes, words } = style.language;
   if (fault) return faults[fault];
   const written = writeInteger(value.integer, radix);

@@ -1,10 +1,10 @@
 import type { EditEvent } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
 import { expressionWords, tokenWords } from './expressions';
-import { join, type Style } from './style';
+import { join, type SpeechStyle } from './style';
 
 /** The name of an edit. A tap that only moves the cursor has none. */
-export function eventWords(style: Style, event: EditEvent, notation: Notation): string {
+export function eventWords(style: SpeechStyle, event: EditEvent, notation: Notation): string {
   const { words, symbols, space } = style.language;
   switch (event.type) {
     case 'entered':
@@ -30,5 +30,5 @@ export function eventWords(style: Style, event: EditEvent, notation: Notation): 
   }
 }
 
-export const equalsWords = (style: Style, result: string): string =>
+export const equalsWords = (style: SpeechStyle, result: string): string =>
   join(style, style.language.symbols['='], result);

@@ -13,21 +13,21 @@ import {
 } from '@/lib/expression/tokens';
 import type { Language } from './language';
 import { digitWord, figureWords, numberWords, spellGroups } from './numbers';
-import { fill, join, withPauses, type Style } from './style';
+import { fill, join, withPauses, type SpeechStyle } from './style';
 
 /** Other bases have no thousands, and are written down in fours. */
 const RADIX_GROUP = 4;
 
-export const valueWords = (style: Style, value: string): string => figureWords(style, toFigure(value));
+export const valueWords = (style: SpeechStyle, value: string): string => figureWords(style, toFigure(value));
 
-export function tokenWords(style: Style, token: Token, isSign: boolean): string {
+export function tokenWords(style: SpeechStyle, token: Token, isSign: boolean): string {
   if (isSign) return style.language.words.negative;
   if (isPiece(token)) return valueWords(style, pieceValue(token));
   if (isDigit(token)) return digitWord(style, token);
   return style.language.symbols[token as keyof Language['symbols']];
 }
 
-export function expressionWords(style: Style, tokens: Tokens, { radix }: Notation): string {
+export function expressionWords(style: SpeechStyle, tokens: Tokens, { radix }: Notation): string {
   const items = toItems(tokens);
   const phrases: string[] = [];
   items.forEach((item, index) => {
@@ -48,7 +48,7 @@ export function expressionWords(style: Style, tokens: Tokens, { radix }: Notatio
 
 /** A whole line: the expression, then its result or the error that it ends in. */
 export function calculationWords(
-  style: Style,
+  style: SpeechStyle,
   expression: string,
   { value, fault }: Outcome<string>,
 ): string {

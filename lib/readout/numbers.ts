@@ -1,17 +1,17 @@
 import { SHOWN_DIGITS } from '@/constants/limits';
 import { Decimal } from '@/lib/expression/decimal';
 import { groupDigits, type Figure } from '@/lib/expression/figure';
-import { fill, join, type Style } from './style';
+import { fill, join, type SpeechStyle } from './style';
 
 /** A rounded figure with more fraction digits than this is read to `SHORT_FRACTION` of them. */
 const LONG_FRACTION = 8;
 const SHORT_FRACTION = 4;
 
-export const digitWord = ({ language }: Style, digit: string): string =>
+export const digitWord = ({ language }: SpeechStyle, digit: string): string =>
   language.digits[Number(digit)] ?? digit;
 
 /** Each digit as a word, with a pause between groups and around every letter. */
-export function spellGroups(style: Style, groups: readonly string[]): string {
+export function spellGroups(style: SpeechStyle, groups: readonly string[]): string {
   const runs = groups.flatMap((group) => group.match(/\d+|\D/g) ?? []);
   return runs
     .map((run) => [...run].map((digit) => digitWord(style, digit)).join(' '))
@@ -19,7 +19,7 @@ export function spellGroups(style: Style, groups: readonly string[]): string {
 }
 
 /** Digits and points as typed, however many of each. */
-function byCharacter(style: Style, number: string): string {
+function byCharacter(style: SpeechStyle, number: string): string {
   const parts = number
     .split('.')
     .map((part, index) =>
@@ -31,7 +31,7 @@ function byCharacter(style: Style, number: string): string {
 const FLUENT_NUMBER = new RegExp(String.raw`^(0|[1-9]\d{0,${SHOWN_DIGITS - 1}})(\.\d*)?$`);
 
 /** An unsigned number. One that cannot be said as a whole, such as `007`, is read by character. */
-export function numberWords(style: Style, number: string, counting = false): string {
+export function numberWords(style: SpeechStyle, number: string, counting = false): string {
   if (style.mode === 'char' || !FLUENT_NUMBER.test(number)) return byCharacter(style, number);
   const { language } = style;
   const [whole = '', fraction] = number.split('.');
@@ -54,7 +54,7 @@ function shortened(figure: Figure): Figure | null {
 }
 
 /** A shown number. `phraseFor` names what it counts, given whether it is exactly one. */
-export function figureWords(style: Style, shown: Figure, phraseFor?: (one: boolean) => string): string {
+export function figureWords(style: SpeechStyle, shown: Figure, phraseFor?: (one: boolean) => string): string {
   const { words, power } = style.language;
   const isFluent = style.mode === 'fluent';
   const short = isFluent ? shortened(shown) : null;

@@ -1,5 +1,5 @@
 import type { Key } from '@/lib/expression/line';
-import type { Entry } from '@/state/entry';
+import type { LineEditor } from '@/state/lineEditor';
 
 const NAMED_KEYS: Record<string, Key> = {
   '-': '−',
@@ -26,8 +26,8 @@ const isOthersBusiness = ({ target }: Event): boolean =>
   target instanceof HTMLTextAreaElement ||
   document.querySelector('[aria-modal="true"]') !== null;
 
-/** Types into an entry from a browser's keyboard. Returns how to stop. */
-export function listenToKeyboard(entry: Entry): () => void {
+/** Types into an editor from a browser's keyboard. Returns how to stop. */
+export function listenToKeyboard(editor: LineEditor): () => void {
   // Controls that hold the focus only because they were used: the tab's own button, and those
   // clicked since the last Tab. On them, Enter still means `=`.
   let clicked = new WeakSet<Element>([document.activeElement ?? document.body]);
@@ -43,7 +43,7 @@ export function listenToKeyboard(entry: Entry): () => void {
 
     if ((event.ctrlKey || event.metaKey || event.altKey) && !event.getModifierState('AltGraph')) {
       const isCopy = event.key.toLowerCase() === 'c' && !event.altKey && !event.shiftKey;
-      if (isCopy && !document.getSelection()?.toString()) entry.copy();
+      if (isCopy && !document.getSelection()?.toString()) editor.copy();
       return;
     }
 
@@ -51,15 +51,15 @@ export function listenToKeyboard(entry: Entry): () => void {
     const isChosenFocus = focused !== null && focused !== document.body && !clicked.has(focused);
     if (event.key === 'Enter' && (isChosenFocus || event.shiftKey)) return;
 
-    const key = keyOf(event, entry.notation().integer);
+    const key = keyOf(event, editor.notation().integer);
     if (!key && event.key !== 'Enter') {
       // Dropped in silence, the comma of 1,5 or the caret of 2^3 would leave another number.
-      if (/^[^\s=]$/.test(event.key)) entry.refuse(`“${event.key}” is not a key here`);
+      if (/^[^\s=]$/.test(event.key)) editor.refuse(`“${event.key}” is not a key here`);
       return;
     }
     event.preventDefault();
     event.stopPropagation();
-    if (key) entry.press(key);
+    if (key) editor.press(key);
     // Typing would otherwise draw a focus ring on the control that was last clicked.
     if (!isChosenFocus && focused !== document.body && focused instanceof HTMLElement) focused.blur();
   }
@@ -67,7 +67,7 @@ export function listenToKeyboard(entry: Entry): () => void {
   function onPaste(event: ClipboardEvent): void {
     if (isOthersBusiness(event)) return;
     event.preventDefault();
-    entry.paste(event.clipboardData?.getData('text/plain') ?? '');
+    editor.paste(event.clipboardData?.getData('text/plain') ?? '');
   }
 
   const listening = new AbortController();

@@ -8,11 +8,11 @@ import { refusal } from '@/lib/expression/messages';
 import { DECIMAL, type Notation } from '@/lib/expression/notation';
 import { memoizeLast } from '@/lib/memoize';
 import { paste } from '@/lib/paste/paste';
-import type { Script } from '@/lib/readout/style';
+import type { Phrasing } from '@/lib/readout/style';
 import { copy } from './clipboard';
 import { readEdit, say } from './readout';
 import type { Readable } from './record';
-import { feel } from './settings';
+import { giveHaptic } from './settings';
 import { voice } from './voice';
 
 /** What differs between the tabs that have a keypad. */
@@ -20,16 +20,16 @@ interface Tab<T extends Line> {
   record: StoreApi<T>;
   notation?(state: T): Notation;
   /** The words for the tab's result. */
-  result(state: T): Script;
+  result(state: T): Phrasing;
   /** The words for the speaker button, if they are more than the result. */
-  reading?(state: T): Script;
+  reading?(state: T): Phrasing;
   /** The result as it is copied. */
   plain(state: T): string | undefined;
   onResult?(state: T, value: string): void;
 }
 
 /** A tab's expression, and all that a user can do to it. */
-export interface Entry {
+export interface LineEditor {
   record: Readable<Line>;
   /** Counts the failed `=` presses. */
   failures: StoreApi<number>;
@@ -48,45 +48,45 @@ export interface Entry {
 }
 
 function signal(event: EditEvent): void {
-  feel(event.type === 'error' ? 'failure' : event.type === 'refused' ? 'refusal' : 'touch');
+  giveHaptic(event.type === 'error' ? 'failure' : event.type === 'refused' ? 'refusal' : 'touch');
   if (event.type === 'refused' && event.message) showToast(event.message);
 }
 
-export function createEntry<T extends Line>(tab: Tab<T>): Entry {
+export function createLineEditor<T extends Line>(tab: Tab<T>): LineEditor {
   const { record } = tab;
   const layOutOnce = memoizeLast(layOut);
 
-  const entry: Entry = {
+  const editor: LineEditor = {
     record,
     failures: createStore(() => 0),
     notation: () => tab.notation?.(record.getState()) ?? DECIMAL,
-    layout: () => layOutOnce(record.getState(), entry.notation()),
+    layout: () => layOutOnce(record.getState(), editor.notation()),
     edit(change) {
-      const notation = entry.notation();
+      const notation = editor.notation();
       const before = record.getState();
       const { line, event } = change(before, notation);
       if (line !== before) record.setState(line as Partial<T>);
       const state = record.getState();
       if (event.type === 'result' && !event.repeated) tab.onResult?.(state, event.value);
-      if (event.type === 'error') entry.failures.setState((count) => count + 1);
+      if (event.type === 'error') editor.failures.setState((count) => count + 1);
       signal(event);
       readEdit(event, notation, tab.result(state));
     },
-    press: (key) => entry.edit((line, notation) => press(line, key, notation)),
-    moveTo: (position) => entry.edit((line) => moveTo(line, position)),
-    refuse: (message) => entry.edit((line) => refuse(line, refusal(message))),
-    paste: (text) => entry.edit((line, notation) => paste(line, text, notation)),
+    press: (key) => editor.edit((line, notation) => press(line, key, notation)),
+    moveTo: (position) => editor.edit((line) => moveTo(line, position)),
+    refuse: (message) => editor.edit((line) => refuse(line, refusal(message))),
+    paste: (text) => editor.edit((line, notation) => paste(line, text, notation)),
     async pasteClipboard() {
       const text = await readClipboard();
-      if (text) entry.paste(text);
-      else entry.refuse('The clipboard is empty, or access to it was not allowed');
+      if (text) editor.paste(text);
+      else editor.refuse('The clipboard is empty, or access to it was not allowed');
     },
     copy: () => void copy(tab.plain(record.getState())),
     speak(inOtherMode) {
       const isFluent = voice.getState().mode === 'fluent';
-      const script = (tab.reading ?? tab.result)(record.getState());
-      say(script, { mode: isFluent === inOtherMode ? 'char' : 'fluent', highlights: true });
+      const phrasing = (tab.reading ?? tab.result)(record.getState());
+      say(phrasing, { mode: isFluent === inOtherMode ? 'char' : 'fluent', highlights: true });
     },
   };
-  return entry;
+  return editor;
 }
