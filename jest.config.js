@@ -1,5 +1,5 @@
 const shared = { moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' } };
-const PLAIN_TESTS = ['<rootDir>/lib/**/*.test.ts', '<rootDir>/device/httpRateSource.test.ts'];
+const PLAIN_TESTS = ['<rootDir>/{lib,test/project}/**/*.test.ts', '<rootDir>/device/httpRateSource.test.ts'];
 
 /** Packages that ship JSX or ES modules. */
 const TRANSFORMED =
@@ -9,7 +9,10 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/{components,device,state,test}/**/*.test.{ts,tsx}', '!**/httpRateSource.test.ts'],
+  testMatch: [
+    '<rootDir>/{components,device,state,test/app}/**/*.test.{ts,tsx}',
+    '!**/httpRateSource.test.ts',
+  ],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED}))`,
     '/node_modules/@react-native/babel-preset/',

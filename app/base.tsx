@@ -1,2 +1,2 @@
-export { BaseScreen as default } from '@/components/laterScreens';
+export { BaseScreen as default } from '@/components/base/BaseScreen';
 export { ErrorScreen as ErrorBoundary } from '@/components/frame/ErrorScreen';

@@ -1,2 +1,2 @@
-export { CurrencyScreen as default } from '@/components/laterScreens';
+export { CurrencyScreen as default } from '@/components/currency/CurrencyScreen';
 export { ErrorScreen as ErrorBoundary } from '@/components/frame/ErrorScreen';

@@ -1,2 +1,2 @@
-export { SettingsScreen as default } from '@/components/laterScreens';
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
 export { ErrorScreen as ErrorBoundary } from '@/components/frame/ErrorScreen';

@@ -1,2 +1,2 @@
-export { UnitsScreen as default } from '@/components/laterScreens';
+export { UnitsScreen as default } from '@/components/units/UnitsScreen';
 export { ErrorScreen as ErrorBoundary } from '@/components/frame/ErrorScreen';

@@ -4,7 +4,8 @@ import { httpRateSource } from './httpRateSource';
 import { rateSource } from './rateSource';
 
 jest.mock('./rateSource', () => ({ rateSource: {} }));
-jest.mock('./storage', () => ({ writeRecord: async () => {} }));
+jest.mock('./storage', () => ({ writeStored: async () => {} }));
+jest.mock('./log');
 jest.mock('./toast', () => ({}));
 
 const SAVED = { base: 'USD', rates: { USD: '1', TWD: '30', JPY: '140' }, fetchedAt: '2025-01-01T00:00:00Z' };
@@ -28,7 +29,7 @@ beforeEach(async () => {
   });
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
   Object.assign(rateSource, httpRateSource(`http://127.0.0.1:${server.address().port}/v6/latest/USD`, 1500));
-  rates.setState(SAVED, true);
+  rates.set(SAVED);
   rateStatus.setState({ failed: false });
 });
 

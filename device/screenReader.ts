@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
+import { logFailure } from './log';
 
 let running = false;
 
@@ -7,7 +8,9 @@ export function watchScreenReader(): () => void {
   const report = (isRunning: boolean): void => {
     running = isRunning;
   };
-  AccessibilityInfo.isScreenReaderEnabled().then(report, () => {});
+  AccessibilityInfo.isScreenReaderEnabled().then(report, (error) =>
+    logFailure('check for a screen reader', error),
+  );
   const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', report);
   return () => subscription.remove();
 }

@@ -133,3 +133,19 @@ test('two windows share one history', async ({ app, page, context }) => {
   await expect(app.id('history-entry')).toHaveText(['9+9 = 18', '1+1 = 2']);
   await expectLines(app, '1+1=', '2');
 });
+
+test('closing the page straight after = keeps the entry', async ({ page, context }) => {
+  const url = page.url();
+  await page.close();
+  for (let round = 0; round <= 8; round++) {
+    const visit = await context.newPage();
+    await visit.goto(url);
+    await visit.getByRole('main').waitFor();
+    await expect(visit.getByTestId('history-entry')).toHaveCount(round);
+    await visit.keyboard.type(`${round}+1`);
+    // No timer gets its turn before the page goes.
+    await visit.evaluate(() => void (window.setTimeout = () => 0));
+    await visit.keyboard.press('=');
+    await visit.close();
+  }
+});

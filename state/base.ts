@@ -17,7 +17,11 @@ const baseSchema = v.pipe(
 
 type BaseState = v.InferOutput<typeof baseSchema>;
 
-export const base = createRecord<BaseState>('base', baseSchema, { base: 10, ...EMPTY_LINE });
+export const base = createRecord<BaseState>('base', {
+  schema: baseSchema,
+  defaults: { base: 10, ...EMPTY_LINE },
+  merge: (_stored, current) => current,
+});
 
 const integerOf = memoizeLast((input: string, radix: Radix) => calculateInteger(tokenize(input), radix));
 
@@ -45,7 +49,6 @@ export const baseEditor = createLineEditor({
 });
 
 export function chooseBase(radix: Radix): void {
-  base.setState((state) =>
-    state.base === radix ? state : { base: radix, ...convertLine(state, state.base, radix) },
-  );
+  const state = base.getState();
+  if (state.base !== radix) base.set({ base: radix, ...convertLine(state, state.base, radix) });
 }

@@ -16,14 +16,14 @@ import { saveCalculation } from './history';
 import { say } from './readout';
 import { createRecord } from './record';
 
-export const calculator = createRecord<Line>(
-  'calculator',
-  v.pipe(
+export const calculator = createRecord<Line>('calculator', {
+  schema: v.pipe(
     v.object(lineEntries),
     v.check((line) => isLine(line)),
   ),
-  EMPTY_LINE,
-);
+  defaults: EMPTY_LINE,
+  merge: (_stored, current) => current,
+});
 
 /** The result line. A malformed expression has no preview. */
 export function resultText({ input }: Line): string {

@@ -32,11 +32,11 @@ const currencySchema = v.pipe(
 
 export type CurrencyState = v.InferOutput<typeof currencySchema>;
 
-export const currency = createRecord<CurrencyState>('currency', currencySchema, {
-  primary: 'USD',
-  secondaries: ['TWD', 'JPY'],
-  recent: [],
-  ...EMPTY_LINE,
+export const currency = createRecord<CurrencyState>('currency', {
+  schema: currencySchema,
+  defaults: { primary: 'USD', secondaries: ['TWD', 'JPY'], recent: [], ...EMPTY_LINE },
+  // An amount stays in the currency that it was typed in.
+  merge: (stored, current) => ({ ...current, recent: current.recent.reduceRight(withRecent, stored.recent) }),
 });
 
 /** The typed amount in a currency. Null if there is no rate. */
@@ -67,16 +67,13 @@ export const currencyEditor = createLineEditor({
 });
 
 export function chooseCurrency(replaced: CurrencyCode, chosen: CurrencyCode): void {
-  currency.setState((state) => ({
-    ...withCurrency(state, replaced, chosen),
-    recent: withRecent(state.recent, chosen),
-  }));
+  const state = currency.getState();
+  currency.update({ ...withCurrency(state, replaced, chosen), recent: withRecent(state.recent, chosen) });
 }
 
 /** Swaps a secondary row with the primary, and carries its amount over if it shows one. */
 export function makePrimary(code: CurrencyCode): void {
-  currency.setState((state) => {
-    const money = state.input ? moneyIn(code, state)?.value : undefined;
-    return { ...withCurrency(state, state.primary, code), ...(money && resultLine(money.value)) };
-  });
+  const state = currency.getState();
+  const money = state.input ? moneyIn(code, state)?.value : undefined;
+  currency.update({ ...withCurrency(state, state.primary, code), ...(money && resultLine(money.value)) });
 }

@@ -22,23 +22,27 @@ const entrySchema = v.object({
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
 });
 
-/** A damaged entry costs only itself. */
-const historySchema = v.pipe(
-  v.array(v.fallback(v.nullable(entrySchema), null)),
-  v.transform((entries) =>
-    mergeHistory(
-      entries.filter((entry) => entry !== null),
-      [],
-    ),
+export const history = createRecord<History>('history', {
+  schema: v.pipe(
+    v.array(entrySchema),
+    v.transform((entries) => mergeHistory(entries, [])),
   ),
-);
-
-export const history = createRecord<History>('history', historySchema, [], mergeHistory);
+  defaults: [],
+  // A damaged entry costs only itself.
+  salvage: (data) =>
+    Array.isArray(data)
+      ? mergeHistory(
+          data.filter((entry) => v.is(entrySchema, entry)),
+          [],
+        )
+      : [],
+  merge: (stored, current) => mergeHistory(current, stored),
+});
 
 export function saveCalculation(expression: string, result: string): void {
-  history.setState((entries) => withCalculation(entries, expression, result), true);
+  history.set(withCalculation(history.getState(), expression, result));
 }
 
 export function deleteCalculation(id: string): void {
-  history.setState((entries) => entries.filter((entry) => entry.id !== id), true);
+  history.set(history.getState().filter((entry) => entry.id !== id));
 }

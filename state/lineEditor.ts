@@ -11,13 +11,13 @@ import { paste } from '@/lib/paste/paste';
 import type { Phrasing } from '@/lib/readout/style';
 import { copy } from './clipboard';
 import { readEdit, say } from './readout';
-import type { Readable } from './record';
+import type { Readable, StoredRecord } from './record';
 import { giveHaptic } from './settings';
 import { voice } from './voice';
 
 /** What differs between the tabs that have a keypad. */
 interface Tab<T extends Line> {
-  record: StoreApi<T>;
+  record: StoredRecord<T>;
   notation?(state: T): Notation;
   /** The words for the tab's result. */
   result(state: T): Phrasing;
@@ -65,7 +65,7 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): LineEditor {
       const notation = editor.notation();
       const before = record.getState();
       const { line, event } = change(before, notation);
-      if (line !== before) record.setState(line as Partial<T>);
+      if (line !== before) record.set({ ...before, ...line });
       const state = record.getState();
       if (event.type === 'result' && !event.repeated) tab.onResult?.(state, event.value);
       if (event.type === 'error') editor.failures.setState((count) => count + 1);

@@ -1,10 +1,15 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand';
+import { logFailure } from '@/device/log';
 import { rateSource } from '@/device/rateSource';
 import { acceptSnapshot, needsRefresh, snapshotSchema, type RateSnapshot } from '@/lib/rates';
 import { createRecord } from './record';
 
-export const rates = createRecord<RateSnapshot | null>('rates', v.nullable(snapshotSchema), null);
+export const rates = createRecord<RateSnapshot | null>('rates', {
+  schema: v.nullable(snapshotSchema),
+  defaults: null,
+  merge: (stored, fetched) => fetched ?? stored,
+});
 
 export const rateStatus = createStore(() => ({ fetching: false, failed: false, connected: true }));
 
@@ -13,9 +18,10 @@ export async function refreshRates(): Promise<void> {
   if (rateStatus.getState().fetching) return;
   rateStatus.setState({ fetching: true });
   try {
-    rates.setState(acceptSnapshot(await rateSource.fetchRates(), rates.getState()), true);
+    rates.set(acceptSnapshot(await rateSource.fetchRates(), rates.getState()));
     rateStatus.setState({ fetching: false, failed: false });
-  } catch {
+  } catch (error) {
+    logFailure('fetch the rates', error);
     rateStatus.setState({ fetching: false, failed: true });
   }
 }

@@ -26,7 +26,7 @@ export const styleOf = ({ language, mode }: VoiceSetting): SpeechStyle => ({
 async function checkVoice(): Promise<void> {
   const language = LANGUAGES[voice.getState().language];
   if (!(await speaker.lacksVoice(language)) || voiceNotice.getState().shown) return;
-  voiceNotice.setState({ shown: true });
+  voiceNotice.set({ shown: true });
   showToast(
     `This device has no ${language.englishName} voice, so the default voice is used. Add one in its speech settings.`,
   );
@@ -52,16 +52,19 @@ export function say(phrasing: Phrasing, { mode = voice.getState().mode, highligh
 
   highlight.setState(null);
   void checkVoice();
-  speaker.speak(
-    { text, language: style.language.tag, rate: voice.getState().rate },
-    {
-      translate: (language) => phrasing({ language, mode }),
-      onWord: (spoken, charIndex, language) => {
-        if (highlights && mode === 'char') highlight.setState(spokenDigit(spoken, charIndex, language));
-      },
-      onDone: () => highlight.setState(null),
+  speaker.speak({
+    language: style.language,
+    rate: voice.getState().rate,
+    parts: (language) => [phrasing({ language, mode })],
+    onWord: (_part, rest, language) => {
+      if (highlights && mode === 'char') highlight.setState(spokenDigit(rest, 0, language));
     },
-  );
+    onEnd: () => highlight.setState(null),
+    onFailure() {
+      highlight.setState(null);
+      void checkVoice();
+    },
+  });
 }
 
 export function hush(): void {
@@ -102,11 +105,11 @@ export function readEdit(event: EditEvent, notation: Notation, result: Phrasing)
 
 export function changeVoice(change: Partial<VoiceSetting>): void {
   const before = voice.getState();
-  voice.setState(change);
+  voice.update(change);
   const isOn = isReadoutOn(voice.getState());
 
   if (isReadoutOn(before) && !isOn) {
-    voiceToggle.setState({ onKeys: before.onKeys, onResults: before.onResults });
+    voiceToggle.set({ onKeys: before.onKeys, onResults: before.onResults });
     hush();
   }
   if (isOn && (change.mode ?? change.language ?? change.rate) !== undefined) say(samplePhrasing);

@@ -1,90 +1,85 @@
-import type { GenericSchema } from 'valibot';
 import { createStore, type StoreApi } from 'zustand';
-import { readRecord, writeRecord, type RecordName } from '@/device/storage';
-import { showToast } from '@/device/toast';
+import { logFailure } from '@/device/log';
+import { readStored, setAside, writeStored, type RecordName } from '@/device/storage';
+import { decodeRecord, encodeRecord, type Decoded, type RecordFormat } from '@/lib/recordFormat';
+import { finishesWithin } from '@/lib/wait';
+import { createSaver } from './saving';
+
+/** Nothing waits longer for a read, so that the splash is gone within 3 s. A later answer still counts. */
+const READ_WAIT_MS = 2500;
 
 export type Readable<T> = Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 /** A store that is saved at each change. Read it in a component with zustand's `useStore`. */
-export interface StoredRecord<T> extends StoreApi<T> {
-  /** Reads it from storage, falling back to its defaults. Writes nothing. */
+export interface StoredRecord<T> extends Readable<T> {
+  set(next: T): void;
+  update(fields: Partial<T>): void;
+  /** Reads it from storage. Writes nothing, and never rejects. */
   load(): Promise<void>;
-  /** Returns to the defaults, in storage too, whatever is there. */
-  reset(): void;
+  /** Starts a pending write at once. */
+  flush(): void;
 }
 
-/** How to save each record whose last write failed. One toast serves until they all save again. */
-const unsaved = new Map<RecordName, () => void>();
+interface Options<T> extends RecordFormat<T> {
+  /**
+   * Joins a record that was read late to what the user has done meanwhile. Without it, the fields
+   * that they changed replace the stored ones.
+   */
+  merge?(stored: T, current: T, changed: Partial<T>): T;
+}
 
-/**
- * `merge` is for a record too valuable to overwrite unread. If loading it threw, it is read again
- * before the next write and merged with what the user has done since.
- */
-export function createRecord<T>(
-  name: RecordName,
-  schema: GenericSchema<unknown, T>,
-  defaults: T,
-  merge?: (current: T, stored: T) => T,
-): StoredRecord<T> {
-  const store = createStore<T>(() => defaults);
-  let unread = false;
-  let changed = false;
-  let saving = false;
+export function createRecord<T>(name: RecordName, options: Options<T>): StoredRecord<T> {
+  const { defaults, merge = (stored, _current, changed) => ({ ...stored, ...changed }) } = options;
+  const { setState, ...store } = createStore<T>(() => defaults);
+  /** Present until storage has answered, with the fields that the user has changed since. */
+  let unread: { changed?: Partial<T> } | undefined;
+  /** Stored text that could not be read whole. */
+  let unreadable: string | null = null;
 
-  async function write(): Promise<void> {
-    if (unread && merge) {
-      const stored = await readRecord(name, schema);
-      if (unread && stored !== undefined) store.setState(merge(store.getState(), stored), true);
-      unread = false;
-    }
-    await writeRecord(name, store.getState());
+  async function read(): Promise<void> {
+    const awaited = unread;
+    const text = await readStored(name);
+    if (!unread || unread !== awaited) return;
+    const { data, damage }: Decoded<T> = text === null ? { data: defaults } : decodeRecord(text, options);
+    if (damage) logFailure(`understand the stored ${name}`, damage);
+    unreadable = damage ? text : null;
+    const { changed } = unread;
+    unread = undefined;
+    setState(changed ? merge(data, store.getState(), changed) : data, true);
+    if (changed) saver.schedule();
   }
 
-  /** One write at a time, always of the newest state, so that fast typing builds no queue. */
-  async function flush(): Promise<void> {
-    if (saving) return;
-    saving = true;
-    while (changed) {
-      changed = false;
-      try {
-        await write();
-        unsaved.delete(name);
-        // Storage works again, so the others need not wait for their own next change.
-        for (const retry of unsaved.values()) retry();
-      } catch {
-        if (unsaved.size === 0)
-          showToast('Could not save on this device. Changes last until you close the app.');
-        unsaved.set(name, save);
-      }
-    }
-    saving = false;
+  async function readInTime(): Promise<void> {
+    if (!(await finishesWithin(READ_WAIT_MS, read()))) throw new Error('Storage does not answer');
   }
 
-  /** The write is a task of its own, so that the display does not wait for it. */
-  function save(): void {
-    changed = true;
-    setTimeout(flush);
+  const saver = createSaver(name, async () => {
+    while (unread) await readInTime();
+    if (unreadable !== null) await setAside(name, unreadable);
+    unreadable = null;
+    await writeStored(name, encodeRecord(store.getState(), options));
+  });
+
+  function set(next: T): void {
+    const before = store.getState();
+    if (next === before) return;
+    if (unread) {
+      const changed: Partial<T> = (unread.changed ??= {});
+      for (const field in next) if (next[field] !== before?.[field]) changed[field] = next[field];
+    }
+    setState(next, true);
+    saver.schedule();
   }
 
   return {
     ...store,
-    setState(...update: Parameters<StoreApi<T>['setState']>) {
-      const before = store.getState();
-      store.setState(...update);
-      if (store.getState() !== before) save();
+    set,
+    update: (fields) => set({ ...store.getState(), ...fields }),
+    flush: saver.flush,
+    load() {
+      saver.cancel();
+      unread = {};
+      return readInTime().catch((error) => logFailure(`read ${name}`, error));
     },
-    async load() {
-      unread = changed = false;
-      unsaved.delete(name);
-      const stored = await readRecord(name, schema).catch(() => {
-        unread = true;
-      });
-      store.setState(stored ?? defaults, true);
-    },
-    reset() {
-      unread = false;
-      store.setState(defaults, true);
-      save();
-    },
-  } as StoredRecord<T>;
+  };
 }

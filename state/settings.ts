@@ -4,11 +4,10 @@ import { createRecord } from './record';
 
 export const CURRENCY_DECIMALS = [2, 4] as const;
 
-export const settings = createRecord(
-  'settings',
-  v.object({ haptics: v.boolean(), currencyDecimals: v.picklist(CURRENCY_DECIMALS) }),
-  { haptics: true, currencyDecimals: 2 },
-);
+export const settings = createRecord('settings', {
+  schema: v.object({ haptics: v.boolean(), currencyDecimals: v.picklist(CURRENCY_DECIMALS) }),
+  defaults: { haptics: true, currencyDecimals: 2 },
+});
 
 /** Every haptic goes through here, so that the setting holds for all of them. */
 export function giveHaptic(haptic: Haptic): void {

@@ -61,7 +61,13 @@ function followRecord(key: string | null): void {
 
 function onReturn(): void {
   refreshStaleRates();
-  speaker.refreshVoices();
+  void speaker.refreshVoices();
+}
+
+/** The app may not run again, so nothing is left for later. */
+function onLeaving(): void {
+  for (const record of Object.values(RECORDS)) record.flush();
+  hush();
 }
 
 /** Starts what runs beside the screens. Returns how to stop. */
@@ -69,7 +75,7 @@ export function startServices(): () => void {
   const stops = [
     watchScreenReader(),
     watchConnection(reportConnection),
-    watchForeground((inFront) => (inFront ? onReturn() : hush())),
+    watchForeground((inFront) => (inFront ? onReturn() : onLeaving())),
     watchOtherWindows(followRecord),
   ];
   warmUp();

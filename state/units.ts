@@ -27,10 +27,10 @@ const unitsSchema = v.pipe(
 
 type UnitState = v.InferOutput<typeof unitsSchema>;
 
-export const units = createRecord<UnitState>('units', unitsSchema, {
-  category: 'length',
-  ...FIRST_UNITS.length,
-  ...EMPTY_LINE,
+export const units = createRecord<UnitState>('units', {
+  schema: unitsSchema,
+  defaults: { category: 'length', ...FIRST_UNITS.length, ...EMPTY_LINE },
+  merge: (_stored, current) => current,
 });
 
 const measureIn = (id: UnitId, { input, fromUnit }: UnitState): Outcome<Figure> =>
@@ -54,9 +54,10 @@ export const unitsEditor = createLineEditor({
 });
 
 export function chooseCategory(category: Category): void {
-  units.setState((state) => (state.category === category ? state : { category, ...FIRST_UNITS[category] }));
+  units.update({ category, ...FIRST_UNITS[category] });
 }
 
 export function swapUnits(): void {
-  units.setState(({ fromUnit, toUnit }) => ({ fromUnit: toUnit, toUnit: fromUnit }));
+  const { fromUnit, toUnit } = units.getState();
+  units.update({ fromUnit: toUnit, toUnit: fromUnit });
 }

@@ -20,22 +20,27 @@ export type VoiceSetting = v.InferOutput<typeof voiceSchema>;
 export const isReadoutOn = ({ onKeys, onResults }: Pick<VoiceSetting, 'onKeys' | 'onResults'>): boolean =>
   onKeys || onResults;
 
-export const voice = createRecord<VoiceSetting>('voice', voiceSchema, {
-  onKeys: false,
-  onResults: false,
-  mode: 'fluent',
-  language: LANGUAGE_CODES.find((code) => code === deviceLanguage()) ?? 'en',
-  rate: 1,
+export const voice = createRecord<VoiceSetting>('voice', {
+  schema: voiceSchema,
+  defaults: {
+    onKeys: false,
+    onResults: false,
+    mode: 'fluent',
+    language: LANGUAGE_CODES.find((code) => code === deviceLanguage()) ?? 'en',
+    rate: 1,
+  },
 });
 
 /** What the Calculator's toggle turns back on. */
-export const voiceToggle = createRecord(
-  'voiceToggle',
-  v.pipe(
+export const voiceToggle = createRecord('voiceToggle', {
+  schema: v.pipe(
     v.object(switches),
     v.check((remembered) => isReadoutOn(remembered)),
   ),
-  { onKeys: true, onResults: true },
-);
+  defaults: { onKeys: true, onResults: true },
+});
 
-export const voiceNotice = createRecord('voiceNotice', v.object({ shown: v.boolean() }), { shown: false });
+export const voiceNotice = createRecord('voiceNotice', {
+  schema: v.object({ shown: v.boolean() }),
+  defaults: { shown: false },
+});

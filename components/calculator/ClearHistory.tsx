@@ -32,7 +32,7 @@ export function ClearHistory(): ReactNode {
             testID="history-clear-confirm"
             look="danger"
             label="Clear history"
-            onPress={history.reset}
+            onPress={() => history.set([])}
           />
           <Button label="Cancel" onPress={close} />
         </Sheet>

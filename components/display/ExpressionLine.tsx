@@ -70,7 +70,7 @@ export function ExpressionLine({ tab, editor, size }: Props): ReactNode {
         onPress={moveCursor}
         // Without this, VoiceOver would touch the middle of the line.
         onAccessibilityTap={() => editor.moveTo(Infinity)}
-        longPress={{ label: 'Paste', run: editor.pasteClipboard }}
+        longPress={{ label: 'Paste', edits: true, run: editor.pasteClipboard }}
       >
         <View ref={text} collapsable={false} style={styles.line}>
           {Array.from({ length: runCount }, (_, index) => (

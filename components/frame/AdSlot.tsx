@@ -1,5 +1,6 @@
-import { Component, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { Fallible } from '@/components/ui/Fallible';
 import { centred } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
@@ -30,18 +31,10 @@ export function AdPlaceholder(): ReactNode {
 }
 
 /** A corner of fixed height for a banner. A banner that is empty or throws leaves it blank. */
-export class AdSlot extends Component<{ children?: ReactNode }, { failed: boolean }> {
-  state = { failed: false };
-
-  static getDerivedStateFromError(): { failed: boolean } {
-    return { failed: true };
-  }
-
-  render(): ReactNode {
-    return (
-      <Strip testID="ad-slot" role="complementary" aria-label="Advertisement">
-        {!this.state.failed && this.props.children}
-      </Strip>
-    );
-  }
+export function AdSlot({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <Strip testID="ad-slot" role="complementary" aria-label="Advertisement">
+      <Fallible>{children}</Fallible>
+    </Strip>
+  );
 }

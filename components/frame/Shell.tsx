@@ -4,12 +4,13 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { loadColourPicker } from '@/components/colourPicker/LazyColourPicker';
 import { appTouchHandlers } from '@/components/keypad/input';
-import { preloadLaterScreens } from '@/components/laterScreens';
 import { Themed } from '@/components/theme/Themed';
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import { Fill } from '@/components/ui/layout';
 import { TAB_NAMES, TABS } from '@/constants/tabs';
+import { orLog } from '@/device/log';
 import { AFTER_START_MS, loadRecords, recordsLoaded, startServices } from '@/state/startup';
 import { SystemBars } from './SystemBars';
 import { TabBar } from './TabBar';
@@ -25,10 +26,13 @@ function RunningApp(): ReactNode {
     void SplashScreen.hideAsync();
     return startServices();
   }, []);
-  // A browser fetches the other tabs' code once the first is up, so that they open offline later.
+  // A browser fetches the colour picker's code once the app is up, so that it opens offline later.
   useEffect(() => {
     if (Platform.OS !== 'web') return;
-    const timer = setTimeout(preloadLaterScreens, AFTER_START_MS);
+    const timer = setTimeout(
+      () => loadColourPicker().catch(orLog('load the colour picker', null)),
+      AFTER_START_MS,
+    );
     return () => clearTimeout(timer);
   }, []);
 

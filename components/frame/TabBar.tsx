@@ -64,7 +64,10 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
           <AdPlaceholder />
         </AdSlot>
         <Bar role="navigation" style={{ paddingBottom: insets.bottom }}>
-          <TabList {...(Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' })}>
+          <TabList
+            collapsable={false}
+            {...(Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' })}
+          >
             {TAB_NAMES.map((name) => (
               <Tab key={name} name={name} selected={name === active} />
             ))}

@@ -1,25 +1,58 @@
-import type { View } from 'react-native';
+import { Dimensions, type View } from 'react-native';
 import { PRESSED_OPACITY } from '@/constants/tokens';
+import { watchForeground } from '@/device/appState';
 import type { PadKey } from '@/lib/expression/line';
 import { allows, type Notation } from '@/lib/expression/notation';
 import { isDigit } from '@/lib/expression/tokens';
 import type { LineEditor } from '@/state/lineEditor';
 
-const REPEAT_AFTER_MS = 450;
+/** Android gives the app the start of a Back swipe this near to a side, and may never cancel it. */
+const EDGE = 32;
+/** A finger rolls this far in a plain tap, even off its key. */
+const ROLL = 8;
+/** A finger that has gone this far is swiping, even within its key. */
+const SWIPE = 24;
+
+const HOLD_AFTER_MS = 450;
 const REPEAT_EVERY_MS = 70;
 
 export const isDisabled = (key: PadKey, notation: Notation): boolean =>
   isDigit(key) && !allows(notation, key);
 
+type FingerId = number | string;
+
+export interface Point {
+  pageX: number;
+  pageY: number;
+}
+
+interface Finger extends Point {
+  key: PadKey;
+  /** Whether its key has yet to act. */
+  waiting: boolean;
+  repeat?: ReturnType<typeof setTimeout>;
+}
+
 /**
  * Follows each finger on a keypad by itself. React Native's responder serves one touch at a time,
- * so `onPress` would drop a key when two thumbs overlap. A key acts when the finger lands.
+ * so `onPress` would drop a key when two thumbs overlap.
+ *
+ * A key acts when the finger lands, unless the touch may be the start of something else. Then it
+ * waits until the finger lifts or another lands, which keeps the keys in order.
  */
 export interface Fingers {
   attach(key: PadKey, view: View | null): void;
-  down(finger: number | string, key: PadKey): void;
-  up(finger: number | string): void;
-  liftAll(): void;
+  isDown(id: FingerId): boolean;
+  /** `key` is undefined for a finger that lands off the keypad. */
+  down(id: FingerId, point: Point, key: PadKey | undefined): void;
+  /** `over` is the key that is now under the finger. */
+  move(id: FingerId, point: Point, over: PadKey | undefined): void;
+  up(id: FingerId): void;
+  /** Forgets a finger, and any press that it had yet to make. */
+  drop(id: FingerId): void;
+  dropAllBut(kept: readonly FingerId[]): void;
+  /** Drops every finger when the app leaves the front, or when this is stopped. Returns how to stop. */
+  watch(): () => void;
   /** A press with no finger: from a screen reader or the keyboard. */
   activate(key: PadKey): void;
 }
@@ -30,42 +63,78 @@ export function createFingers(
   setOpacity: (view: View, opacity: number) => void,
 ): Fingers {
   const views = new Map<PadKey, View | null>();
-  const held = new Map<number | string, PadKey>();
-  let repeat: ReturnType<typeof setTimeout> | undefined;
+  const held = new Map<FingerId, Finger>();
 
   function show(key: PadKey, opacity: number): void {
     const view = views.get(key);
     if (view) setOpacity(view, opacity);
   }
 
-  function repeatBackspace(delay: number): void {
-    repeat = setTimeout(() => {
+  function act(finger: Finger): void {
+    clearTimeout(finger.repeat);
+    if (!finger.waiting) return;
+    finger.waiting = false;
+    editor.press(finger.key);
+  }
+
+  function hold(finger: Finger, delay: number): void {
+    if (finger.key !== 'backspace') return;
+    finger.repeat = setTimeout(() => {
       if (editor.record.getState().cursor === 0) return;
       editor.press('backspace');
-      repeatBackspace(REPEAT_EVERY_MS);
+      hold(finger, REPEAT_EVERY_MS);
     }, delay);
   }
 
-  function up(finger: number | string): void {
-    const key = held.get(finger);
-    if (!key) return;
-    held.delete(finger);
-    show(key, 1);
-    if (key === 'backspace') clearTimeout(repeat);
+  function drop(id: FingerId): void {
+    const finger = held.get(id);
+    if (!finger) return;
+    held.delete(id);
+    clearTimeout(finger.repeat);
+    show(finger.key, 1);
+  }
+
+  function dropAllBut(kept: readonly FingerId[]): void {
+    for (const id of held.keys()) if (!kept.includes(id)) drop(id);
   }
 
   return {
     attach: (key, view) => void views.set(key, view),
-    up,
-    down(finger, key) {
-      if (held.has(finger) || isDisabled(key, editor.notation())) return;
-      held.set(finger, key);
-      clearTimeout(repeat);
-      editor.press(key);
+    isDown: (id) => held.has(id),
+    down(id, { pageX, pageY }, key) {
+      if (held.has(id)) return;
+      held.forEach(act);
+      if (!key || isDisabled(key, editor.notation())) return;
+
+      const finger: Finger = { key, pageX, pageY, waiting: true };
+      const isAtEdge = pageX <= EDGE || pageX >= Dimensions.get('window').width - EDGE;
+      held.set(id, finger);
       show(key, PRESSED_OPACITY);
-      if (key === 'backspace') repeatBackspace(REPEAT_AFTER_MS);
+      // A lost touch looks like a held one, so nothing repeats at an edge.
+      if (isAtEdge) return;
+      if (key !== 'clear') act(finger);
+      hold(finger, HOLD_AFTER_MS);
     },
-    liftAll: () => [...held.keys()].forEach(up),
+    move(id, { pageX, pageY }, over) {
+      const finger = held.get(id);
+      if (!finger) return;
+      const distance = Math.hypot(pageX - finger.pageX, pageY - finger.pageY);
+      if (over === finger.key ? finger.waiting && distance > SWIPE : distance > ROLL) drop(id);
+    },
+    up(id) {
+      const finger = held.get(id);
+      if (finger) act(finger);
+      drop(id);
+    },
+    drop,
+    dropAllBut,
+    watch() {
+      const stop = watchForeground(() => dropAllBut([]));
+      return () => {
+        stop();
+        dropAllBut([]);
+      };
+    },
     activate(key) {
       if (!isDisabled(key, editor.notation())) editor.press(key);
     },

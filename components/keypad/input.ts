@@ -15,11 +15,10 @@ export interface KeypadInput {
   listen(): () => void;
 }
 
-let inFront: { fingers: Fingers; land(touches: NativeTouchEvent[]): void } | undefined;
+/** Tells the fingers of each touch, with the key that it is on. */
+type Report = (step: 'down' | 'move', touches: NativeTouchEvent[]) => void;
 
-const lift: ViewProps['onTouchEnd'] = ({ nativeEvent }) => {
-  for (const { identifier } of nativeEvent.changedTouches) inFront?.fingers.up(identifier);
-};
+let inFront: { fingers: Fingers; report: Report } | undefined;
 
 /**
  * For a view around the whole app. Android sends a second finger to whichever view the first one
@@ -27,30 +26,43 @@ const lift: ViewProps['onTouchEnd'] = ({ nativeEvent }) => {
  */
 export const appTouchHandlers: ViewProps = {
   onTouchStart({ nativeEvent: { touches, changedTouches } }) {
-    if (touches.length > 1) inFront?.land(changedTouches);
+    // A finger whose end was never reported is missing here, or has passed its identifier to a lone new one.
+    inFront?.fingers.dropAllBut(touches.length > 1 ? touches.map(({ identifier }) => identifier) : []);
+    if (touches.length > 1) inFront?.report('down', changedTouches);
   },
-  onTouchEnd: lift,
-  onTouchCancel: lift,
+  onTouchMove: ({ nativeEvent }) => inFront?.report('move', nativeEvent.changedTouches),
+  onTouchEnd({ nativeEvent: { changedTouches } }) {
+    inFront?.report('move', changedTouches);
+    for (const { identifier } of changedTouches) inFront?.fingers.up(identifier);
+  },
+  onTouchCancel({ nativeEvent: { changedTouches } }) {
+    for (const { identifier } of changedTouches) inFront?.fingers.drop(identifier);
+  },
 };
 
 export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInput {
   const fingers = createFingers(editor, (view, opacity) => view.setNativeProps({ opacity }));
   let pad: View | null = null;
 
-  function land(touches: NativeTouchEvent[]): void {
+  const report: Report = (step, touches) => {
+    if (step === 'move' && !touches.some(({ identifier }) => fingers.isDown(identifier))) return;
     pad?.measure((_x, _y, width, height, left, top) => {
-      for (const { identifier, pageX, pageY } of touches) {
-        const key = keyAt(layout, (pageX - left) / width, (pageY - top) / height);
-        if (key) fingers.down(identifier, key);
+      for (const touch of touches) {
+        fingers[step](
+          touch.identifier,
+          touch,
+          keyAt(layout, { left, top, width, height }, touch.pageX, touch.pageY),
+        );
       }
     });
-  }
+  };
 
   return {
     listen() {
-      inFront = { fingers, land };
+      inFront = { fingers, report };
+      const stop = fingers.watch();
       return () => {
-        fingers.liftAll();
+        stop();
         if (inFront?.fingers === fingers) inFront = undefined;
       };
     },
@@ -59,10 +71,12 @@ export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInp
       ref: (view) => fingers.attach(key, view),
       // Half the widest gap between keys, so that no touch falls between two.
       hitSlop: 4,
-      onTouchStart({ nativeEvent: { touches, identifier } }) {
-        if (touches.length > 1) return;
-        fingers.liftAll();
-        fingers.down(identifier, key);
+      onTouchStart(event) {
+        const touch = event.nativeEvent;
+        if (touch.touches.length > 1) return;
+        event.stopPropagation();
+        fingers.dropAllBut([]);
+        fingers.down(touch.identifier, touch, key);
       },
       // VoiceOver activates through this, and TalkBack and keyboards through a click.
       onAccessibilityTap: () => fingers.activate(key),

@@ -26,8 +26,15 @@ export const BASE_KEYS: Layout = [
   ['0', 'A', 'B', 'C', '+', '−'],
 ];
 
-/** The key at a point, given as fractions of the keypad's width and height. */
-export function keyAt(layout: Layout, x: number, y: number): PadKey | undefined {
-  const row = layout[Math.floor(y * layout.length)];
-  return row?.[Math.floor(x * row.length)];
+interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** The key at a point of the screen, on a keypad that fills `box`. */
+export function keyAt(layout: Layout, box: Box, x: number, y: number): PadKey | undefined {
+  const row = layout[Math.floor(((y - box.top) / box.height) * layout.length)];
+  return row?.[Math.floor(((x - box.left) / box.width) * row.length)];
 }

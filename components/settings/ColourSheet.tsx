@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { deferred } from '@/components/ui/deferred';
+import { LazyColourPicker } from '@/components/colourPicker/LazyColourPicker';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Palette, PaletteField } from '@/lib/theme/palette';
 import { giveHaptic } from '@/state/settings';
 import { setColour, theme } from '@/state/theme';
 import { PalettePreview } from './PalettePreview';
-
-const ColourPicker = deferred(async () => (await import('./ColourPicker')).ColourPicker);
 
 function LivePreview({ draft }: { draft: StoreApi<Palette> }): ReactNode {
   return <PalettePreview palette={useStore(draft)} />;
@@ -25,7 +23,7 @@ export function ColourSheet({ field, title, onClose }: Props): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
       <LivePreview draft={draft} />
-      <ColourPicker
+      <LazyColourPicker
         start={draft.getInitialState()[field]}
         onChange={(colour) => draft.setState({ [field]: colour })}
         onComplete={(colour) => {

@@ -47,7 +47,7 @@ export function ReadoutSection(): ReactNode {
       {Platform.OS === 'ios' && (
         <Block>
           <Body $size={13} $tone="muted">
-            The silent switch mutes the voice.
+            If you hear nothing, check the volume and the silent switch.
           </Body>
         </Block>
       )}

@@ -28,7 +28,7 @@ function GeneralSection(): ReactNode {
         title="Haptics"
         detail="Vibrates on keys and buttons"
         on={haptics}
-        onChange={(on) => settings.setState({ haptics: on })}
+        onChange={(on) => settings.update({ haptics: on })}
       />
       <SettingRow icon="cash-outline" title="Currency decimals">
         <Choices
@@ -37,7 +37,7 @@ function GeneralSection(): ReactNode {
           values={CURRENCY_DECIMALS}
           chosen={currencyDecimals}
           nameOf={(places) => `${places} places`}
-          onChoose={(places) => settings.setState({ currencyDecimals: places })}
+          onChoose={(places) => settings.update({ currencyDecimals: places })}
         />
       </SettingRow>
     </Section>
@@ -48,7 +48,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen tab="settings">
-        <ScrollView>
+        <ScrollView testID="settings-list" keyboardShouldPersistTaps="handled">
           <Column>
             <ThemeSection />
             <ReadoutSection />

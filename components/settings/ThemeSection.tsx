@@ -65,7 +65,7 @@ export function ThemeSection(): ReactNode {
           chosen={mode}
           nameOf={(option) => MODES[option].name}
           iconOf={(option) => MODES[option].icon}
-          onChoose={(option) => theme.setState({ mode: option })}
+          onChoose={(option) => theme.update({ mode: option })}
         />
       </Block>
       {mode === 'custom' && <PaletteEditor palette={custom} />}

@@ -30,7 +30,7 @@ interface Props<T> {
 export function Choices<T extends string | number>(props: Props<T>): ReactNode {
   const { label, testID, values, chosen, nameOf, iconOf, onChoose } = props;
   return (
-    <Group role="radiogroup" aria-label={label}>
+    <Group collapsable={false} role="radiogroup" aria-label={label}>
       {values.map((value) => (
         <Chip
           key={value}

@@ -26,7 +26,7 @@ export function Tap({ onPress, longPress, edits, role = 'button', style, ...rest
   const felt = longPress && {
     label: longPress.label,
     run() {
-      giveHaptic('touch');
+      if (!longPress.edits) giveHaptic('touch');
       longPress.run();
     },
   };

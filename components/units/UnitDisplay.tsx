@@ -32,7 +32,7 @@ function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
           title={title}
           options={unitsOf(category).map((option) => ({ id: option, ...UNITS[option] }))}
           chosen={id}
-          onChoose={(chosen) => units.setState({ [side]: chosen })}
+          onChoose={(chosen) => units.update({ [side]: chosen })}
           onClose={() => setPicking(false)}
         />
       )}

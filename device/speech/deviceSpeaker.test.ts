@@ -3,15 +3,21 @@ import { Platform } from 'react-native';
 import { LANGUAGES } from '@/lib/readout/languages';
 import { createDeviceSpeaker } from './deviceSpeaker';
 
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(), getAvailableVoicesAsync: jest.fn() }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(),
+  isSpeakingAsync: jest.fn(),
+  getAvailableVoicesAsync: jest.fn(),
+}));
 jest.useFakeTimers();
 
 const isAndroid = Platform.OS === 'android';
 const voices = (...tags) => tags.map((language) => ({ language, identifier: `${language}-local` }));
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const after = (ms, value) => new Promise((resolve) => setTimeout(resolve, ms, value));
-const english = (text, rate = 1) => ({ text, language: 'en-US', rate });
-const CHINESE = [{ text: '五', language: 'zh-TW', rate: 1 }, { translate: ({ digits }) => digits[5] }];
+const english = (text, rate = 1) => ({ parts: () => [text], language: LANGUAGES.en, rate });
+const CHINESE = { parts: ({ digits }) => [digits[5]], language: LANGUAGES.zh, rate: 1 };
+const ENGLISH = isAndroid ? 'en' : 'en-US';
 
 let log, speaker;
 
@@ -30,6 +36,7 @@ async function startWith(list) {
 beforeEach(() => {
   jest.resetAllMocks();
   log = [];
+  Speech.isSpeakingAsync.mockResolvedValue(true);
   Speech.stop.mockImplementation(() => after(3).then(() => log.push('stop')));
   Speech.speak.mockImplementation((text) => log.push(text));
   speaker = createDeviceSpeaker();
@@ -75,31 +82,85 @@ test.each([
   ['throws', () => Promise.reject(new Error('no engine'))],
 ])('a voice list that %s means unknown: the chosen language is spoken', async (_name, list) => {
   await startWith(list);
-  speaker.speak(...CHINESE);
-  await wait(isAndroid ? 7100 : 10);
-  expect(lastSpoken()).toEqual({ text: '五', language: 'zh-TW', rate: 1 });
+  speaker.speak(CHINESE);
+  await wait(isAndroid ? 7100 : 700);
+  expect(lastSpoken()).toEqual({ text: '五', language: isAndroid ? 'zh' : 'zh-TW', rate: 1 });
   await wait(7100);
   expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(false);
 });
 
 test.each([
-  [['zh-HK', 'yue-HK'], true, { text: '五' }],
-  [['zh-HK', 'en-US'], true, { text: 'five', language: 'en-US', voice: 'en-US-local' }],
+  [['zh-HK', 'yue-HK'], true, { text: '5' }],
+  [['zh-HK', 'en-US'], true, { text: 'five', language: ENGLISH }],
   [['zh-CN', 'cmn_TW'], false, { text: '五', language: 'zh-TW', voice: 'cmn_TW-local' }],
   [['zh-HK', 'zh-CN'], false, { text: '五', language: isAndroid ? 'zh-TW' : 'zh-CN', voice: 'zh-CN-local' }],
 ])('Chinese with the voices %j', async (tags, lacking, expected) => {
   await startWith(async () => voices(...tags));
-  speaker.speak(...CHINESE);
+  speaker.speak(CHINESE);
   await wait(10);
   expect(lastSpoken()).toEqual({ ...expected, rate: 1, voice: isAndroid ? expected.voice : undefined });
   expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(lacking);
 });
 
-test('a voice is named on Android alone, and one that needs no network', async () => {
-  await startWith(async () => [{ language: 'en-US', identifier: 'en-us-x-network' }, ...voices('en-US')]);
+test.each([
+  [['cmn-tw-x-ctc-network', 'cmn-tw-x-ctd-local', 'zh-TW-language'], 'zh-TW-language'],
+  [['cmn-tw-x-ctc-network', 'cmn-tw-x-ctd-local'], 'cmn-tw-x-ctd-local'],
+])('of %j, Android alone names %s', async (names, best) => {
+  await startWith(async () => names.map((identifier) => ({ language: 'zh-TW', identifier })));
+  speaker.speak(CHINESE);
+  await wait(10);
+  expect(lastSpoken().voice).toBe(isAndroid ? best : undefined);
+});
+
+test('English keeps the user’s own voice, and their music', async () => {
+  await startWith(async () => voices('en-US'));
   speaker.speak(english('one'));
   await wait(10);
-  expect(lastSpoken().voice).toBe(isAndroid ? 'en-US-local' : undefined);
+  expect(lastSpoken()).toEqual({ text: 'one', language: ENGLISH, rate: 1 });
+  expect(Speech.speak.mock.lastCall[1].useApplicationAudioSession).toBe(false);
+});
+
+test('the first utterance waits for a list that takes a moment', async () => {
+  Speech.getAvailableVoicesAsync.mockImplementation(() => after(300, voices('en-US')));
+  speaker.speak(CHINESE);
+  await wait(400);
+  expect(log).toEqual(['stop', 'five']);
+});
+
+test('an engine error counts as a missing voice for a minute, and the next best speaks', async () => {
+  await startWith(async () => voices('en-US', 'zh-TW'));
+  const onFailure = jest.fn();
+  speaker.speak({ ...CHINESE, onFailure });
+  for (let errors = 0; errors < 4; errors++) {
+    await wait(10);
+    Speech.speak.mock.lastCall[1].onError(new Error('not downloaded'));
+  }
+  expect([log.filter((item) => item !== 'stop'), onFailure.mock.calls.flat()]).toEqual([
+    ['五', 'five', '5'],
+    [false, false, true],
+  ]);
+  expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(true);
+  await wait(60_000);
+  expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(false);
+});
+
+test('an Android engine that neither speaks nor reports has failed', async () => {
+  await startWith(async () => voices('en-US'));
+  Speech.isSpeakingAsync.mockResolvedValue(false);
+  speaker.speak(english('one'));
+  await wait(9000);
+  expect(await speaker.lacksVoice(LANGUAGES.en)).toBe(isAndroid);
+});
+
+test('a hundred parts are all said, in order, with few in the engine at once', async () => {
+  await startWith(async () => voices('en-US'));
+  const parts = Array.from({ length: 100 }, (_, index) => `part ${index}`);
+  const onEnd = jest.fn();
+  speaker.speak({ ...english(), parts: () => parts, onEnd });
+  await wait(10);
+  expect(Speech.speak).toHaveBeenCalledTimes(32);
+  for (const [, { onDone }] of Speech.speak.mock.calls) onDone();
+  expect([log.slice(1), onEnd.mock.calls.length]).toEqual([parts, 1]);
 });
 
 test.each([
@@ -113,7 +174,7 @@ test.each([
   expect(lastSpoken().rate).toBe(isAndroid ? rate : onIos);
 });
 
-test('a speak or stop that throws costs that utterance at most', async () => {
+test('a speak or stop that throws is not the end of speech', async () => {
   await startWith(async () => []);
   Speech.speak.mockImplementationOnce(() => {
     throw new Error('engine died');
@@ -123,14 +184,14 @@ test('a speak or stop that throws costs that utterance at most', async () => {
   Speech.stop.mockRejectedValueOnce(new Error('engine died'));
   speaker.speak(english('two'));
   await wait(10);
-  expect(log).toEqual(['stop', 'two']);
+  expect(log).toEqual(['stop', 'stop', 'one', 'two']);
 });
 
 test('a long text is split at pauses, and its words are still placed in the whole', async () => {
   await startWith(async () => []);
   const text = 'one two three, '.repeat(400);
-  const [onWord, onDone] = [jest.fn(), jest.fn()];
-  speaker.speak(english(text), { onWord, onDone });
+  const [onWord, onEnd] = [jest.fn(), jest.fn()];
+  speaker.speak({ ...english(text), onWord, onEnd });
   await wait(10);
   const [[first, firstOptions], [second, secondOptions]] = Speech.speak.mock.calls;
   expect([first + second, first.at(-1), first.length < 4000]).toEqual([text, ',', true]);
@@ -139,14 +200,14 @@ test('a long text is split at pauses, and its words are still placed in the whol
   secondOptions.onBoundary({ charIndex: 1 });
   speaker.stop();
   secondOptions.onBoundary({ charIndex: 5 });
-  expect([onWord.mock.calls, onDone.mock.calls]).toEqual([[[text, first.length + 1, LANGUAGES.en]], []]);
+  expect([onWord.mock.calls, onEnd.mock.calls]).toEqual([[[0, second.slice(1), LANGUAGES.en]], []]);
 });
 
 test('a voice that was added while the app was away is used', async () => {
   await startWith(async () => voices('en-US'));
   Speech.getAvailableVoicesAsync.mockResolvedValue(voices('en-US', 'zh-TW'));
   speaker.refreshVoices();
-  speaker.speak(...CHINESE);
+  speaker.speak(CHINESE);
   await wait(10);
   expect(lastSpoken().text).toBe('五');
 });

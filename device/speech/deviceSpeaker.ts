@@ -1,83 +1,78 @@
 import * as Speech from 'expo-speech';
-import { Platform } from 'react-native';
+import { logFailure } from '@/device/log';
 import type { Language } from '@/lib/readout/language';
-import { LANGUAGES } from '@/lib/readout/languages';
-import { splitAtPauses } from '@/lib/readout/split';
-import { findVoice, type Voice } from '@/lib/readout/voices';
-import type { Speaker, SpeakOptions, Utterance } from './types';
+import { LANGUAGES, NUMERALS } from '@/lib/readout/languages';
+import { recite } from './recite';
+import type { Speaker, SpeechRequest, VoiceOptions } from './types';
 import { createVoiceList } from './voiceList';
+import { voiceOptions } from './voiceOptions';
 
-/** Android refuses a text of about 4,000 characters. */
-const MAX_TEXT_LENGTH = 3900;
+/** A voice that failed is tried again after this long, as it may only have lacked a connection. */
+const RETRY_AFTER_MS = 60_000;
 
-const stopEngine = (): Promise<void> => Speech.stop().catch(() => {});
-
-/** On iOS a rate of 2 is the engine's maximum, far above double speed. */
-const engineRate = (rate: number): number => (Platform.OS === 'ios' && rate > 1 ? 1 + (rate - 1) / 4 : rate);
-
-/** The language to speak, and the options that select its voice. With none, the default voice speaks. */
-function chooseVoice(voices: readonly Voice[], wanted: Language): [Language, Speech.SpeechOptions] {
-  if (voices.length === 0) return [wanted, { language: wanted.tag }];
-  for (const language of [wanted, ...Object.values(LANGUAGES)]) {
-    const voice = findVoice(voices, language);
-    if (!voice) continue;
-    // Android misreads a tag, so it needs the voice. Elsewhere naming a voice can silence or
-    // reorder speech, so the tag alone must lead to it.
-    if (Platform.OS === 'android') return [language, { language: language.tag, voice: voice.identifier }];
-    const isHomeVoice = findVoice([voice], { ...language, voices: language.voices.slice(0, 1) });
-    return [language, { language: isHomeVoice ? language.tag : voice.language.replaceAll('_', '-') }];
-  }
-  return [wanted, {}];
-}
+const stopEngine = (): Promise<void> => Speech.stop().catch((error) => logFailure('stop speaking', error));
 
 export function createDeviceSpeaker(): Speaker {
   const list = createVoiceList();
+  const failedUntil = new Map<Language, number>();
   let newest = 0;
 
-  async function send(turn: number, utterance: Utterance, options: SpeakOptions): Promise<void> {
-    // Android queues what it is sent while it starts, out of reach of stop(). Its voice list
-    // arrives once it has started, so only the newest request is sent, and only then.
-    const listed = list.load();
-    if (Platform.OS === 'android') await listed;
-    if (turn !== newest) return;
-    await stopEngine();
-    if (turn !== newest) return;
+  const optionsFor = (language: Language): VoiceOptions | undefined =>
+    Date.now() < (failedUntil.get(language) ?? 0) ? undefined : voiceOptions(list.voices, language);
 
-    const wanted = Object.values(LANGUAGES).find(({ tag }) => tag === utterance.language) ?? LANGUAGES.en;
-    const [language, voice] = chooseVoice(list.voices, wanted);
-    const text = language === wanted ? utterance.text : (options.translate?.(language) ?? utterance.text);
-    let length = 0;
-    for (const part of splitAtPauses(text, MAX_TEXT_LENGTH)) {
-      const start = length;
-      length += part.length;
-      const isLast = length === text.length;
-      Speech.speak(part, {
-        ...voice,
-        rate: engineRate(utterance.rate),
-        onBoundary: ({ charIndex }: { charIndex: number }) => {
-          if (turn === newest) options.onWord?.(text, start + charIndex, language);
-        },
-        onDone: () => {
-          if (turn === newest && isLast) options.onDone?.();
-        },
-      });
+  /** The wanted language, another that has a voice, or numerals for the default voice. */
+  function chooseVoice(wanted: Language): [Language, VoiceOptions] {
+    for (const language of [wanted, ...Object.values(LANGUAGES)]) {
+      const options = optionsFor(language);
+      if (options) return [language, options];
     }
+    return [NUMERALS, {}];
   }
 
-  return {
-    speak(utterance, options = {}) {
-      send(++newest, utterance, options).catch(() => {});
-    },
+  async function send(request: SpeechRequest): Promise<void> {
+    const turn = ++newest;
+    const isWanted = (): boolean => turn === newest;
+    await list.load();
+    if (isWanted()) await stopEngine();
+    if (!isWanted()) return;
+
+    const [language, options] = chooseVoice(request.language);
+    recite(request.parts(language), {
+      ...options,
+      rate: request.rate,
+      isWanted,
+      onPart: (index) => request.onPart?.(index),
+      onWord: (index, rest) => request.onWord?.(index, rest, language),
+      onEnd() {
+        newest++;
+        request.onEnd?.();
+      },
+      onError(error) {
+        logFailure('speak', error);
+        failedUntil.set(language, Date.now() + RETRY_AFTER_MS);
+        if (language === NUMERALS) speaker.stop();
+        else speaker.speak(request);
+        request.onFailure?.(language === NUMERALS);
+      },
+    });
+  }
+
+  const speaker: Speaker = {
+    speak: (request) => void send(request).catch((error) => logFailure('find the words', error)),
     stop() {
       // Even a stop would start Android's engine, which a user who never listens does not need.
       if (newest === 0) return;
       newest++;
       void stopEngine();
     },
-    refreshVoices: list.refresh,
+    refreshVoices() {
+      failedUntil.clear();
+      return list.refresh();
+    },
     async lacksVoice(language) {
       await list.load();
-      return list.voices.length > 0 && !findVoice(list.voices, language);
+      return !optionsFor(language);
     },
   };
+  return speaker;
 }

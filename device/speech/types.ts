@@ -1,28 +1,43 @@
 import type { Language } from '@/lib/readout/language';
 
-export interface Utterance {
-  text: string;
-  /** The `tag` of one of the readout's languages. */
-  language: string;
+export interface SpeechRequest {
+  language: Language;
   /** 1 is normal speed. */
   rate: number;
+  /** The utterances, in order. They are asked for in another language if the first has no voice. */
+  parts(language: Language): readonly string[];
+  /** The engine has finished every part before `index`. */
+  onPart?(index: number): void;
+  /** The engine has reached the first word of `rest`, which ends part `index`. Not every engine tells. */
+  onWord?(index: number, rest: string, language: Language): void;
+  /** All is said, or the system cut it short. A request that is replaced or stopped has no end. */
+  onEnd?(): void;
+  /** A voice failed. `forGood` means that none is left to try, and the request is over. */
+  onFailure?(forGood: boolean): void;
 }
 
-export interface SpeakOptions {
-  /** Words the same thing in another language, for a device with no voice for the first. */
-  translate?(language: Language): string;
-  /** The engine has reached the word at `charIndex` of `text`. Not every engine tells. */
-  onWord?(text: string, charIndex: number, language: Language): void;
-  onDone?(): void;
-}
-
-/** No method throws or rejects: a speech failure is only silence. */
+/** No method throws or rejects. */
 export interface Speaker {
   /** Interrupts whatever is being said. */
-  speak(utterance: Utterance, options?: SpeakOptions): void;
+  speak(request: SpeechRequest): void;
   stop(): void;
-  /** Whether the device is known to have no voice for a language. Asking starts the engine. */
+  /** Whether the device is known to have no working voice for a language. Asking starts the engine. */
   lacksVoice(language: Language): Promise<boolean>;
-  /** Lists the voices again, as the user may have added one. */
-  refreshVoices(): void;
+  /** Forgets what is known of the voices, as the user may have added one. */
+  refreshVoices(): Promise<void>;
+}
+
+/** What selects a voice. With neither field, the default voice speaks. */
+export interface VoiceOptions {
+  language?: string;
+  voice?: string;
+}
+
+export interface UtteranceOptions extends VoiceOptions {
+  rate: number;
+  onStart(): void;
+  onBoundary(event: { charIndex: number }): void;
+  onDone(): void;
+  onStopped(): void;
+  onError(error: unknown): void;
 }

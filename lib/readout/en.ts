@@ -56,6 +56,7 @@ export const english: Language = {
   englishName: 'English',
   tag: 'en-US',
   voices: [/^eng?-usa?\b/, /^eng?\b/],
+  regionMatters: false,
   space: ' ',
   pause: ', ',
   digits: DIGITS,

@@ -28,6 +28,8 @@ export interface Language {
   tag: string;
   /** Patterns for the tags of voices that can read it, best first. Tags are lower case, with hyphens. */
   voices: readonly RegExp[];
+  /** Whether another region's voice may be another spoken language, so that not any will do. */
+  regionMatters: boolean;
   /** What stands between words in fluent speech. */
   space: string;
   pause: string;

@@ -105,6 +105,7 @@ export const chinese: Language = {
   tag: 'zh-TW',
   // The Chinese voices of Hong Kong and Macau speak Cantonese.
   voices: [/^(zho?|cmn)\b.*-twn?\b/, /^cmn\b|^zho?\b(?!.*-(hkg?|mo|mac|yue)\b)/],
+  regionMatters: true,
   space: '',
   pause: '，',
   digits: DIGITS,

@@ -2,6 +2,7 @@ import { AccessibilityInfo, Animated } from 'react-native';
 import {
   byId,
   fireEvent,
+  HAPTIC,
   launch,
   longPress,
   restart,
@@ -74,7 +75,7 @@ test('copy gives a toast and a light haptic', async () => {
   await type('1000 × 2');
   phone.haptics = [];
   await tap('calculator-copy');
-  expect([phone.clipboard, text('toast'), phone.haptics]).toEqual(['2000', 'Copied', ['light']]);
+  expect([phone.clipboard, text('toast'), phone.haptics]).toEqual(['2000', 'Copied', [HAPTIC.touch]]);
 });
 
 test('a long press pastes, and a refused paste loses nothing', async () => {
@@ -89,7 +90,7 @@ test('a malformed = shakes with an error haptic, and a refused key is felt', asy
   expect(timing).not.toHaveBeenCalled();
   await type('=');
   expect(timing).toHaveBeenCalledTimes(1);
-  expect(phone.haptics).toEqual(['warning', 'light', 'light', 'error']);
+  expect(phone.haptics).toEqual([HAPTIC.refusal, HAPTIC.touch, HAPTIC.touch, 'error']);
   timing.mockRestore();
 });
 

@@ -6,6 +6,7 @@ import {
   longPress,
   restart,
   screen,
+  setAppState,
   settle,
   store,
   stored,
@@ -147,6 +148,27 @@ test('rates refresh on a pull, and by age when the tab opens or the connection r
       expect.stringMatching(/^Rates updated/),
     ]);
   }
+});
+
+test.each([
+  [30, 0, '30.00'],
+  [61, 1, '32.00'],
+])('a return to the app after %d minutes sends %d requests', async (minutes, calls, shown) => {
+  rateSource.behaviour = 'succeed';
+  await launchWithRates(0, { TWD: '30' });
+  await type('1', 'currency');
+  await setAppState('background');
+  await settle(minutes * MINUTE);
+  await setAppState('active');
+  expect([rateSource.calls, text('currency-value-TWD')]).toEqual([calls, shown]);
+});
+
+test('airplane mode shows at once, and ends without a request while the rates are fresh', async () => {
+  await launchWithRates(MINUTE);
+  await act(async () => phone.onNetwork({ isConnected: false }));
+  expect(text('currency-footer')).toMatch(OFFLINE);
+  await act(async () => phone.onNetwork({ isConnected: true }));
+  expect([text('currency-footer'), rateSource.calls]).toEqual([expect.stringMatching(/^Rates updated/), 0]);
 });
 
 test('the footer takes a warning colour once the rates are a day old', async () => {

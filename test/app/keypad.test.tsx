@@ -1,6 +1,16 @@
 import { Platform, View } from 'react-native';
 import { calculator } from '@/state/calculator';
-import { byId, fireEvent, launch, settle, text, touch, touchKey, type } from '@/test/support/app';
+import {
+  byId,
+  fireEvent,
+  launch,
+  setAppState,
+  settle,
+  text,
+  touch,
+  touchKey,
+  type,
+} from '@/test/support/app';
 
 const mockRenders = [];
 function mockCounted(path, name) {
@@ -54,6 +64,61 @@ describe('overlapping touches', () => {
   });
 });
 
+describe('at the edges of the screen', () => {
+  const AT = {
+    clear: [20, 325],
+    backspace: [380, 325],
+    7: [20, 425],
+    1: [20, 525],
+    plus: [380, 525],
+    5: [150, 475],
+  };
+  const finger = (name, identifier = 0, slid = 0) => ({
+    identifier,
+    pageX: AT[name][0] + slid,
+    pageY: AT[name][1],
+  });
+
+  describe.each(['clear', 'backspace', '7'])('a Back swipe that starts on %s', (name) => {
+    const inward = name === 'backspace' ? -1 : 1;
+    const slide = (handler, distance) => touch(key(name), handler, finger(name, 0, distance * inward), []);
+
+    test.each([
+      ['is cancelled', () => slide('onTouchCancel', 6)],
+      ['is never cancelled', () => {}],
+      ['ends within the key', () => slide('onTouchEnd', 50)],
+      ['leaves the app, and ends later', () => setAppState('background').then(() => slide('onTouchEnd', 0))],
+    ])('and %s presses nothing', async (_how, finish) => {
+      await type('123');
+      touch(key(name), 'onTouchStart', finger(name), [finger(name)]);
+      slide('onTouchMove', 6);
+      await finish();
+      await settle(2000);
+      await type('4');
+      expect(text('calculator-expression')).toBe('1,234');
+    });
+  });
+
+  test('a tap that rolls a little acts when it lifts', () => {
+    touch(key(7), 'onTouchStart', finger(7), [finger(7)]);
+    expect(text('calculator-expression')).toBe('');
+    touch(key(7), 'onTouchEnd', finger(7, 0, 12), []);
+    expect(text('calculator-expression')).toBe('7');
+  });
+
+  test('overlapping thumbs count in the order that they land, whichever lifts first', () => {
+    const [one, plus, five] = [finger(1), finger('plus', 1), finger(5, 2)];
+    const target = (name) => key(Platform.OS === 'android' ? 1 : name);
+    touch(key(1), 'onTouchStart', one, [one]);
+    touch(target('plus'), 'onTouchStart', plus, [one, plus]);
+    touch(target(5), 'onTouchStart', five, [one, plus, five]);
+    touch(target(5), 'onTouchEnd', five, [one, plus]);
+    touch(target('plus'), 'onTouchEnd', plus, [one]);
+    touch(key(1), 'onTouchEnd', one, []);
+    expect(text('calculator-expression')).toBe('1+5');
+  });
+});
+
 test('a screen reader or keyboard activates a key once', () => {
   if (Platform.OS === 'ios') fireEvent(key(5), 'accessibilityTap');
   else fireEvent(key(5), 'click', { nativeEvent: {} });
@@ -68,12 +133,17 @@ test('VoiceOver activates the expression at its end', async () => {
   expect(text('calculator-expression')).toBe('12+35');
 });
 
-test('holding backspace repeats until the finger lifts', async () => {
+test.each([
+  ['lifts', (finger) => touch(key('backspace'), 'onTouchEnd', finger, [])],
+  ['is cancelled', (finger) => touch(key('backspace'), 'onTouchCancel', finger, [])],
+  ['leaves the key', (finger) => touch(key('backspace'), 'onTouchMove', { ...finger, pageY: 280 }, [finger])],
+  ['is lost with the app', () => setAppState('inactive')],
+])('holding backspace repeats until the finger %s', async (_how, end) => {
   await type('123456789');
-  const finger = { identifier: 0 };
+  const finger = { identifier: 0, pageX: 350, pageY: 325 };
   touch(key('backspace'), 'onTouchStart', finger, [finger]);
   await settle(550);
-  touch(key('backspace'), 'onTouchCancel', finger, []);
+  await end(finger);
   await settle(1000);
   expect(text('calculator-expression')).toBe('123,456');
 });

@@ -1,9 +1,10 @@
-import { AccessibilityInfo, AppState, Platform } from 'react-native';
-import { LANGUAGES } from '@/lib/readout/languages';
+import { AccessibilityInfo, Platform } from 'react-native';
 import {
   act,
   byId,
+  ENGLISH,
   fireEvent,
+  setAppState,
   launch,
   longPress,
   restart,
@@ -15,9 +16,9 @@ import {
   text,
   type,
 } from '@/test/support/app';
-import { phone, speaker } from '@/test/support/standIns';
+import { engine, phone } from '@/test/support/standIns';
 
-const heard = () => speaker.said.splice(0).map((utterance) => utterance.text);
+const heard = () => engine.said.splice(0).map((utterance) => utterance.text);
 
 async function launchWith(voice, path) {
   await store('voice', { onKeys: true, onResults: true, mode: 'fluent', language: 'en', rate: 1, ...voice });
@@ -30,7 +31,7 @@ test('check 12: character mode says "one two three", once', async () => {
   await tap('setting-voice-results');
   await tap('tab-calculator');
   await type('120 + 3 =');
-  expect(speaker.said).toEqual([{ text: 'one two three', language: 'en-US', rate: 1 }]);
+  expect(engine.said).toEqual([{ text: 'one two three', language: ENGLISH, rate: 1 }]);
 });
 
 test.each([
@@ -43,7 +44,7 @@ test.each([
   await launchWith({ language });
   await type('45 × 2 = AC 128 ⌫ 0 + H1 =');
   await tap('calculator-speak');
-  expect(speaker.said[0].language).toBe(LANGUAGES[language].tag);
+  expect(engine.said[0].language).toBe(language === 'en' ? ENGLISH : 'zh-TW');
   expect(heard()).toEqual(transcript.split('|'));
 });
 
@@ -122,11 +123,12 @@ test('the toggle turns both kinds on at first, and later restores what was on', 
 test('the highlight follows the digits, and ends with the speech or the next key', async () => {
   await launchWith({ mode: 'char', onKeys: false });
   await type('120 + 3 =');
-  const reach = (charIndex) => act(() => speaker.options.onWord('one two three', charIndex, LANGUAGES.en));
+  const reach = (charIndex) => act(() => engine.queue[0].onBoundary({ charIndex }));
   reach(4);
   expect([text('spoken-digit'), text('calculator-result')]).toEqual(['2', '123']);
-  act(() => speaker.options.onDone());
+  act(() => void engine.finish());
   expect(screen.queryByTestId('spoken-digit')).toBeNull();
+  await type('=');
   reach(8);
   await type('9');
   expect(screen.queryByTestId('spoken-digit')).toBeNull();
@@ -134,6 +136,7 @@ test('the highlight follows the digits, and ends with the speech or the next key
 
 test('a change of mode, language or speed plays the sample, and persists', async () => {
   await launchWith({}, '/settings');
+  const rate = Platform.OS === 'ios' ? 1.05 : 1.2;
   await tap('setting-language-zh');
   await tap('setting-mode-char');
   fireEvent(
@@ -142,17 +145,18 @@ test('a change of mode, language or speed plays the sample, and persists', async
     1.100000023841858,
   );
   fireEvent(byId('setting-rate'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
-  expect(speaker.said.at(-1)).toEqual({ text: '一，二 三 四 點 五', language: 'zh-TW', rate: 1.2 });
+  await settle();
+  expect(engine.said.at(-1)).toEqual({ text: '一，二 三 四 點 五', language: 'zh-TW', rate });
   expect(heard()[0]).toBe('一千兩百三十四點五');
   await restart('/settings');
   await tap('setting-voice-sample');
-  expect(speaker.said).toEqual([{ text: '一，二 三 四 點 五', language: 'zh-TW', rate: 1.2 }]);
+  expect(engine.said).toEqual([{ text: '一，二 三 四 點 五', language: 'zh-TW', rate }]);
   expect(text('setting-voice-sample')).toContain('一，二 三 四 點 五');
   expect(screen.queryByText(/silent switch/) !== null).toBe(Platform.OS === 'ios');
 });
 
 test('the notice of a missing voice shows once across restarts', async () => {
-  speaker.missing = true;
+  engine.voices = ['en-US'];
   await launchWith({ language: 'zh' });
   expect(text('toast')).toContain('no Chinese voice');
   await restart();
@@ -162,12 +166,12 @@ test('the notice of a missing voice shows once across restarts', async () => {
 
 test('leaving the tab or the app stops speech', async () => {
   await launchWith({});
-  speaker.stops = 0;
+  await type('1');
+  engine.stops = 0;
   await tap('tab-units');
-  expect(speaker.stops).toBe(1);
-  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
-  act(() => listeners.at(-1)[1]('background'));
-  expect(speaker.stops).toBe(2);
+  expect(engine.stops).toBe(1);
+  await setAppState('background');
+  expect(engine.stops).toBe(2);
 });
 
 test.each([true, false])(
@@ -187,7 +191,7 @@ test.each([true, false])(
       'Copied',
       'Cannot divide by 0',
     ]);
-    expect(speaker.said).toEqual([]);
+    expect(engine.said).toEqual([]);
   },
 );
 

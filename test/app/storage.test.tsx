@@ -2,7 +2,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Toast from 'react-native-toast-message';
 import { RECORDS } from '@/state/startup';
 import FIXTURE from '@/test/fixtures/records-v1.json';
-import { launch, restart, screen, stored, tap, text, texts, type } from '@/test/support/app';
+import {
+  launch,
+  restart,
+  byId,
+  screen,
+  setAppState,
+  settle,
+  stored,
+  tap,
+  text,
+  texts,
+  touchKey,
+  type,
+} from '@/test/support/app';
 
 const NAMES = Object.keys(RECORDS);
 const saved = (name) => FIXTURE[`saysum:${name}`].data;
@@ -12,6 +25,11 @@ const wrap = (data, version = 1) => JSON.stringify({ version, data });
 const { getItem, setItem } = AsyncStorage;
 
 beforeEach(() => AsyncStorage.multiSet(NAMES.map((name) => [`saysum:${name}`, wrap(saved(name))])));
+const setAside = async () =>
+  (
+    await AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter((key) => key.includes(':aside:')))
+  ).map(([, json]) => json);
+
 afterEach(() => Object.assign(AsyncStorage, { getItem, setItem }));
 
 test('records of format 1 open whole, and opening writes nothing', async () => {
@@ -47,7 +65,7 @@ test.each([
     [name, 'null', 'null'],
     [name, 'null data', wrap(null)],
     [name, 'wrong types', wrap(Object.fromEntries(Object.keys(saved(name)).map((field) => [field, [7]])))],
-    [name, 'a newer version', wrap(saved(name), 2)],
+    [name, 'a newer version', wrap(saved(name), 99)],
   ]),
   changed('calculator', { input: '1+[x]' }),
   changed('calculator', { cursor: 99 }),
@@ -81,6 +99,8 @@ test('a damaged history entry costs only itself', async () => {
   await AsyncStorage.setItem('saysum:history', wrap([newer, ...damaged, older]));
   await launch();
   expect(RECORDS.history.getState()).toEqual([newer, older]);
+  await type('=');
+  expect(await setAside()).toEqual([wrap([newer, ...damaged, older])]);
 });
 
 test('a history that could not be read is not overwritten, and merges once it can be', async () => {
@@ -115,4 +135,74 @@ test('failing writes show one toast, and the app carries on', async () => {
   await type('1');
   await restart();
   expect(texts('history-entry')[0]).toBe('6×7 = 42');
+});
+
+test('a field that a record lacks takes its default, and costs no other', async () => {
+  await AsyncStorage.setItem('saysum:settings', wrap({ currencyDecimals: 4 }));
+  await launch();
+  expect(RECORDS.settings.getState()).toEqual({ haptics: true, currencyDecimals: 4 });
+});
+
+test('after a failed read, a change keeps the stored fields that it did not touch', async () => {
+  AsyncStorage.getItem = () => Promise.reject(new Error('locked'));
+  await launch('/settings');
+  AsyncStorage.getItem = getItem;
+  await tap('setting-theme-dark');
+  expect(await stored('theme')).toMatchObject({ mode: 'dark', custom: saved('theme').custom });
+  expect(console.warn).toHaveBeenCalledWith('SaySum could not read theme:', new Error('locked'));
+});
+
+test.each([
+  ['from a newer version', wrap(saved('history'), 99)],
+  ['damaged', '{"version":1,"data":[{"id":'],
+])('a history that is %s is set aside, once, before it is replaced', async (_how, json) => {
+  await AsyncStorage.setItem('saysum:history', json);
+  await launch();
+  expect(await setAside()).toEqual([]);
+  AsyncStorage.setItem = (key, value) =>
+    key.includes('aside') ? Promise.reject(new Error('full')) : setItem(key, value);
+  await type('=');
+  expect(await AsyncStorage.getItem('saysum:history')).toBe(json);
+  AsyncStorage.setItem = setItem;
+  await type('1 + 1 =');
+  await type('2 + 2 =');
+  expect([await setAside(), (await stored('history')).length]).toEqual([[json], 3]);
+});
+
+test('the app opens within 3 s of reads that hang, and takes them in when they answer', async () => {
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  AsyncStorage.getItem = (key) => answered.then(() => getItem(key));
+  await launch();
+  expect(screen.queryByTestId('calculator-key-7')).toBeNull();
+  await settle(2500);
+  await type('1 + 1 =');
+  await tap('tab-base');
+  await type('10', 'base');
+  await settle(3000);
+  expect(text('toast')).toContain('Could not save');
+
+  answer();
+  await settle();
+  expect((await stored('history')).map(({ id }) => id).slice(1)).toEqual(['b', 'a']);
+  expect(RECORDS.settings.getState()).toEqual(saved('settings'));
+  // The stored base is HEX, but 10 was typed in DEC.
+  expect(text('base-value-10')).toBe('10');
+});
+
+test('a change made during a slow write is written after it', async () => {
+  await launch();
+  AsyncStorage.setItem = (key, value) =>
+    new Promise((done) => setTimeout(done, 1000)).then(() => setItem(key, value));
+  await type('AC 1');
+  await type('2');
+  await settle(3000);
+  expect((await stored('calculator')).input).toBe('12');
+});
+
+test('leaving the app writes at once, with no timer left to run', async () => {
+  await launch();
+  touchKey(byId('calculator-key-equals'));
+  await setAppState('background');
+  expect((await stored('history'))[0].result).toBe('136');
 });

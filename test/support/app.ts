@@ -1,11 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { faceOf } from '@/components/keypad/faces';
+import { createDeviceSpeaker } from '@/device/speech/deviceSpeaker';
+import { speaker } from '@/device/speech/speaker';
 import { rateStatus } from '@/state/rates';
-import { AFTER_START_MS, recordsLoaded } from '@/state/startup';
+import { AFTER_START_MS, RECORDS, recordsLoaded } from '@/state/startup';
 import { keysOf } from './cases';
+import { phone } from './standIns';
 
 export { act, fireEvent, screen };
+
+export const HAPTIC = Platform.select({
+  ios: { touch: 'light', refusal: 'warning' },
+  android: { touch: 'keyboard-tap', refusal: 'long-press' },
+});
+export const ENGLISH = Platform.select({ ios: 'en-US', android: 'en' });
 
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -15,8 +25,13 @@ export const stored = async (name) => JSON.parse(await AsyncStorage.getItem(`say
 
 /** Starts the whole app from its routes, with nothing but storage kept from before. */
 export async function launch(path = '/', overrides = {}) {
+  const { getItem } = AsyncStorage;
+  AsyncStorage.getItem = async () => null;
+  await Promise.all(Object.values(RECORDS).map((record) => record.load()));
+  AsyncStorage.getItem = getItem;
   recordsLoaded.setState(false);
   rateStatus.setState(rateStatus.getInitialState());
+  Object.assign(speaker, createDeviceSpeaker());
   renderRouter({ appDir: './app', overrides }, { initialUrl: path });
   await settle();
   await settle(AFTER_START_MS);
@@ -41,16 +56,20 @@ export async function tap(target) {
 
 /** Sends a touch event as the phone does: to a view, then to each view above it. */
 export function touch(view, handler, changed, touches) {
-  const event = { nativeEvent: { ...changed, changedTouches: [changed], touches }, stopPropagation() {} };
+  let stopped = false;
+  const event = {
+    nativeEvent: { ...changed, changedTouches: [changed], touches },
+    stopPropagation: () => (stopped = true),
+  };
   act(() => {
-    for (let node = view; node; node = node.parent) {
+    for (let node = view; node && !stopped; node = node.parent) {
       if (typeof node.type === 'string') node.props[handler]?.(event);
     }
   });
 }
 
 export function touchKey(view) {
-  const finger = { identifier: 0 };
+  const finger = { identifier: 0, pageX: 200, pageY: 500 };
   touch(view, 'onTouchStart', finger, [finger]);
   touch(view, 'onTouchEnd', finger, []);
 }
@@ -60,6 +79,7 @@ export async function type(script, tab = 'calculator') {
   for (const key of keysOf(script)) {
     if (/^H\d/.test(key)) fireEvent.press(screen.getAllByTestId('history-entry')[key[1] - 1]);
     else touchKey(byId(`${tab}-key-${faceOf(key).id}`));
+    await settle(0);
   }
   await settle();
 }
@@ -68,3 +88,11 @@ export async function longPress(view) {
   fireEvent(view, 'longPress');
   await settle();
 }
+
+export async function paste(copied, tab = 'calculator') {
+  phone.clipboard = copied;
+  await longPress(byId(`${tab}-edit`));
+}
+
+export const setAppState = (state) =>
+  act(async () => phone.appListeners.forEach((listener) => listener(state)));

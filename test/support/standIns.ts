@@ -11,35 +11,39 @@ const REPLIES = {
   malformed: async () => ({ ...FIXED_SNAPSHOT, rates: { USD: '1', TWD: 'many' } }),
 };
 
-/** A rate source that succeeds, hangs, fails or returns malformed data. */
+/** A rate source that succeeds, hangs, fails, returns malformed data, or calls a function. */
 export const rateSource = {
-  behaviour: 'fail',
-  calls: 0,
-  fetchRates() {
+  fetchRates(signal) {
     rateSource.calls++;
-    return REPLIES[rateSource.behaviour]();
+    return (REPLIES[rateSource.behaviour] ?? rateSource.behaviour)(signal);
   },
 };
 
-/** A speaker that records each `{text, language, rate}`. */
-export const speaker = {
-  said: [],
-  options: undefined,
-  stops: 0,
-  missing: false,
-  speak(utterance, options) {
-    speaker.said.push(utterance);
-    speaker.options = options;
+/** Stands in for expo-speech. It records each `{text, language, rate}`, and reports no word boundaries. */
+export const engine = {
+  speak(text, options) {
+    engine.said.push({ text, language: options.language, rate: options.rate });
+    if (engine.failsIn(options.language)) setTimeout(options.onError, 0, new Error('engine error'));
+    else engine.queue.push({ text, ...options });
   },
-  stop: () => void speaker.stops++,
-  refreshVoices() {},
-  lacksVoice: async () => speaker.missing,
+  async stop() {
+    engine.stops++;
+    for (const utterance of engine.queue.splice(0)) utterance.onStopped();
+  },
+  isSpeakingAsync: async () => engine.queue.length > 0,
+  getAvailableVoicesAsync: async () => engine.voices.map((language) => ({ language, identifier: language })),
+  /** Says the next utterance to its end, and gives its text. */
+  finish() {
+    const utterance = engine.queue.shift();
+    utterance.onDone();
+    return utterance.text;
+  },
 };
 
-export const phone = { connected: true, onNetwork: undefined, clipboard: '', haptics: [] };
+export const phone = {};
 
 export function resetStandIns() {
   Object.assign(rateSource, { behaviour: 'fail', calls: 0 });
-  Object.assign(speaker, { said: [], stops: 0, missing: false });
-  Object.assign(phone, { connected: true, clipboard: '', haptics: [] });
+  Object.assign(engine, { said: [], queue: [], stops: 0, voices: ['en-US', 'zh-TW'], failsIn: () => false });
+  Object.assign(phone, { connected: true, clipboard: '', haptics: [], appListeners: new Set() });
 }
