@@ -6,6 +6,8 @@ export const FONT = { medium: 'SpaceGrotesk-Medium', bold: 'SpaceGrotesk-Bold' }
 export const TOUCH = 44;
 export const MAX_WIDTH = 640;
 export const PRESSED_OPACITY = 0.55;
+/** A second tap within this time of the first is taken for a slip. */
+export const DOUBLE_TAP_MS = 400;
 /** Keys and displays follow the system's font size this far. */
 export const MAX_FONT_SCALE = 1.3;
 

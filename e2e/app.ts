@@ -32,7 +32,8 @@ function drive(page, url) {
     /** Touches the keys of a script such as `12 × 3 = AC H1`. */
     async type(script, tab = 'calculator') {
       for (const key of keysOf(script)) {
-        if (key === 'left') await page.keyboard.press('ArrowLeft');
+        if (key.endsWith('Number')) await page.keyboard.press(key === 'nextNumber' ? 'ArrowDown' : 'ArrowUp');
+        else if (key === 'U') await app.tap('calculator-undo');
         else if (/^H\d/.test(key))
           await app
             .id('history-entry')
@@ -54,6 +55,22 @@ function drive(page, url) {
     async touch(type, ...touchPoints) {
       app.devtools ??= await page.context().newCDPSession(page);
       await app.devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    },
+    /** Needs `page.clock`, which it holds still, so that a busy machine cannot part the two taps. */
+    async doubleTap(id) {
+      await app.id(id).first().tap({ trial: true });
+      const { x, y } = await app.centre(id);
+      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+      for (let tap = 0; tap < 2; tap++) {
+        await page.touchscreen.tap(x, y);
+        await page.clock.runFor(150);
+      }
+      await page.clock.resume();
+    },
+    async setInsets(insets) {
+      await (
+        await page.context().newCDPSession(page)
+      ).send('Emulation.setSafeAreaInsetsOverride', { insets });
     },
     async hold(id, ms = 900) {
       await app.touch('touchStart', await app.centre(id));

@@ -72,6 +72,9 @@ const RESULTS = {
 };
 
 for (const [width, height, insets, leastKey, historyRows] of [
+  [360, 400, { top: 24 }, 32, 0],
+  [390, 420, {}, 32, 0],
+  [320, 569, { top: 24, bottom: 48 }, 40, 1],
   [320, 568, { top: 20 }, 40, 1],
   [360, 640, { top: 20 }, 44, 1],
   [390, 844, { top: 47, bottom: 34 }, 44, 3],
@@ -80,18 +83,20 @@ for (const [width, height, insets, leastKey, historyRows] of [
   test(`at ${width}×${height}, input, results and keys are whole and on screen together`, async ({
     app,
     page,
-    context,
   }) => {
     await page.setViewportSize({ width, height });
-    await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await app.setInsets(insets);
     await app.open('/', CROWDED);
     await page.evaluate(() => document.fonts.ready);
-    await expect(app.id('history-entry').nth(historyRows - 1)).toBeInViewport({ ratio: 0.99 });
+    await expect(
+      historyRows ? app.id('history-entry').nth(historyRows - 1) : app.id('history-open'),
+    ).toBeInViewport({ ratio: 0.99 });
+    const convertersScroll = height - Object.values(insets).reduce((sum, inset) => sum + inset, 0) < 540;
 
     for (const [tab, results] of Object.entries(RESULTS)) {
       await app.tap(`tab-${tab}`);
       await expect(app.id(`${tab}-expression`)).toBeInViewport({ ratio: 0.99 });
-      for (const result of await app.id(results).all()) {
+      for (const result of (await app.id(results).all()).slice(0, convertersScroll ? 1 : 4)) {
         await expect(result).toBeInViewport({ ratio: 0.99 });
         // Only Base may wrap a value.
         const lines = () =>
@@ -103,12 +108,22 @@ for (const [width, height, insets, leastKey, historyRows] of [
       const keys = await app
         .id(new RegExp(`^${tab}-key-`))
         .evaluateAll((all) => all.map((key) => key.getBoundingClientRect().toJSON()));
-      expect(keys).toHaveLength(tab === 'base' ? 24 : 22);
+      expect(keys).toHaveLength(tab === 'base' || tab === 'calculator' ? 24 : 22);
       expect(
         keys.filter(
           (key) => Math.min(key.width, key.height) < leastKey || key.bottom > ad.y || key.right > width,
         ),
       ).toEqual([]);
+
+      await app.paste('€1.234');
+      await expect(app.id('toast')).toBeInViewport({ ratio: 0.99 });
+      const top = (await app.id(`${tab}-expression`).boundingBox()).y;
+      await expect
+        .poll(async () => {
+          const toast = await app.id('toast').boundingBox();
+          return toast.y + toast.height <= top || toast.y >= keys.at(-1).bottom;
+        })
+        .toBe(true);
     }
   });
 }

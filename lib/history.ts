@@ -1,24 +1,56 @@
 import { HISTORY_SIZE } from '@/constants/limits';
-import { tokenLabels } from './expression/labels';
-import { DECIMAL } from './expression/notation';
-import { tokenize } from './expression/tokens';
+import { Decimal, EXACT, storedDrift, type Amount } from './expression/amount';
+import { tokensText } from './expression/labels';
+import { isPiece, tokenize } from './expression/tokens';
 
 export interface HistoryEntry {
   id: string;
   expression: string;
   result: string;
+  /** The result's, if it was rounded. */
+  drift?: number;
   createdAt: string;
 }
 
 /** Newest first. */
 export type History = readonly HistoryEntry[];
 
-/** Adds a calculation on top, unless it repeats the newest one. */
-export function withCalculation(history: History, expression: string, result: string): History {
-  if (history[0]?.expression === expression) return history;
+export const expressionText = ({ expression }: HistoryEntry): string => tokensText(tokenize(expression));
+
+export const resultOf = ({ result, drift = EXACT }: HistoryEntry): Amount => ({
+  value: new Decimal(result),
+  drift,
+});
+
+/** A number is the same whether it was typed or reused, and so is a `×`. */
+const isSameSum = (one: HistoryEntry, other: HistoryEntry): boolean =>
+  new Decimal(one.result).eq(other.result) && expressionText(one) === expressionText(other);
+
+/** Puts a calculation on top, or moves it there. A result of its own, reused alone, is no calculation. */
+export function withCalculation(history: History, expression: string, result: Amount): History {
+  const [first, ...others] = tokenize(expression);
+  if (isPiece(first) && others.length === 0 && history.some((entry) => result.value.eq(entry.result)))
+    return history;
+
   const now = new Date();
-  const id = `${now.getTime().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
-  return mergeHistory([{ id, expression, result, createdAt: now.toISOString() }], history);
+  const entry: HistoryEntry = {
+    id: `${now.getTime().toString(36)}-${Math.random().toString(36).slice(2, 10)}`,
+    expression,
+    result: result.value.toString(),
+    drift: storedDrift(result),
+    createdAt: now.toISOString(),
+  };
+  return mergeHistory(
+    [entry],
+    history.filter((older) => !isSameSum(older, entry)),
+  );
+}
+
+/** Puts a deleted entry back, above those that were `older` than it, unless its sum has been done again. */
+export function withRestored(history: History, entry: HistoryEntry, older: History): History {
+  if (history.some((other) => isSameSum(other, entry))) return history;
+  const newer = history.filter(({ id }) => !older.some((other) => other.id === id));
+  return mergeHistory([...newer, entry], history);
 }
 
 /** The newer entries, then the older ones, each once and no more than history holds. */
@@ -26,6 +58,3 @@ export function mergeHistory(newer: History, older: History): History {
   const byId = new Map([...newer, ...older].map((entry) => [entry.id, entry]));
   return [...byId.values()].slice(0, HISTORY_SIZE);
 }
-
-export const expressionText = ({ expression }: HistoryEntry): string =>
-  tokenLabels(tokenize(expression), DECIMAL).join('');

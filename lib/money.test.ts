@@ -1,4 +1,6 @@
 import { pickerOrder, withCurrency, withRecent } from './currencyRows';
+import { readAmount } from './expression/amount';
+import { calculate } from './expression/decimal';
 import { exchange, moneyPlain, moneyText, toMoney } from './money';
 import { describeRates, needsRefresh, needsWarning } from './rates';
 import { matchesQuery } from './search';
@@ -19,16 +21,23 @@ test.each([
   ['-0.004', 2, '> −0.01', '-0.004'],
   ['9999999999999999.999', 2, '1e+16', '1e+16'],
 ])('%s to %d places shows %s and copies %s', (value, decimals, text, plain) => {
-  const money = toMoney(value, decimals);
+  const money = toMoney(readAmount(value), decimals);
   expect([moneyText(money), moneyPlain(money)]).toEqual([text, plain]);
 });
 
 test('a cross rate goes through the dollar, and rounds once', () => {
-  expect(exchange({ value: '100' }, 'JPY', 'INR', snapshot).value).toBe(
-    '55.33333333333333333333333333333333',
-  );
-  expect(exchange({ value: '0.75' }, 'JPY', 'USD', snapshot).value).toBe('0.005');
-  expect(exchange({ value: '1' }, 'USD', 'EUR', snapshot)).toBeNull();
+  const exchanged = (input, from, to) =>
+    exchange(calculate([...input]), from, to, snapshot)?.value.value.toString();
+  expect(exchanged('100', 'JPY', 'INR')).toBe('55.33333333333333333333333333333333');
+  expect(exchanged('0.75', 'JPY', 'USD')).toBe('0.005');
+  expect(exchanged('1', 'USD', 'EUR')).toBeUndefined();
+});
+
+test.each([
+  ['1÷3×3−0.455', '0.55'],
+  ['0.5449999999999999999999999999999999', '0.54'],
+])('%s rounds as a half cent only if rounding moved it from one', (input, shown) => {
+  expect(moneyText(toMoney(calculate([...input]).value, 2))).toBe(shown);
 });
 
 test.each([

@@ -1,44 +1,45 @@
 import type { CurrencyCode } from '@/constants/currencies';
-import { SHOWN_DIGITS } from '@/constants/limits';
-import { Decimal, scale } from './expression/decimal';
+import { Decimal, inProportion, readAmount, toAmount, type Amount } from './expression/amount';
+import { inRange } from './expression/decimal';
 import type { Outcome } from './expression/evaluate';
-import { figureFrom, figurePlain, figureText, toFigure, valuePlain, type Figure } from './expression/figure';
+import { figurePlain, figureText, toFixedFigure, valuePlain, type Figure } from './expression/figure';
 import type { RateSnapshot } from './rates';
 
 export interface Money {
   /** Unrounded. */
-  value: string;
+  amount: Amount;
   figure: Figure;
-  /** Whether the value would round to zero, so that `figure` is the smallest amount that shows. */
+  /** Whether the amount would round to zero, so that `figure` is the smallest one that shows. */
   tiny: boolean;
 }
 
 /** `amount` in another currency, or null if either has no rate. */
 export function exchange(
-  amount: Outcome<string>,
+  amount: Outcome<Amount>,
   from: CurrencyCode,
   to: CurrencyCode,
   snapshot: RateSnapshot | null,
-): Outcome<string> | null {
+): Outcome<Amount> | null {
   if (from === to) return amount;
   const fromRate = snapshot?.rates[from];
   const toRate = snapshot?.rates[to];
   if (!fromRate || !toRate) return null;
-  return amount.fault ? amount : scale(amount.value, toRate, fromRate);
+  return amount.fault
+    ? amount
+    : inRange(inProportion(amount.value, readAmount(toRate), readAmount(fromRate)));
 }
 
-export function toMoney(value: string, decimals: number): Money {
-  const exact = new Decimal(value);
-  let shown = exact.toDecimalPlaces(decimals);
-  if (shown.e >= SHOWN_DIGITS) return { value, figure: toFigure(value), tiny: false };
-  const tiny = shown.isZero() && !exact.isZero();
-  if (tiny) shown = exact.toDecimalPlaces(decimals, Decimal.ROUND_UP);
-  return { value, figure: figureFrom(exact, shown, shown.toFixed(decimals)), tiny };
+export function toMoney(amount: Amount, decimals: number): Money {
+  const figure = toFixedFigure(amount, decimals);
+  if (amount.value.isZero() || /[1-9]/.test(figure.whole + figure.fraction))
+    return { amount, figure, tiny: false };
+  const least = toAmount(amount.value.toDecimalPlaces(decimals, Decimal.ROUND_UP));
+  return { amount, figure: toFixedFigure(least, decimals), tiny: true };
 }
 
 export const moneyText = ({ figure, tiny }: Money): string =>
   (tiny ? (figure.negative ? '> ' : '< ') : '') + figureText(figure);
 
 /** "< 0.01" is not a number, so a tiny amount is copied as its value. */
-export const moneyPlain = ({ value, figure, tiny }: Money): string =>
-  tiny ? valuePlain(value) : figurePlain(figure);
+export const moneyPlain = ({ amount, figure, tiny }: Money): string =>
+  tiny ? valuePlain(amount) : figurePlain(figure);

@@ -27,7 +27,7 @@ test('4,095 nested brackets have a value', () => {
 test.each([
   ['FF+1', '256'],
   ['FF÷0', '255÷0'],
-  ['A(B)', '10(11)'],
+  ['A(B)', '110'],
   ['', ''],
 ])('changing HEX %j to DEC gives %j', (input, converted) => {
   expect(convertLine(toLine([...input]), 16, 10).input).toBe(converted);

@@ -3,7 +3,6 @@ import { toLine, type Line } from './expression/line';
 import type { Radix } from './expression/notation';
 import { isNumber, toItems, tokenize, withoutPendingTail, type Tokens } from './expression/tokens';
 
-export const RADIX_NAME: Record<Radix, string> = { 2: 'BIN', 8: 'OCT', 10: 'DEC', 16: 'HEX' };
 export const RADIX_PREFIX: Record<Radix, string> = { 2: '0b', 8: '0o', 10: '', 16: '0x' };
 
 export interface IntegerResult {

@@ -1,10 +1,11 @@
 import { CATEGORIES, UNITS } from '@/constants/units';
 import { fc } from '@/test/support/editing';
-import { scale } from './expression/decimal';
+import { inProportion, readAmount, writeAmount } from './expression/amount';
 import { figurePlain, figureText, valueText } from './expression/figure';
 import { convertUnit, unitsOf } from './units';
 
-const shown = (value, from, to) => figureText(convertUnit({ value }, from, to).value);
+const amountOf = (text) => ({ value: readAmount(text) });
+const shown = (value, from, to) => figureText(convertUnit(amountOf(value), from, to).value);
 
 test.each([
   ['10', 'ping', 'm2', '33.05785'],
@@ -13,7 +14,8 @@ test.each([
   ['12', 'm', 'cm', '1,200'],
   ['1', 'm', 'ft', '3.28083989501'],
   ['1', 'jia', 'ping', '2,934'],
-  ['1000', 'jia', 'ping', '2,934,000'],
+  ['100', 'jia', 'ping', '293,400'],
+  ['1234', 'jia', 'ping', '3,620,555'],
   ['2934', 'ping', 'jia', '1'],
   ['1', 'jia', 'fen', '10'],
   ['1', 'jin', 'liang', '16'],
@@ -33,7 +35,7 @@ test.each([
 });
 
 test('a value past the range is an error', () => {
-  expect(convertUnit({ value: '9e+999' }, 'km', 'mm')).toEqual({ fault: 'tooLarge' });
+  expect(convertUnit(amountOf('9e+999'), 'km', 'mm')).toEqual({ fault: 'tooLarge' });
 });
 
 const pairs = CATEGORIES.flatMap((category) =>
@@ -46,12 +48,16 @@ test('every pair converts there and back to the shown digits', () => {
     fc.property(amount, ([mantissa, exponent]) => {
       const value = `${mantissa}e${exponent}`;
       for (const [from, to] of pairs) {
-        expect(shown(scale(value, UNITS[from].toBase, UNITS[to].toBase).value, to, from)).toBe(
-          valueText(value),
-        );
+        expect(
+          shown(
+            writeAmount(inProportion(...[value, UNITS[from].toBase, UNITS[to].toBase].map(readAmount))),
+            to,
+            from,
+          ),
+        ).toBe(valueText(readAmount(value)));
         // Typing the shown figure back in is right to within its last digit.
         const typedBack = convertUnit(
-          { value: figurePlain(convertUnit({ value }, from, to).value) },
+          amountOf(figurePlain(convertUnit(amountOf(value), from, to).value)),
           to,
           from,
         );

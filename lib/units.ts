@@ -1,5 +1,6 @@
 import { UNIT_IDS, UNITS, type Category, type UnitId } from '@/constants/units';
-import { Decimal, scale } from './expression/decimal';
+import { inProportion, readUnmarked, type Amount } from './expression/amount';
+import { inRange } from './expression/decimal';
 import type { Outcome } from './expression/evaluate';
 import { toFigure, type Figure } from './expression/figure';
 
@@ -13,11 +14,12 @@ export const unitsOf = (category: Category): UnitId[] =>
 const isPingToLand = (ping: UnitId, land: UnitId): boolean =>
   ping === 'ping' && (land === 'fen' || land === 'jia');
 
-export function convertUnit(amount: Outcome<string>, from: UnitId, to: UnitId): Outcome<Figure> {
+export function convertUnit(amount: Outcome<Amount>, from: UnitId, to: UnitId): Outcome<Figure> {
   if (amount.fault) return amount;
-  const { value, fault } = scale(amount.value, UNITS[from].toBase, UNITS[to].toBase);
+  const { value, fault } = inRange(
+    inProportion(amount.value, readUnmarked(UNITS[from].toBase), readUnmarked(UNITS[to].toBase)),
+  );
   if (fault) return { fault };
   const isLand = isPingToLand(from, to) || isPingToLand(to, from);
-  const trusted = isLand ? new Decimal(value).toSignificantDigits(LAND_DIGITS).toString() : value;
-  return { value: toFigure(trusted, UNIT_DIGITS) };
+  return { value: toFigure(value, isLand ? LAND_DIGITS : UNIT_DIGITS) };
 }

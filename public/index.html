@@ -17,7 +17,7 @@
         display: flex;
         height: 100%;
         /* A window too short for the keypad scrolls. */
-        min-height: 540px;
+        min-height: 376px;
       }
       /* Two rings, so that one of them shows on any palette. */
       :focus-visible {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { EMPTY_LINE } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/messages';
+import { outcomeText } from '@/lib/expression/faults';
 import { INTEGER, RADIXES, type Radix } from '@/lib/expression/notation';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { tokenize } from '@/lib/expression/tokens';
@@ -50,5 +50,5 @@ export const baseEditor = createLineEditor({
 
 export function chooseBase(radix: Radix): void {
   const state = base.getState();
-  if (state.base !== radix) base.set({ base: radix, ...convertLine(state, state.base, radix) });
+  if (state.base !== radix) baseEditor.convert({ base: radix, ...convertLine(state, state.base, radix) });
 }

@@ -1,15 +1,19 @@
 import * as v from 'valibot';
+import { DOUBLE_TAP_MS } from '@/constants/tokens';
+import type { Amount } from '@/lib/expression/amount';
 import { outcomeOf } from '@/lib/expression/decimal';
 import { insert, load } from '@/lib/expression/editor';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { valuePlain, valueText } from '@/lib/expression/figure';
 import { EMPTY_LINE, type Line } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/messages';
+import { outcomeText } from '@/lib/expression/faults';
 import { DECIMAL } from '@/lib/expression/notation';
 import { isLine, lineEntries } from '@/lib/expression/schema';
-import { tokenize, toPiece } from '@/lib/expression/tokens';
-import type { HistoryEntry } from '@/lib/history';
-import { calculationWords, expressionWords, valueWords } from '@/lib/readout/expressions';
+import { toPiece } from '@/lib/expression/pieces';
+import { tokenize } from '@/lib/expression/tokens';
+import { resultOf, type HistoryEntry } from '@/lib/history';
+import { addLineDrifts } from '@/lib/migrations';
+import { calculationWords, expressionWords } from '@/lib/readout/expressions';
 import type { Phrasing } from '@/lib/readout/style';
 import { createLineEditor } from './lineEditor';
 import { saveCalculation } from './history';
@@ -22,6 +26,7 @@ export const calculator = createRecord<Line>('calculator', {
     v.check((line) => isLine(line)),
   ),
   defaults: EMPTY_LINE,
+  migrations: [addLineDrifts],
   merge: (_stored, current) => current,
 });
 
@@ -32,7 +37,7 @@ export function resultText({ input }: Line): string {
 }
 
 const calculationPhrasing =
-  (input: string, outcome: Outcome<string>): Phrasing =>
+  (input: string, outcome: Outcome<Amount>): Phrasing =>
   (style) =>
     calculationWords(style, expressionWords(style, tokenize(input), DECIMAL), outcome);
 
@@ -41,7 +46,7 @@ export const calculatorEditor = createLineEditor({
   result:
     ({ input }) =>
     (style) =>
-      valueWords(style, outcomeOf(input).value ?? '0'),
+      calculationWords(style, '', outcomeOf(input)),
   reading: ({ input }) => calculationPhrasing(input, outcomeOf(input)),
   plain({ input }) {
     const { value } = outcomeOf(input);
@@ -50,14 +55,24 @@ export const calculatorEditor = createLineEditor({
   onResult: ({ input }, value) => saveCalculation(input, value),
 });
 
-export function reuseResult({ result }: HistoryEntry): void {
-  calculatorEditor.edit((line, notation) => insert(line, [toPiece(result)], notation));
+/** The last tap on an entry, and the line that it left. */
+let lastReuse: { id: string; time: number; line: Line } | undefined;
+
+export function reuseResult(entry: HistoryEntry): void {
+  const time = Date.now();
+  const isSecondTap =
+    lastReuse?.id === entry.id &&
+    lastReuse.line === calculator.getState() &&
+    time - lastReuse.time < DOUBLE_TAP_MS;
+  if (!isSecondTap)
+    calculatorEditor.edit((line, notation) => insert(line, [toPiece(resultOf(entry))], notation));
+  lastReuse = { id: entry.id, time, line: calculator.getState() };
 }
 
 export function reuseExpression({ expression }: HistoryEntry): void {
   calculatorEditor.edit(() => load(expression));
 }
 
-export function readAloud({ expression, result }: HistoryEntry): void {
-  say(calculationPhrasing(expression, { value: result }));
+export function readAloud(entry: HistoryEntry): void {
+  say(calculationPhrasing(entry.expression, { value: resultOf(entry) }));
 }

@@ -2,10 +2,13 @@ import * as v from 'valibot';
 import { CURRENCY_CODES, type CurrencyCode } from '@/constants/currencies';
 import { RECENT_CURRENCIES } from '@/constants/limits';
 import { withCurrency, withRecent } from '@/lib/currencyRows';
-import { amountOf } from '@/lib/expression/decimal';
+import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
-import { EMPTY_LINE, resultLine } from '@/lib/expression/line';
+import { carriedLine, EMPTY_LINE } from '@/lib/expression/line';
+import { toPiece } from '@/lib/expression/pieces';
+import { refusal } from '@/lib/expression/refusals';
 import { isLine, lineEntries } from '@/lib/expression/schema';
+import { addLineDrifts } from '@/lib/migrations';
 import { exchange, moneyPlain, toMoney, type Money } from '@/lib/money';
 import type { RateSnapshot } from '@/lib/rates';
 import { moneyWords } from '@/lib/readout/conversions';
@@ -35,6 +38,7 @@ export type CurrencyState = v.InferOutput<typeof currencySchema>;
 export const currency = createRecord<CurrencyState>('currency', {
   schema: currencySchema,
   defaults: { primary: 'USD', secondaries: ['TWD', 'JPY'], recent: [], ...EMPTY_LINE },
+  migrations: [addLineDrifts],
   // An amount stays in the currency that it was typed in.
   merge: (stored, current) => ({ ...current, recent: current.recent.reduceRight(withRecent, stored.recent) }),
 });
@@ -46,7 +50,7 @@ export function moneyIn(
   snapshot: RateSnapshot | null = rates.getState(),
   decimals: number = settings.getState().currencyDecimals,
 ): Outcome<Money> | null {
-  const amount = exchange(amountOf(input), primary, code, snapshot);
+  const amount = exchange(subtotalOf(input), primary, code, snapshot);
   if (!amount || amount.fault) return amount;
   return { value: toMoney(amount.value, decimals) };
 }
@@ -68,12 +72,21 @@ export const currencyEditor = createLineEditor({
 
 export function chooseCurrency(replaced: CurrencyCode, chosen: CurrencyCode): void {
   const state = currency.getState();
-  currency.update({ ...withCurrency(state, replaced, chosen), recent: withRecent(state.recent, chosen) });
+  currencyEditor.convert({
+    ...withCurrency(state, replaced, chosen),
+    recent: withRecent(state.recent, chosen),
+  });
 }
 
-/** Swaps a secondary row with the primary, and carries its amount over if it shows one. */
+/** Swaps a secondary row with the primary, and carries its amount over, looking as it did in the row. */
 export function makePrimary(code: CurrencyCode): void {
   const state = currency.getState();
-  const money = state.input ? moneyIn(code, state)?.value : undefined;
-  currency.update({ ...withCurrency(state, state.primary, code), ...(money && resultLine(money.value)) });
+  const rows = withCurrency(state, state.primary, code);
+  if (!state.input) return currencyEditor.convert(rows);
+
+  const money = moneyIn(code, state);
+  if (!money || money.fault) return currencyEditor.refuse(refusal(money?.fault ?? 'noRate', code));
+  const { amount, tiny } = money.value;
+  const places = tiny ? undefined : settings.getState().currencyDecimals;
+  currencyEditor.convert({ ...rows, ...carriedLine([toPiece(amount, places)]) });
 }

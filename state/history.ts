@@ -1,24 +1,16 @@
 import * as v from 'valibot';
-import { Decimal, toResult } from '@/lib/expression/decimal';
-import { DECIMAL } from '@/lib/expression/notation';
-import { isExpression } from '@/lib/expression/schema';
-import { VALUE_PATTERN } from '@/lib/expression/tokens';
-import { mergeHistory, withCalculation, type History } from '@/lib/history';
+import { showToast } from '@/device/toast';
+import type { Amount } from '@/lib/expression/amount';
+import { decimalSchema, expressionSchema } from '@/lib/expression/schema';
+import { mergeHistory, withCalculation, withRestored, type History, type HistoryEntry } from '@/lib/history';
+import { addHistoryDrifts } from '@/lib/migrations';
 import { createRecord } from './record';
-
-const VALUE = new RegExp(`^${VALUE_PATTERN}$`);
 
 const entrySchema = v.object({
   id: v.string(),
-  expression: v.pipe(
-    v.string(),
-    v.nonEmpty(),
-    v.check((expression) => isExpression(expression, DECIMAL)),
-  ),
-  result: v.pipe(
-    v.string(),
-    v.check((result) => VALUE.test(result) && !toResult(new Decimal(result)).fault),
-  ),
+  expression: expressionSchema,
+  result: decimalSchema,
+  drift: v.optional(v.pipe(v.number(), v.minValue(-1e6), v.maxValue(1e6))),
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
 });
 
@@ -28,6 +20,7 @@ export const history = createRecord<History>('history', {
     v.transform((entries) => mergeHistory(entries, [])),
   ),
   defaults: [],
+  migrations: [addHistoryDrifts],
   // A damaged entry costs only itself.
   salvage: (data) =>
     Array.isArray(data)
@@ -39,10 +32,13 @@ export const history = createRecord<History>('history', {
   merge: (stored, current) => mergeHistory(current, stored),
 });
 
-export function saveCalculation(expression: string, result: string): void {
+export function saveCalculation(expression: string, result: Amount): void {
   history.set(withCalculation(history.getState(), expression, result));
 }
 
-export function deleteCalculation(id: string): void {
-  history.set(history.getState().filter((entry) => entry.id !== id));
+export function deleteCalculation(entry: HistoryEntry): void {
+  const before = history.getState();
+  const older = before.slice(before.findIndex(({ id }) => id === entry.id));
+  history.set(before.filter(({ id }) => id !== entry.id));
+  showToast('Entry deleted', () => history.set(withRestored(history.getState(), entry, older)));
 }

@@ -1,15 +1,19 @@
 import { createStore, type StoreApi } from 'zustand';
 import { readClipboard } from '@/device/clipboard';
 import { showToast } from '@/device/toast';
-import { moveTo, press, refuse } from '@/lib/expression/editor';
-import { layOut, type LineLayout } from '@/lib/expression/layout';
+import type { Amount } from '@/lib/expression/amount';
+import { moveTo } from '@/lib/expression/cursor';
+import { press, refuse } from '@/lib/expression/editor';
+import { FAULT_TEXT } from '@/lib/expression/faults';
 import type { Edit, EditEvent, Key, Line } from '@/lib/expression/line';
-import { refusal } from '@/lib/expression/messages';
 import { DECIMAL, type Notation } from '@/lib/expression/notation';
-import { memoizeLast } from '@/lib/memoize';
+import { refusal, refusalText, type Refusal } from '@/lib/expression/refusals';
+import { isNumberPart } from '@/lib/expression/tokens';
 import { paste } from '@/lib/paste/paste';
 import type { Phrasing } from '@/lib/readout/style';
+import { createTrail } from '@/lib/undo';
 import { copy } from './clipboard';
+import { derive } from './derive';
 import { readEdit, say } from './readout';
 import type { Readable, StoredRecord } from './record';
 import { giveHaptic } from './settings';
@@ -25,61 +29,106 @@ interface Tab<T extends Line> {
   reading?(state: T): Phrasing;
   /** The result as it is copied. */
   plain(state: T): string | undefined;
-  onResult?(state: T, value: string): void;
+  onResult?(state: T, value: Amount): void;
 }
 
 /** A tab's expression, and all that a user can do to it. */
 export interface LineEditor {
   record: Readable<Line>;
+  notation: Readable<Notation>;
   /** Counts the failed `=` presses. */
   failures: StoreApi<number>;
-  notation(): Notation;
-  /** The expression as it is drawn. */
-  layout(): LineLayout;
-  /** Makes an edit and gives its feedback. Every key, paste and reuse comes through here. */
   edit(change: (line: Line, notation: Notation) => Edit): void;
   press(key: Key): void;
+  /** Presses a key again because it is held. */
+  repeat(key: Key): void;
   moveTo(position: number): void;
-  refuse(message: string): void;
+  refuse(refusal: Refusal): void;
+  undo(): void;
   paste(text: string): void;
   pasteClipboard(): Promise<void>;
   copy(): void;
   speak(inOtherMode: boolean): void;
 }
 
-function signal(event: EditEvent): void {
-  giveHaptic(event.type === 'error' ? 'failure' : event.type === 'refused' ? 'refusal' : 'touch');
-  if (event.type === 'refused' && event.message) showToast(event.message);
+interface TabEditor<T> extends LineEditor {
+  /** Changes the base, a currency or a unit, and with it perhaps the line. */
+  convert(fields: Partial<T>): void;
 }
 
-export function createLineEditor<T extends Line>(tab: Tab<T>): LineEditor {
-  const { record } = tab;
-  const layOutOnce = memoizeLast(layOut);
+function signal(event: EditEvent): void {
+  // The control that was tapped has given its own haptic.
+  if (event.type === 'converted') return;
+  const isRefused = event.type === 'refused' || event.type === 'stuck';
+  giveHaptic(event.type === 'error' ? 'failure' : isRefused ? 'refusal' : 'touch');
+  const reason =
+    event.type === 'refused' ? refusalText(event) : event.type === 'error' && FAULT_TEXT[event.fault];
+  if (reason) showToast(reason);
+}
 
-  const editor: LineEditor = {
+/** Whether more than the cursor differs, so that there is something to undo. */
+function isChanged<T extends Line>(before: T, next: T): boolean {
+  for (const field in next)
+    if (field !== 'cursor' && field !== 'carried' && next[field] !== before[field]) return true;
+  return false;
+}
+
+export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
+  const { record } = tab;
+  const notation = derive(record, (state) => tab.notation?.(state) ?? DECIMAL);
+  const trail = createTrail<T>();
+  let committed = record.getState();
+
+  function remember(before: T, next: T, event: EditEvent, isHeld: boolean): void {
+    if (!isChanged(before, next)) {
+      if (event.type === 'passed' || event.type === 'placed') trail.endStep();
+    } else if (event.type === 'entered' && isNumberPart(event.token)) trail.note(before, 'number');
+    else if (event.type === 'removed' || event.type === 'reopened') trail.note(before, 'backspace', !isHeld);
+    else if (event.type !== 'undone') trail.note(before);
+  }
+
+  /** Makes a change and gives its feedback. Every change of the tab's record comes through here. */
+  function commit(next: T, event: EditEvent, isHeld = false): void {
+    const before = record.getState();
+    // A record that was read from storage has no past.
+    if (before !== committed) trail.clear();
+    remember(before, next, event, isHeld);
+    record.set((committed = next));
+    if (event.type === 'result' && !event.repeated) tab.onResult?.(next, event.value);
+    if (event.type === 'error') editor.failures.setState((count) => count + 1);
+    signal(event);
+    readEdit({ line: next, event }, notation.getState(), tab.result(next));
+  }
+
+  function commitEdit({ line, event }: Edit, isHeld?: boolean): void {
+    const before = record.getState();
+    commit(line === before ? before : { ...before, ...line }, event, isHeld);
+  }
+
+  const editor: TabEditor<T> = {
     record,
+    notation,
     failures: createStore(() => 0),
-    notation: () => tab.notation?.(record.getState()) ?? DECIMAL,
-    layout: () => layOutOnce(record.getState(), editor.notation()),
-    edit(change) {
-      const notation = editor.notation();
-      const before = record.getState();
-      const { line, event } = change(before, notation);
-      if (line !== before) record.set({ ...before, ...line });
-      const state = record.getState();
-      if (event.type === 'result' && !event.repeated) tab.onResult?.(state, event.value);
-      if (event.type === 'error') editor.failures.setState((count) => count + 1);
-      signal(event);
-      readEdit(event, notation, tab.result(state));
+    edit: (change) => commitEdit(change(record.getState(), notation.getState())),
+    convert: (fields) => commit({ ...record.getState(), ...fields }, { type: 'converted' }),
+    press: (key) => editor.edit((line, rules) => press(line, key, rules)),
+    repeat(key) {
+      const edit = press(record.getState(), key, notation.getState());
+      // A hold that has reached the line's end stays quiet.
+      if (edit.line !== record.getState()) commitEdit(edit, true);
     },
-    press: (key) => editor.edit((line, notation) => press(line, key, notation)),
     moveTo: (position) => editor.edit((line) => moveTo(line, position)),
-    refuse: (message) => editor.edit((line) => refuse(line, refusal(message))),
-    paste: (text) => editor.edit((line, notation) => paste(line, text, notation)),
+    refuse: (event) => editor.edit((line) => refuse(line, event)),
+    undo() {
+      const earlier = record.getState() === committed ? trail.back() : undefined;
+      if (earlier) commit(earlier, { type: 'undone' });
+      else editor.refuse(refusal('nothingToUndo'));
+    },
+    paste: (text) => editor.edit((line, rules) => paste(line, text, rules)),
     async pasteClipboard() {
       const text = await readClipboard();
       if (text) editor.paste(text);
-      else editor.refuse('The clipboard is empty, or access to it was not allowed');
+      else editor.refuse(refusal('noClipboard'));
     },
     copy: () => void copy(tab.plain(record.getState())),
     speak(inOtherMode) {

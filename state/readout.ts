@@ -2,7 +2,8 @@ import { createStore } from 'zustand';
 import { announce, isScreenReaderRunning } from '@/device/screenReader';
 import { speaker } from '@/device/speech/speaker';
 import { showToast } from '@/device/toast';
-import type { EditEvent } from '@/lib/expression/line';
+import { readAmount } from '@/lib/expression/amount';
+import type { Edit } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
 import { equalsWords, eventWords } from '@/lib/readout/events';
 import { valueWords } from '@/lib/readout/expressions';
@@ -11,7 +12,7 @@ import { LANGUAGES } from '@/lib/readout/languages';
 import type { Mode, Phrasing, SpeechStyle } from '@/lib/readout/style';
 import { isReadoutOn, voice, voiceNotice, voiceToggle, type VoiceSetting } from './voice';
 
-export const SAMPLE = '1234.5';
+export const SAMPLE = readAmount('1234.5');
 export const samplePhrasing: Phrasing = (style) => valueWords(style, SAMPLE);
 
 /** The digit of the result that is being spoken, counted from its last. */
@@ -73,12 +74,13 @@ export function hush(): void {
 }
 
 /** Reads an edit as the switches ask. `result` words the value that a successful `=` gave. */
-export function readEdit(event: EditEvent, notation: Notation, result: Phrasing): void {
+export function readEdit(edit: Edit, notation: Notation, result: Phrasing): void {
+  const { event } = edit;
   const setting = voice.getState();
   const { onKeys, onResults } = setting;
   const outcome: Phrasing | undefined =
     event.type === 'error'
-      ? ({ language }) => language.faults[event.fault]
+      ? ({ language }) => language.reasons[event.fault]
       : event.type === 'result'
         ? result
         : undefined;
@@ -86,7 +88,8 @@ export function readEdit(event: EditEvent, notation: Notation, result: Phrasing)
   if (outcome) announce(outcome(styleOf(setting)), LANGUAGES[setting.language].tag);
   if (isScreenReaderRunning()) {
     // It has just named the key, so a refusal with no toast would sound accepted.
-    if (event.type === 'refused' && !event.message) say((style) => eventWords(style, event, notation));
+    if (event.type === 'refused' && event.reason === 'nothingToDelete')
+      say((style) => eventWords(style, edit, notation));
     return;
   }
 
@@ -96,7 +99,7 @@ export function readEdit(event: EditEvent, notation: Notation, result: Phrasing)
       highlights: isResult,
     });
   } else if (onKeys) {
-    say((style) => eventWords(style, event, notation));
+    say((style) => eventWords(style, edit, notation));
   } else {
     // What was being read may no longer be on the display.
     hush();

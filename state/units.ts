@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import { CATEGORIES, FIRST_UNITS, UNIT_IDS, UNITS, type Category, type UnitId } from '@/constants/units';
-import { amountOf } from '@/lib/expression/decimal';
+import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { figurePlain, figureText, type Figure } from '@/lib/expression/figure';
 import { EMPTY_LINE } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/messages';
+import { outcomeText } from '@/lib/expression/faults';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { memoizeLast } from '@/lib/memoize';
+import { addLineDrifts } from '@/lib/migrations';
 import { measureWords } from '@/lib/readout/conversions';
 import { convertUnit } from '@/lib/units';
 import { createLineEditor } from './lineEditor';
@@ -30,11 +31,12 @@ type UnitState = v.InferOutput<typeof unitsSchema>;
 export const units = createRecord<UnitState>('units', {
   schema: unitsSchema,
   defaults: { category: 'length', ...FIRST_UNITS.length, ...EMPTY_LINE },
+  migrations: [addLineDrifts],
   merge: (_stored, current) => current,
 });
 
 const measureIn = (id: UnitId, { input, fromUnit }: UnitState): Outcome<Figure> =>
-  convertUnit(amountOf(input), fromUnit, id);
+  convertUnit(subtotalOf(input), fromUnit, id);
 
 /** The value in the chosen unit, which the display and the readout share. */
 export const resultOf = memoizeLast((state: UnitState) => measureIn(state.toUnit, state));
@@ -54,10 +56,10 @@ export const unitsEditor = createLineEditor({
 });
 
 export function chooseCategory(category: Category): void {
-  units.update({ category, ...FIRST_UNITS[category] });
+  unitsEditor.convert({ category, ...FIRST_UNITS[category] });
 }
 
 export function swapUnits(): void {
   const { fromUnit, toUnit } = units.getState();
-  units.update({ fromUnit: toUnit, toUnit: fromUnit });
+  unitsEditor.convert({ fromUnit: toUnit, toUnit: fromUnit });
 }

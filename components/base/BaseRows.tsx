@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/IconButton';
-import { Card, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
+import { ListCard } from '@/components/ui/ListCard';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import { RADIXES } from '@/lib/expression/notation';
-import { RADIX_NAME } from '@/lib/radix';
+import { RADIX_NAME, RADIXES } from '@/lib/expression/notation';
 import { base, plainInBase } from '@/state/base';
 import { copy } from '@/state/clipboard';
 import { BaseValue } from './BaseValue';
-
-const Rows = styled(Card)`
-  flex: 1;
-`;
 
 const ResultRow = styled(Row)<{ $chosen: boolean }>`
   flex-grow: 1;
@@ -30,21 +25,19 @@ const Name = styled(Caption)`
 export function BaseRows(): ReactNode {
   const chosen = useStore(base, (state) => state.base);
   return (
-    <Rows>
-      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>
-        {RADIXES.map((radix) => (
-          <ResultRow key={radix} $chosen={radix === chosen}>
-            <Name>{RADIX_NAME[radix]}</Name>
-            <BaseValue radix={radix} />
-            <IconButton
-              testID={`base-copy-${radix}`}
-              icon="copy-outline"
-              label={`Copy ${RADIX_NAME[radix]} value`}
-              onPress={() => copy(plainInBase(radix, base.getState()))}
-            />
-          </ResultRow>
-        ))}
-      </ScrollView>
-    </Rows>
+    <ListCard>
+      {RADIXES.map((radix) => (
+        <ResultRow key={radix} $chosen={radix === chosen}>
+          <Name>{RADIX_NAME[radix]}</Name>
+          <BaseValue radix={radix} />
+          <IconButton
+            testID={`base-copy-${radix}`}
+            icon="copy-outline"
+            label={`Copy ${RADIX_NAME[radix]} value`}
+            onPress={() => copy(plainInBase(radix, base.getState()))}
+          />
+        </ResultRow>
+      ))}
+    </ListCard>
   );
 }

@@ -10,22 +10,14 @@ import { Choices } from '@/components/ui/Choices';
 import { Label } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { SPACE } from '@/constants/tokens';
-import { RADIXES } from '@/lib/expression/notation';
-import { RADIX_NAME } from '@/lib/radix';
+import { RADIX_NAME, RADIXES } from '@/lib/expression/notation';
 import { base, baseEditor, chooseBase, noteOn } from '@/state/base';
 import { BaseRows } from './BaseRows';
 
 const InputCard = styled(DisplayCard)`
-  height: ${({ theme }) => Math.round(theme.sizes.row * 1.5)}px;
-  padding: 0 ${SPACE.md}px 0 ${SPACE.xs}px;
+  padding-left: ${SPACE.xs}px;
   flex-direction: row;
   align-items: center;
-`;
-
-const Lines = styled.View`
-  flex: 1;
-  align-self: stretch;
-  flex-direction: row;
 `;
 
 /** Lies over the card's foot, so that the expression does not move when a note appears. */
@@ -65,9 +57,12 @@ function Input(): ReactNode {
   return (
     <InputCard>
       <SpeakButton tab="base" editor={baseEditor} />
-      <Lines>
-        <ExpressionLine tab="base" editor={baseEditor} size={Math.round(sizes.row * 0.5 * sizes.fontScale)} />
-      </Lines>
+      <ExpressionLine
+        tab="base"
+        editor={baseEditor}
+        height={Math.round(sizes.row * 1.5)}
+        font={Math.round(sizes.row * 0.5 * sizes.fontScale)}
+      />{' '}
       <Note />
     </InputCard>
   );
@@ -75,7 +70,7 @@ function Input(): ReactNode {
 
 export function BaseScreen(): ReactNode {
   return (
-    <KeypadScreen tab="base" editor={baseEditor} layout={BASE_KEYS}>
+    <KeypadScreen tab="base" editor={baseEditor} layout={BASE_KEYS} mayScroll>
       <BaseChoice />
       <Input />
       <BaseRows />

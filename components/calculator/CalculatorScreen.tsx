@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Display } from '@/components/display/Display';
 import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
+import { EDIT_ACTIONS } from '@/components/display/EditMenu';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CALCULATOR_KEYS } from '@/components/keypad/layouts';
-import { calculator, calculatorEditor, resultText } from '@/state/calculator';
+import { Fill } from '@/components/ui/layout';
+import { calculatorEditor as editor } from '@/state/calculator';
 import { toggleReadout } from '@/state/readout';
 import { isReadoutOn, voice } from '@/state/voice';
+import { HistoryButton } from './HistoryButton';
 import { HistoryStrip } from './HistoryStrip';
+import { Result } from './Result';
 
 function ReadoutToggle(): ReactNode {
   const isOn = useStore(voice, isReadoutOn);
@@ -26,23 +31,23 @@ function ReadoutToggle(): ReactNode {
 }
 
 export function CalculatorScreen(): ReactNode {
+  const { showsHistory, expressionGrowth } = useTheme().sizes;
+  const tools = (
+    <>
+      <ReadoutToggle />
+      <Fill />
+      {!showsHistory && <HistoryButton />}
+      <DisplayButton testID="calculator-undo" {...EDIT_ACTIONS.undo} onPress={editor.undo} />
+      <DisplayButton testID="calculator-paste" {...EDIT_ACTIONS.paste} onPress={editor.pasteClipboard} />
+      <DisplayButton testID="calculator-copy" {...EDIT_ACTIONS.copy} onPress={editor.copy} />
+    </>
+  );
   return (
-    <KeypadScreen tab="calculator" editor={calculatorEditor} layout={CALCULATOR_KEYS}>
-      <Display
-        tab="calculator"
-        editor={calculatorEditor}
-        left={<ReadoutToggle />}
-        right={
-          <DisplayButton
-            testID="calculator-copy"
-            icon="copy-outline"
-            label="Copy result"
-            onPress={calculatorEditor.copy}
-          />
-        }
-        result={{ testID: 'calculator-result', store: calculator, select: resultText, spoken: true }}
-      />
-      <HistoryStrip />
+    <KeypadScreen tab="calculator" editor={editor} layout={CALCULATOR_KEYS}>
+      <Display tab="calculator" editor={editor} tools={tools} growth={expressionGrowth}>
+        <Result />
+      </Display>
+      {showsHistory ? <HistoryStrip /> : null}
     </KeypadScreen>
   );
 }

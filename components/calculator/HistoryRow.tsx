@@ -1,50 +1,78 @@
 import { memo, type ReactNode } from 'react';
-import styled from 'styled-components/native';
-import { divided } from '@/components/ui/layout';
+import styled, { useTheme } from 'styled-components/native';
+import { Figures } from '@/components/display/Figures';
+import { IconButton } from '@/components/ui/IconButton';
+import { divided, Row } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
-import { SPACE, TOUCH } from '@/constants/tokens';
+import { TOUCH } from '@/constants/tokens';
 import { valueText } from '@/lib/expression/figure';
-import { expressionText, type HistoryEntry } from '@/lib/history';
+import { expressionText, resultOf, type HistoryEntry } from '@/lib/history';
+import { emWidth, fitSize } from '@/lib/theme/textWidth';
 import { reuseResult } from '@/state/calculator';
 
-/** One line while both parts fit. Otherwise the result wraps under the expression, and is never cut. */
-const Target = styled(Tap)<{ $first?: boolean }>`
+const Line = styled(Row)<{ $first?: boolean }>`
   ${divided}
-  min-height: ${TOUCH}px;
-  padding: 2px ${SPACE.md}px 2px 0;
+  height: ${TOUCH}px;
+`;
+
+/** One line while both parts fit. Otherwise the result wraps under the expression, and is never cut. */
+const Target = styled(Tap)`
+  flex: 1;
+  align-self: stretch;
   flex-direction: row;
   flex-wrap: wrap;
-  align-items: center;
-  align-content: center;
+  align-items: baseline;
   justify-content: flex-end;
 `;
 
-const Part = styled(Label)`
+const Expression = styled(Label)`
   max-width: 100%;
-  text-align: right;
 `;
 
 interface Props {
   entry: HistoryEntry;
-  first: boolean;
+  width: number;
+  onUse?(): void;
   onMenu(entry: HistoryEntry): void;
 }
 
-export const HistoryRow = memo(function HistoryRow({ entry, first, onMenu }: Props): ReactNode {
+export const HistoryRow = memo(function HistoryRow({ entry, width, onUse, onMenu }: Props): ReactNode {
+  const { colours, sizes } = useTheme();
+  const result = valueText(resultOf(entry));
+  const ending = ` = ${result}`;
   return (
-    <Target
-      edits
-      testID="history-entry"
-      accessibilityHint="Inserts this result"
-      $first={first}
-      onPress={() => reuseResult(entry)}
-      longPress={{ label: 'More actions', run: () => onMenu(entry) }}
-    >
-      <Part $size={14} $tone="muted" numberOfLines={1}>
-        {expressionText(entry)}
-      </Part>
-      <Part $bold>{` = ${valueText(entry.result)}`}</Part>
-    </Target>
+    <Line>
+      <Target
+        edits
+        testID="history-entry"
+        accessibilityHint="Inserts this result"
+        style={{ alignContent: 'center' }}
+        onPress={() => {
+          reuseResult(entry);
+          onUse?.();
+        }}
+        longPress={{ label: 'More actions', run: () => onMenu(entry) }}
+      >
+        <Expression $size={14} $tone="muted" numberOfLines={1}>
+          {expressionText(entry)}
+        </Expression>
+        <Figures
+          bold
+          size={fitSize(emWidth(ending), width - TOUCH, 10, 15 * sizes.fontScale)}
+          colour={colours.text}
+        >
+          {ending}
+        </Figures>
+      </Target>
+      <IconButton
+        testID="history-more"
+        icon="ellipsis-vertical"
+        label={`More actions for ${result}`}
+        colour={colours.muted}
+        size={16}
+        onPress={() => onMenu(entry)}
+      />
+    </Line>
   );
 });

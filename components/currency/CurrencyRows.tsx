@@ -5,7 +5,7 @@ import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons'
 import { Value } from '@/components/display/Value';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Card } from '@/components/ui/layout';
+import { Card, Fill } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
 import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
@@ -56,16 +56,29 @@ const copyProps = (code: CurrencyCode): Parameters<typeof IconButton>[0] => ({
 
 export function PrimaryRow(props: Props): ReactNode {
   const { code } = props;
+  const { colours, sizes } = useTheme();
   const select = useMoneyText(code);
   return (
     <Display
       tab="currency"
       editor={currencyEditor}
       testID={`currency-row-${code}`}
-      left={<DisplayPill text={`${CURRENCIES[code].flag} ${code}`} {...flagProps(props)} />}
-      right={<DisplayButton {...copyProps(code)} />}
-      result={{ testID: `currency-value-${code}`, store: currency, select }}
-    />
+      tools={
+        <>
+          <DisplayPill text={`${CURRENCIES[code].flag} ${code}`} {...flagProps(props)} />
+          <Fill />
+          <DisplayButton {...copyProps(code)} />
+        </>
+      }
+    >
+      <Value
+        testID={`currency-value-${code}`}
+        store={currency}
+        select={select}
+        size={sizes.display.result.font}
+        colour={colours.display.text}
+      />
+    </Display>
   );
 }
 

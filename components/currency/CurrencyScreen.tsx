@@ -1,10 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CONVERTER_KEYS } from '@/components/keypad/layouts';
+import { PageScroll } from '@/components/ui/FadingScroll';
 import { Picker } from '@/components/ui/Picker';
 import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
 import { pickerOrder } from '@/lib/currencyRows';
@@ -41,7 +42,7 @@ function Conversion(): ReactNode {
 
   return (
     <>
-      <ScrollView
+      <PageScroll
         testID="currency-rows"
         contentContainerStyle={{ gap: sizes.gap }}
         refreshControl={
@@ -53,7 +54,7 @@ function Conversion(): ReactNode {
           <SecondaryRow key={row} code={code} onPick={setPicking} />
         ))}
         <RatesFooter />
-      </ScrollView>
+      </PageScroll>
       {picking && <CurrencyPicker replaced={picking} onClose={() => setPicking(undefined)} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { CurrencyCode } from '@/constants/currencies';
-import { outcomeText } from '@/lib/expression/messages';
+import { outcomeText } from '@/lib/expression/faults';
 import { moneyText } from '@/lib/money';
 import { moneyIn, type CurrencyState } from '@/state/currency';
 import { rates } from '@/state/rates';

@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { useExtent } from '@/components/ui/useExtent';
 import { memoizeLast } from '@/lib/memoize';
 import { digitPosition } from '@/lib/readout/highlight';
 import { inkOn } from '@/lib/theme/shades';
@@ -10,11 +11,10 @@ import { highlight } from '@/state/readout';
 import type { Readable } from '@/state/record';
 import { Figures } from './Figures';
 import { LiveText } from './LiveText';
-import { useWidth } from './useWidth';
 
 const styles = StyleSheet.create({ box: { flex: 1, justifyContent: 'center' } });
 
-export interface ValueProps<State> {
+interface ValueProps<State> {
   store: Readable<State>;
   select(state: State): string;
   /** The font size while the text fits. */
@@ -22,6 +22,7 @@ export interface ValueProps<State> {
   /** The size below which the text wraps. */
   leastSize?: number;
   colour?: string;
+  bold?: boolean;
   testID?: string;
   /** Whether this is the result that the readout speaks, and so highlights digit by digit. */
   spoken?: boolean;
@@ -43,9 +44,9 @@ function Highlighted({ text, digit, ink }: { text: string; digit: number; ink: s
 
 /** A live number that fills the rest of a row and shrinks to fit. */
 export function Value<State>(props: ValueProps<State>): ReactNode {
-  const { store, select, size, leastSize = 9, colour, testID, spoken } = props;
+  const { store, select, size, leastSize = 9, colour, bold = true, testID, spoken } = props;
   const { colours } = useTheme();
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useExtent('width');
   const textOf = useMemo(() => memoizeLast(select), [select]);
   const fitted = useStore(store, (state) => fitSize(emWidth(textOf(state)), width, leastSize, size));
   const digit = useStore(highlight, (current) => (spoken ? current : null));
@@ -53,7 +54,7 @@ export function Value<State>(props: ValueProps<State>): ReactNode {
 
   return (
     <View style={styles.box} onLayout={onLayout}>
-      <Figures bold testID={testID} size={fitted} colour={ink}>
+      <Figures bold={bold} testID={testID} size={fitted} colour={ink}>
         {digit === null ? (
           <LiveText store={store} select={textOf} />
         ) : (

@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from '@/constants/tokens';
 const Strip = styled.View`
   ${centred}
   height: ${({ theme }) => theme.sizes.ad}px;
-  padding: 0 ${({ theme }) => theme.sizes.gutter}px ${SPACE.xs}px;
+  padding: 0 ${({ theme }) => theme.sizes.gutter}px ${({ theme }) => (theme.sizes.cramped ? 1 : SPACE.xs)}px;
   align-items: flex-end;
   overflow: hidden;
 `;

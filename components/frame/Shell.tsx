@@ -9,6 +9,7 @@ import { appTouchHandlers } from '@/components/keypad/input';
 import { Themed } from '@/components/theme/Themed';
 import { useAppFonts } from '@/components/theme/useAppFonts';
 import { Fill } from '@/components/ui/layout';
+import { ScreenShield } from '@/components/ui/TapShield';
 import { TAB_NAMES, TABS } from '@/constants/tabs';
 import { orLog } from '@/device/log';
 import { AFTER_START_MS, loadRecords, recordsLoaded, startServices } from '@/state/startup';
@@ -48,6 +49,7 @@ function RunningApp(): ReactNode {
         ))}
       </Tabs>
       <Toasts />
+      <ScreenShield />
     </Fill>
   );
 }

@@ -35,7 +35,7 @@ const Target = styled(Tap)`
 
 /** iOS has no role for a tab: there it is a button in a tab bar. */
 function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNode {
-  const { colours } = useTheme();
+  const { colours, sizes } = useTheme();
   const { title, href, icon } = TABS[name];
   const colour = selected ? colours.accentText : colours.muted;
   return (
@@ -45,7 +45,7 @@ function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNod
       aria-selected={selected}
       onPress={() => router.navigate(href)}
     >
-      <Icon name={selected ? icon : `${icon}-outline`} colour={colour} size={22} />
+      <Icon name={selected ? icon : `${icon}-outline`} colour={colour} size={sizes.cramped ? 18 : 22} />
       <Body $size={11} $bold={selected} $colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1}>
         {title}
       </Body>

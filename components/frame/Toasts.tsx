@@ -2,38 +2,75 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import styled, { useTheme } from 'styled-components/native';
+import { Row } from '@/components/ui/layout';
+import { Tap } from '@/components/ui/Tap';
+import { useShieldOnClose } from '@/components/ui/TapShield';
 import { Label } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/tokens';
+import { MAX_WIDTH, RADIUS, SPACE, TOUCH } from '@/constants/tokens';
 
-const Bubble = styled.View`
+const Bubble = styled(Row)<{ $takesTaps: boolean }>`
   max-width: ${MAX_WIDTH}px;
-  margin: 0 ${SPACE.lg}px;
-  padding: ${SPACE.sm}px ${SPACE.lg}px;
+  margin: 0 ${SPACE.sm}px;
   border: 1px solid ${({ theme }) => theme.colours.page};
   border-radius: ${RADIUS.lg}px;
   background-color: ${({ theme }) => theme.colours.text};
-  pointer-events: none;
+  pointer-events: ${({ $takesTaps }) => ($takesTaps ? 'auto' : 'none')};
 `;
 
-function Message({ text }: { text: string }): ReactNode {
-  const { colours } = useTheme();
+const Words = styled(Label).attrs(({ theme }) => ({
+  $size: theme.sizes.roomy ? 14 : 13,
+  $colour: theme.colours.page,
+}))`
+  flex-shrink: 1;
+  padding: 6px ${SPACE.lg}px;
+`;
+
+function UndoButton({ onUndo }: { onUndo(): void }): ReactNode {
+  useShieldOnClose();
+  return (
+    <Tap
+      testID="toast-undo"
+      style={{ minHeight: TOUCH, justifyContent: 'center' }}
+      onPress={() => {
+        Toast.hide();
+        onUndo();
+      }}
+    >
+      <Words $bold style={{ textDecorationLine: 'underline' }}>
+        Undo
+      </Words>
+    </Tap>
+  );
+}
+
+function Message({ text, onUndo }: { text: string; onUndo?(): void }): ReactNode {
   useAnnouncement(text);
   return (
-    <Bubble testID="toast" role="alert">
-      <Label $size={14} $colour={colours.page}>
-        {text}
-      </Label>
+    <Bubble testID="toast" role="alert" $takesTaps={onUndo !== undefined}>
+      <Words>{text}</Words>
+      {onUndo && <UndoButton onUndo={onUndo} />}
     </Bubble>
   );
 }
 
 const CONFIG: ToastConfig = {
-  info: ({ text1, isVisible }) => (isVisible && text1 ? <Message text={text1} /> : null),
+  info: ({ text1, isVisible, props }) =>
+    isVisible && text1 ? <Message text={text1} onUndo={props.onUndo} /> : null,
 };
 
-/** Toasts sit at the top, clear of the keys, and let touches through. */
+/** Toasts stay clear of the expression, the result and the keys: over the header or, with none, the tab bar. */
 export function Toasts(): ReactNode {
-  const { top } = useSafeAreaInsets();
-  return <Toast type="info" config={CONFIG} topOffset={top + SPACE.xs} swipeable={false} />;
+  const { top, bottom } = useSafeAreaInsets();
+  const { roomy } = useTheme().sizes;
+  return (
+    <Toast
+      type="info"
+      config={CONFIG}
+      position={roomy ? 'top' : 'bottom'}
+      topOffset={top + SPACE.xs}
+      bottomOffset={bottom + SPACE.xs}
+      swipeable={false}
+    />
+  );
 }

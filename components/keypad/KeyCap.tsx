@@ -22,7 +22,7 @@ type Props = Omit<ComponentProps<typeof Cap>, '$swatch'> & { name: PadKey; disab
 /** How a key looks. */
 export function KeyCap({ name, disabled, ...rest }: Props): ReactNode {
   const { colours, sizes } = useTheme();
-  const { kind } = faceOf(name);
+  const { kind, icon } = faceOf(name);
   const swatch = disabled
     ? { fill: colours.page, border: colours.border, label: `${colours.muted}66` }
     : colours.keys[kind];
@@ -30,8 +30,8 @@ export function KeyCap({ name, disabled, ...rest }: Props): ReactNode {
 
   return (
     <Cap $swatch={swatch} {...rest}>
-      {name === 'backspace' ? (
-        <Icon name="backspace-outline" colour={swatch.label} size={size + 2} />
+      {icon ? (
+        <Icon name={icon} colour={swatch.label} size={size + 2} />
       ) : (
         <Label $bold $size={size} $colour={swatch.label} aria-hidden>
           {name === 'clear' ? 'AC' : name}

@@ -31,7 +31,7 @@ interface Props {
 }
 
 export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
-  const notation = useStore(editor.record, editor.notation);
+  const notation = useStore(editor.notation);
   return (
     <Pad testID={`${tab}-keypad`} {...input.pad}>
       {layout.map((row) => (

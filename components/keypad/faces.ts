@@ -7,6 +7,7 @@ export interface Face {
   /** What a screen reader calls it. */
   name: string;
   kind: KeyKind;
+  icon?: 'backspace-outline' | 'caret-back' | 'caret-forward';
 }
 
 const FACES: Partial<Record<PadKey, Face>> = {
@@ -15,7 +16,9 @@ const FACES: Partial<Record<PadKey, Face>> = {
   ')': { id: 'close', name: 'Close parenthesis', kind: 'number' },
   '%': { id: 'percent', name: 'Percent', kind: 'number' },
   '±': { id: 'sign', name: 'Change sign', kind: 'number' },
-  backspace: { id: 'backspace', name: 'Backspace', kind: 'number' },
+  backspace: { id: 'backspace', name: 'Backspace', kind: 'number', icon: 'backspace-outline' },
+  left: { id: 'left', name: 'Cursor left', kind: 'number', icon: 'caret-back' },
+  right: { id: 'right', name: 'Cursor right', kind: 'number', icon: 'caret-forward' },
   '+': { id: 'plus', name: 'Plus', kind: 'operator' },
   '−': { id: 'minus', name: 'Minus', kind: 'operator' },
   '×': { id: 'times', name: 'Times', kind: 'operator' },

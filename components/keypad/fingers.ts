@@ -1,7 +1,7 @@
 import { Dimensions, type View } from 'react-native';
 import { PRESSED_OPACITY } from '@/constants/tokens';
 import { watchForeground } from '@/device/appState';
-import type { PadKey } from '@/lib/expression/line';
+import type { Key, PadKey } from '@/lib/expression/line';
 import { allows, type Notation } from '@/lib/expression/notation';
 import { isDigit } from '@/lib/expression/tokens';
 import type { LineEditor } from '@/state/lineEditor';
@@ -14,7 +14,14 @@ const ROLL = 8;
 const SWIPE = 24;
 
 const HOLD_AFTER_MS = 450;
-const REPEAT_EVERY_MS = 70;
+/** What a held key presses, and how many ms apart. */
+const HOLDS: Partial<Record<PadKey, { key: Key; every: number }>> = {
+  backspace: { key: 'backspace', every: 70 },
+  left: { key: 'previousNumber', every: 350 },
+  right: { key: 'nextNumber', every: 350 },
+};
+/** AC is too costly to press by a swipe, and an arrow's hold is not a run of taps. */
+const ACT_ON_LIFT: readonly PadKey[] = ['clear', 'left', 'right'];
 
 export const isDisabled = (key: PadKey, notation: Notation): boolean =>
   isDigit(key) && !allows(notation, key);
@@ -78,11 +85,12 @@ export function createFingers(
   }
 
   function hold(finger: Finger, delay: number): void {
-    if (finger.key !== 'backspace') return;
+    const repeated = HOLDS[finger.key];
+    if (!repeated) return;
     finger.repeat = setTimeout(() => {
-      if (editor.record.getState().cursor === 0) return;
-      editor.press('backspace');
-      hold(finger, REPEAT_EVERY_MS);
+      finger.waiting = false;
+      editor.repeat(repeated.key);
+      hold(finger, repeated.every);
     }, delay);
   }
 
@@ -104,7 +112,7 @@ export function createFingers(
     down(id, { pageX, pageY }, key) {
       if (held.has(id)) return;
       held.forEach(act);
-      if (!key || isDisabled(key, editor.notation())) return;
+      if (!key || isDisabled(key, editor.notation.getState())) return;
 
       const finger: Finger = { key, pageX, pageY, waiting: true };
       const isAtEdge = pageX <= EDGE || pageX >= Dimensions.get('window').width - EDGE;
@@ -112,7 +120,7 @@ export function createFingers(
       show(key, PRESSED_OPACITY);
       // A lost touch looks like a held one, so nothing repeats at an edge.
       if (isAtEdge) return;
-      if (key !== 'clear') act(finger);
+      if (!ACT_ON_LIFT.includes(key)) act(finger);
       hold(finger, HOLD_AFTER_MS);
     },
     move(id, { pageX, pageY }, over) {
@@ -136,7 +144,7 @@ export function createFingers(
       };
     },
     activate(key) {
-      if (!isDisabled(key, editor.notation())) editor.press(key);
+      if (!isDisabled(key, editor.notation.getState())) editor.press(key);
     },
   };
 }

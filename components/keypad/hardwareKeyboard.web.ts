@@ -1,4 +1,5 @@
 import type { Key } from '@/lib/expression/line';
+import { refusal } from '@/lib/expression/refusals';
 import type { LineEditor } from '@/state/lineEditor';
 
 const NAMED_KEYS: Record<string, Key> = {
@@ -11,12 +12,16 @@ const NAMED_KEYS: Record<string, Key> = {
   ESCAPE: 'clear',
   ARROWLEFT: 'left',
   ARROWRIGHT: 'right',
+  ARROWUP: 'previousNumber',
+  ARROWDOWN: 'nextNumber',
 };
 
+/** Some layouts put a comma on the number pad's point, whatever the locale. */
+const isDecimalComma = ({ key, code }: KeyboardEvent): boolean =>
+  key === ',' && (code === 'NumpadDecimal' || (0.5).toLocaleString(navigator.language).includes(','));
+
 function keyOf(event: KeyboardEvent, isInteger: boolean): Key | undefined {
-  // Some layouts put a comma on the number pad's point.
-  const typed =
-    event.code === 'NumpadDecimal' && event.key === ',' ? '.' : event.key.normalize('NFKC').toUpperCase();
+  const typed = isDecimalComma(event) ? '.' : event.key.normalize('NFKC').toUpperCase();
   const key = NAMED_KEYS[typed] ?? (/^[\d.+−×÷()%=A-F]$/.test(typed) ? (typed as Key) : undefined);
   return key && (isInteger ? key === '=' : /^[A-F]$/.test(key)) ? undefined : key;
 }
@@ -42,8 +47,12 @@ export function listenToKeyboard(editor: LineEditor): () => void {
     if (event.isComposing || isOthersBusiness(event)) return;
 
     if ((event.ctrlKey || event.metaKey || event.altKey) && !event.getModifierState('AltGraph')) {
-      const isCopy = event.key.toLowerCase() === 'c' && !event.altKey && !event.shiftKey;
-      if (isCopy && !document.getSelection()?.toString()) editor.copy();
+      const shortcut = event.altKey || event.shiftKey ? '' : event.key.toLowerCase();
+      if (shortcut === 'c' && !document.getSelection()?.toString()) editor.copy();
+      if (shortcut === 'z') {
+        event.preventDefault();
+        editor.undo();
+      }
       return;
     }
 
@@ -51,17 +60,17 @@ export function listenToKeyboard(editor: LineEditor): () => void {
     const isChosenFocus = focused !== null && focused !== document.body && !clicked.has(focused);
     if (event.key === 'Enter' && (isChosenFocus || event.shiftKey)) return;
 
-    const key = keyOf(event, editor.notation().integer);
+    const key = keyOf(event, editor.notation.getState().integer);
     if (!key && event.key !== 'Enter') {
       // Dropped in silence, the comma of 1,5 or the caret of 2^3 would leave another number.
-      if (/^[^\s=]$/.test(event.key)) editor.refuse(`“${event.key}” is not a key here`);
+      if (/^[^\s=]$/.test(event.key)) editor.refuse(refusal('notAKey', event.key));
       return;
     }
     event.preventDefault();
     event.stopPropagation();
-    if (key) editor.press(key);
-    // Typing would otherwise draw a focus ring on the control that was last clicked.
-    if (!isChosenFocus && focused !== document.body && focused instanceof HTMLElement) focused.blur();
+    if (key) editor[event.repeat ? 'repeat' : 'press'](key);
+    // Once the user types, Enter means `=` again, and no control keeps a focus ring.
+    if (focused !== document.body && focused instanceof HTMLElement) focused.blur();
   }
 
   function onPaste(event: ClipboardEvent): void {

@@ -4,7 +4,7 @@ import type { PadKey } from '@/lib/expression/line';
 export type Layout = readonly (readonly PadKey[])[];
 
 export const CALCULATOR_KEYS: Layout = [
-  ['clear', 'clear', 'backspace', 'backspace'],
+  ['clear', 'left', 'right', 'backspace'],
   ['(', ')', '%', '÷'],
   ['7', '8', '9', '×'],
   ['4', '5', '6', '−'],

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/frame/Screen';
 import { Choices } from '@/components/ui/Choices';
+import { PageScroll } from '@/components/ui/FadingScroll';
 import { centred } from '@/components/ui/layout';
 import { SPACE } from '@/constants/tokens';
 import { CURRENCY_DECIMALS, settings } from '@/state/settings';
@@ -48,13 +49,13 @@ export function SettingsScreen(): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen tab="settings">
-        <ScrollView testID="settings-list" keyboardShouldPersistTaps="handled">
+        <PageScroll testID="settings-list" keyboardShouldPersistTaps="handled">
           <Column>
             <ThemeSection />
             <ReadoutSection />
             <GeneralSection />
           </Column>
-        </ScrollView>
+        </PageScroll>
       </Screen>
     </KeyboardAvoidingView>
   );

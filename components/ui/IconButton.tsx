@@ -16,13 +16,14 @@ interface Props extends TapProps {
   icon: IconName;
   label: string;
   colour?: string;
+  size?: number;
 }
 
-export function IconButton({ icon, label, colour, ...rest }: Props): ReactNode {
+export function IconButton({ icon, label, colour, size, ...rest }: Props): ReactNode {
   const { colours } = useTheme();
   return (
     <Target aria-label={label} {...rest}>
-      <Icon name={icon} colour={colour ?? colours.accentText} />
+      <Icon name={icon} colour={colour ?? colours.accentText} size={size} />
     </Target>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { matchesQuery } from '@/lib/search';
+import { PageScroll } from './FadingScroll';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Card, Fill } from './layout';
@@ -46,7 +46,7 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
         onChangeText={setQuery}
         onSubmitEditing={() => found.length === 1 && found[0] && choose(found[0].id)}
       />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <PageScroll keyboardShouldPersistTaps="handled">
         {found.length === 0 ? (
           <Body $tone="muted">Nothing matches. Try a code or part of a name.</Body>
         ) : (
@@ -77,7 +77,7 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
             ))}
           </Card>
         )}
-      </ScrollView>
+      </PageScroll>
     </Sheet>
   );
 }

@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { RADIUS, SCRIM, SPACE } from '@/constants/tokens';
 import { IconButton } from './IconButton';
 import { centred, Row } from './layout';
+import { noteTap, TapShield, useShieldOnClose } from './TapShield';
 import { Label } from './text';
 
 const Stage = styled.KeyboardAvoidingView`
@@ -58,6 +59,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
   useEffect(() => {
     if (!isFocused) onClose();
   }, [isFocused, onClose]);
+  useShieldOnClose();
 
   return (
     <Modal
@@ -83,8 +85,12 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
           aria-hidden
           tabIndex={-1}
           onPressIn={() => (scrimPressed.current = true)}
-          onPress={() => scrimPressed.current && onClose()}
+          onPress={(event) => {
+            noteTap(event);
+            if (scrimPressed.current) onClose();
+          }}
         />
+        <TapShield />
       </Stage>
     </Modal>
   );

@@ -9,6 +9,7 @@ import {
 import { PRESSED_OPACITY } from '@/constants/tokens';
 import { giveHaptic } from '@/state/settings';
 import { tapExtras, type LongPressAction } from './tapExtras';
+import { noteTap } from './TapShield';
 
 export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress' | 'style'> {
   onPress(event: GestureResponderEvent): void;
@@ -26,7 +27,7 @@ export function Tap({ onPress, longPress, edits, role = 'button', style, ...rest
   const felt = longPress && {
     label: longPress.label,
     run() {
-      if (!longPress.edits) giveHaptic('touch');
+      giveHaptic('touch');
       longPress.run();
     },
   };
@@ -38,6 +39,7 @@ export function Tap({ onPress, longPress, edits, role = 'button', style, ...rest
       style={({ pressed }) => [style, pressed && PRESSED]}
       onLongPress={felt?.run}
       onPress={(event) => {
+        noteTap(event);
         onPress(event);
         if (!edits) giveHaptic('touch');
       }}

@@ -3,7 +3,6 @@ import type { PressableProps } from 'react-native';
 export interface LongPressAction {
   /** What a screen reader calls it. */
   label: string;
-  edits?: boolean;
   run(): void;
 }
 

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
-import { Display } from '@/components/display/Display';
+import { Display, Suffix } from '@/components/display/Display';
 import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
+import { Value } from '@/components/display/Value';
+import { Fill } from '@/components/ui/layout';
 import { Picker } from '@/components/ui/Picker';
 import { UNITS } from '@/constants/units';
 import { figureText } from '@/lib/expression/figure';
-import { outcomeText } from '@/lib/expression/messages';
+import { outcomeText } from '@/lib/expression/faults';
 import { unitsOf } from '@/lib/units';
 import { resultOf, swapUnits, units, unitsEditor } from '@/state/units';
 
@@ -32,7 +35,7 @@ function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
           title={title}
           options={unitsOf(category).map((option) => ({ id: option, ...UNITS[option] }))}
           chosen={id}
-          onChoose={(chosen) => units.update({ [side]: chosen })}
+          onChoose={(chosen) => unitsEditor.convert({ [side]: chosen })}
           onClose={() => setPicking(false)}
         />
       )}
@@ -41,6 +44,7 @@ function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
 }
 
 export function UnitDisplay(): ReactNode {
+  const { colours, sizes } = useTheme();
   const from = useStore(units, (state) => state.fromUnit);
   const to = useStore(units, (state) => state.toUnit);
   const hasValue = useStore(units, (state) => !resultOf(state).fault);
@@ -48,19 +52,24 @@ export function UnitDisplay(): ReactNode {
     <Display
       tab="units"
       editor={unitsEditor}
-      left={
+      tools={
         <>
           <UnitChoice side="fromUnit" />
           <DisplayButton testID="units-swap" icon="swap-horizontal" label="Swap units" onPress={swapUnits} />
           <UnitChoice side="toUnit" />
+          <Fill />
         </>
       }
-      result={{
-        testID: 'units-result',
-        store: units,
-        select: (state) => outcomeText(resultOf(state), figureText),
-      }}
-      suffixes={[UNITS[from].label, hasValue ? UNITS[to].label : '']}
-    />
+      suffix={UNITS[from].label}
+    >
+      <Value
+        testID="units-result"
+        store={units}
+        select={(state) => outcomeText(resultOf(state), figureText)}
+        size={sizes.display.result.font}
+        colour={colours.display.text}
+      />
+      {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
+    </Display>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Value } from '@/components/display/Value';
-import { Card } from '@/components/ui/layout';
+import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Label } from '@/components/ui/text';
 import { TOUCH } from '@/constants/tokens';
@@ -11,10 +10,6 @@ import { UNITS } from '@/constants/units';
 import { unitsOf } from '@/lib/units';
 import { copy } from '@/state/clipboard';
 import { plainInUnit, textInUnit, units } from '@/state/units';
-
-const List = styled(Card)`
-  flex: 1;
-`;
 
 const UnitRow = styled(ListRow)`
   min-height: ${TOUCH}px;
@@ -26,29 +21,27 @@ export function UnitList(): ReactNode {
   const category = useStore(units, (state) => state.category);
   const toUnit = useStore(units, (state) => state.toUnit);
   return (
-    <List>
-      <ScrollView key={category}>
-        {unitsOf(category).map((id, index) => (
-          <UnitRow
-            key={id}
-            testID={`units-row-${id}`}
-            accessibilityHint="Copies this value"
-            $first={index === 0}
-            $chosen={id === toUnit}
-            onPress={() => copy(plainInUnit(id, units.getState()))}
-          >
-            <Label $size={14} $tone="muted">
-              {UNITS[id].label}
-            </Label>
-            <Value
-              testID={`units-value-${id}`}
-              store={units}
-              select={(state) => textInUnit(id, state)}
-              size={16 * sizes.fontScale}
-            />
-          </UnitRow>
-        ))}
-      </ScrollView>
-    </List>
+    <ListCard key={category}>
+      {unitsOf(category).map((id, index) => (
+        <UnitRow
+          key={id}
+          testID={`units-row-${id}`}
+          accessibilityHint="Copies this value"
+          $first={index === 0}
+          $chosen={id === toUnit}
+          onPress={() => copy(plainInUnit(id, units.getState()))}
+        >
+          <Label $size={14} $tone="muted">
+            {UNITS[id].label}
+          </Label>
+          <Value
+            testID={`units-value-${id}`}
+            store={units}
+            select={(state) => textInUnit(id, state)}
+            size={16 * sizes.fontScale}
+          />
+        </UnitRow>
+      ))}
+    </ListCard>
   );
 }

@@ -38,7 +38,7 @@ function CategoryChoice(): ReactNode {
 
 export function UnitsScreen(): ReactNode {
   return (
-    <KeypadScreen tab="units" editor={unitsEditor} layout={CONVERTER_KEYS}>
+    <KeypadScreen tab="units" editor={unitsEditor} layout={CONVERTER_KEYS} mayScroll>
       <CategoryChoice />
       <UnitDisplay />
       <UnitList />

@@ -1,35 +1,26 @@
-import { clamp } from '@/lib/clamp';
 import { enter, place, remove, toggleSign, type Change, type Draft } from './changes';
+import { isArrow, step } from './cursor';
 import { outcomeOf } from './decimal';
-import { EMPTY_LINE, toLine, type Edit, type Key, type Line, type Refusal } from './line';
-import { refusal, tooLong } from './messages';
-import { allows, type Notation } from './notation';
-import {
-  countBrackets,
-  endsOperand,
-  isOperator,
-  startsOperand,
-  tokenize,
-  toPiece,
-  type Tokens,
-} from './tokens';
+import { EMPTY_LINE, toLine, type Edit, type Key, type Line } from './line';
+import { allows, RADIX_NAME, type Notation } from './notation';
+import { toPiece } from './pieces';
+import { isRefusal, refusal, tooLong, type Refusal } from './refusals';
+import { isDigit, startsOperand, tokenize, withBracketsClosed, type Tokens } from './tokens';
 
-const BLANK: Draft = { tokens: [], cursor: 0 };
+export const BLANK: Draft = { tokens: [], cursor: 0 };
 
-const draftOf = ({ input, cursor }: Line): Draft => ({ tokens: tokenize(input), cursor });
-
-/** After `=`, a new expression that starts from the result. */
-function continuation(line: Line): Draft {
-  const { value } = outcomeOf(line.input);
-  return value === undefined ? draftOf(line) : { tokens: [toPiece(value)], cursor: 1 };
+/** What an operator goes on from: the line itself or, after `=`, its result. */
+export function continuation({ input, cursor, evaluated }: Line): Draft {
+  const result = evaluated ? outcomeOf(input).value : undefined;
+  return result ? { tokens: [toPiece(result)], cursor: 1 } : { tokens: tokenize(input), cursor };
 }
 
-export const refuse = (line: Line, event: Refusal = refusal()): Edit => ({ line, event });
+export const refuse = (line: Line, event: Refusal): Edit => ({ line, event });
 
-function apply(line: Line, draft: Draft, change: Change, notation: Notation): Edit {
-  if (!('tokens' in change)) return refuse(line, change);
+export function apply(line: Line, change: Change, notation: Notation): Edit {
+  if (isRefusal(change)) return refuse(line, change);
   // `=` and a change of base can pass the limit. Such a line may shrink but not grow.
-  if (change.tokens.length > Math.max(notation.maxLength, draft.tokens.length)) {
+  if (change.tokens.length > Math.max(notation.maxLength, tokenize(line.input).length)) {
     return refuse(line, tooLong(notation));
   }
   return { line: toLine(change.tokens, change.cursor), event: change.event };
@@ -42,54 +33,34 @@ function finish(line: Line): Edit {
   if (fault) return { line, event: { type: 'error', fault } };
 
   const event = { type: 'result', value, repeated: line.evaluated } as const;
-  if (line.evaluated) return { line, event };
-  const closed = tokens.concat(Array<string>(countBrackets(tokens).open).fill(')'));
-  return { line: { ...toLine(closed), evaluated: true }, event };
-}
-
-/** Moves the cursor, which also reopens an evaluated line. */
-export function moveTo(line: Line, position: number, key?: 'left' | 'right'): Edit {
-  const cursor = clamp(position, 0, tokenize(line.input).length);
-  return {
-    line: { input: line.input, cursor, evaluated: false },
-    event: line.evaluated ? { type: 'reopened' } : { type: 'moved', key },
-  };
+  return { line: line.evaluated ? line : { ...toLine(withBracketsClosed(tokens)), evaluated: true }, event };
 }
 
 export function press(line: Line, key: Key, notation: Notation): Edit {
+  if (isArrow(key)) return step(line, key);
   switch (key) {
     case 'clear':
-      return { line: EMPTY_LINE, event: { type: 'cleared' } };
+      return { line: line.input ? EMPTY_LINE : line, event: { type: 'cleared' } };
     case '=':
       return finish(line);
-    case 'left':
-    case 'right': {
-      const edit = moveTo(line, line.cursor + (line.evaluated ? 0 : key === 'left' ? -1 : 1), key);
-      return line.evaluated || edit.line.cursor !== line.cursor ? edit : refuse(line);
-    }
-    case 'backspace': {
-      const draft = draftOf(line);
-      return line.evaluated ? moveTo(line, line.cursor) : apply(line, draft, remove(draft), notation);
-    }
+    case 'backspace':
+      return line.evaluated ? step(line, 'left') : apply(line, remove(continuation(line)), notation);
+    case '±':
+      return apply(line, toggleSign(continuation(line)), notation);
     default: {
-      if (key !== '±' && !allows(notation, key)) return refuse(line);
-      const draft = !line.evaluated ? draftOf(line) : startsOperand(key) ? BLANK : continuation(line);
-      return apply(line, draft, key === '±' ? toggleSign(draft) : enter(draft, key, notation), notation);
+      if (!allows(notation, key)) {
+        return refuse(line, refusal(isDigit(key) ? 'notADigit' : 'notAKey', key, RADIX_NAME[notation.radix]));
+      }
+      if (line.evaluated && key === ')') return refuse(line, refusal('nothingToClose'));
+      const startsAfresh = (line.evaluated || line.carried) && startsOperand(key);
+      return apply(line, enter(startsAfresh ? BLANK : continuation(line), key, notation), notation);
     }
   }
 }
 
-/** Puts a reused result or pasted tokens in at the cursor, or in place of an evaluated line. */
-export function insert(line: Line, tokens: Tokens, notation: Notation): Edit {
-  const draft = line.evaluated ? BLANK : draftOf(line);
-  const [first] = tokens;
-  const dangles = isOperator(first) && first !== '−' && !endsOperand(draft.tokens[draft.cursor - 1]);
-  if (dangles && (first !== '+' || tokens.length === 1)) {
-    return refuse(line, refusal(`“${first}” needs a number before it`));
-  }
-  const added = dangles ? tokens.slice(1) : tokens;
-  return apply(line, draft, place(draft, added, notation, { type: 'inserted', tokens: added }), notation);
-}
+/** Puts a reused result in at the cursor, or in place of an evaluated line. */
+export const insert = (line: Line, tokens: Tokens, notation: Notation): Edit =>
+  apply(line, place(line.evaluated ? BLANK : continuation(line), tokens), notation);
 
 /** Replaces the line with a stored expression. */
 export function load(input: string): Edit {

@@ -1,6 +1,6 @@
 import type DecimalJs from 'decimal.js';
 import { SHOWN_DIGITS } from '@/constants/limits';
-import { Decimal } from './decimal';
+import { settled, type Amount } from './amount';
 
 /** A number as the display shows it. Text, copy and speech all start from this, so they agree. */
 export interface Figure {
@@ -17,7 +17,7 @@ export interface Figure {
 const SMALLEST_PLAIN_EXPONENT = -6;
 
 /** Splits `shown`, written out as `text`, into a figure of `value`. */
-export function figureFrom(value: DecimalJs, shown: DecimalJs, text: string): Figure {
+function figureFrom(value: DecimalJs, shown: DecimalJs, text: string): Figure {
   const [mantissa = '', exponent] = text.replace(/^-/, '').split('e');
   const [whole = '', fraction = ''] = mantissa.split('.');
   return {
@@ -29,9 +29,9 @@ export function figureFrom(value: DecimalJs, shown: DecimalJs, text: string): Fi
   };
 }
 
-/** Rounds a decimal string for display, to `digits` significant digits or all its whole ones. */
-export function toFigure(text: string, digits: number = SHOWN_DIGITS): Figure {
-  const value = new Decimal(text);
+/** Rounds an amount for display, to `digits` significant digits or all its whole ones. */
+export function toFigure(amount: Amount, digits: number = SHOWN_DIGITS): Figure {
+  const value = settled(amount);
   let shown = value.toSignificantDigits(value.e < SHOWN_DIGITS ? Math.max(digits, value.e + 1) : digits);
   const overflows = shown.decimalPlaces() > SHOWN_DIGITS;
   if (shown.e >= SHOWN_DIGITS || (overflows && shown.e < SMALLEST_PLAIN_EXPONENT)) {
@@ -39,6 +39,13 @@ export function toFigure(text: string, digits: number = SHOWN_DIGITS): Figure {
   }
   if (overflows) shown = value.toDecimalPlaces(SHOWN_DIGITS);
   return figureFrom(value, shown, shown.toFixed());
+}
+
+/** Rounds an amount as money is shown: to `places` decimals, zeros too. */
+export function toFixedFigure(amount: Amount, places: number): Figure {
+  const value = settled(amount);
+  const shown = value.toDecimalPlaces(places);
+  return shown.e >= SHOWN_DIGITS ? toFigure(amount) : figureFrom(value, shown, shown.toFixed(places));
 }
 
 /** Splits digits into groups of `size`, counting from the right. */
@@ -65,5 +72,5 @@ export const figureText = (figure: Figure): string => write(figure, '−', ',');
 /** As a spreadsheet takes it: `-1234.5`. */
 export const figurePlain = (figure: Figure): string => write(figure, '-', '');
 
-export const valueText = (value: string): string => figureText(toFigure(value));
-export const valuePlain = (value: string): string => figurePlain(toFigure(value));
+export const valueText = (amount: Amount): string => figureText(toFigure(amount));
+export const valuePlain = (amount: Amount): string => figurePlain(toFigure(amount));

@@ -1,18 +1,23 @@
-import { valueText } from './figure';
-import type { Notation } from './notation';
-import { isDigit, isPiece, pieceValue, type Tokens } from './tokens';
+import { figureText } from './figure';
+import { DECIMAL, type Notation } from './notation';
+import { pieceFigure } from './pieces';
+import { isDigit, isPiece, touches, type Tokens } from './tokens';
 
-/** The text that shows each token. A thousands comma rides on the digit after it. */
-export function tokenLabels(tokens: Tokens, notation: Notation): readonly string[] {
-  if (notation.integer) return tokens;
-  const labels = tokens.map((token) => (isPiece(token) ? valueText(pieceValue(token)) : token));
-  for (let start = 0; start < tokens.length; start++) {
-    let end = start;
-    while (isDigit(tokens[end])) end++;
-    if (tokens[start - 1] !== '.') {
-      for (let index = end - 3; index > start; index -= 3) labels[index] = `,${tokens[index]}`;
-    }
-    start = end;
+/** The text that shows each token. A thousands comma, or an automatic `×`, rides on the token after it. */
+export function tokenLabels(tokens: Tokens, notation: Notation): string[] {
+  const labels = tokens.slice();
+  for (let start = 0, end = 1; start < tokens.length; start = end++) {
+    const token = tokens[start];
+    if (isDigit(token)) {
+      while (isDigit(tokens[end])) end++;
+      if (!notation.integer && tokens[start - 1] !== '.') {
+        for (let index = end - 3; index > start; index -= 3) labels[index] = `,${tokens[index]}`;
+      }
+    } else if (isPiece(token)) labels[start] = figureText(pieceFigure(token));
+    if (touches(tokens[start - 1], token)) labels[start] = `×${labels[start]}`;
   }
   return labels;
 }
+
+/** A decimal expression as it is shown. */
+export const tokensText = (tokens: Tokens): string => tokenLabels(tokens, DECIMAL).join('');

@@ -1,57 +1,113 @@
-import { emWidth } from '@/lib/theme/textWidth';
+import { clamp } from '@/lib/clamp';
+import { emWidth, emsThatFit, fitSize } from '@/lib/theme/textWidth';
 import { tokenLabels } from './labels';
 import type { Line } from './line';
 import type { Notation } from './notation';
-import { tokenize } from './tokens';
+import { endsOperand, isNumberPart, isOperator, tokenize, touches, type Tokens } from './tokens';
 
-/** Tokens in a run. An edit redraws only the runs that it changes, and no view grows too wide to draw. */
-const RUN_LENGTH = 64;
+/** Labels in a run of an unwrapped line. An edit redraws only the runs that it changes, and no view grows too wide to draw. */
+const RUN_LENGTH = 128;
 
-/** A part of the expression line that is drawn as one text. */
+/** The room that a line is drawn in. */
+export interface LineBox {
+  width: number;
+  /** The font size while the line fits, and the one at which it wraps or scrolls instead. */
+  size: number;
+  leastSize: number;
+  wraps: boolean;
+}
+
+/** A part of the line that is drawn as one text: a row, if the line wraps. */
 export interface Run {
   text: string;
-  /** How far along the text the cursor stands, from 0 to 1, if it is in this run. */
-  cursorAt?: number;
+  /** Its labels are those from `start` up to `end`. */
+  start: number;
+  end: number;
 }
 
 export interface LineLayout {
-  runs: Run[];
-  /** The line's width. */
-  ems: number;
-  /** How far along the whole line the cursor stands, from 0 to 1. With no cursor, the end. */
-  cursorAt: number;
+  size: number;
+  wraps: boolean;
+  runs: readonly Run[];
+  labels: readonly string[];
+  /** The ems before each cursor position, as if the line were one row. */
+  offsets: readonly number[];
+  /** An evaluated line has none. */
+  cursor?: number;
 }
 
-function labelsOf({ input, evaluated }: Line, notation: Notation): readonly string[] {
-  const labels = tokenLabels(tokenize(input), notation);
-  return evaluated ? [...labels, '='] : labels;
-}
-
-export function layOut(line: Line, notation: Notation): LineLayout {
-  const labels = labelsOf(line, notation);
-  const cursorRun = line.evaluated ? -1 : Math.floor(Math.max(0, line.cursor - 1) / RUN_LENGTH);
-  const runs: Run[] = [];
-  let ems = 0;
-  let cursorEms: number | undefined;
-
-  for (let start = 0; start === 0 || start < labels.length; start += RUN_LENGTH) {
-    const run: Run = { text: labels.slice(start, start + RUN_LENGTH).join('') };
-    const width = emWidth(run.text);
-    if (runs.length === cursorRun) {
-      const before = emWidth(labels.slice(start, line.cursor).join(''));
-      run.cursorAt = width && before / width;
-      cursorEms = ems + before;
-    }
-    runs.push(run);
-    ems += width;
+/** Where a row that must end by `limit` ends: between terms, else beside a number, else within it. */
+function rowEnd(tokens: Tokens, start: number, limit: number): number {
+  let besideNumber: number | undefined;
+  for (let end = limit; end > start; end--) {
+    const [left, right] = [tokens[end - 1], tokens[end]];
+    if (touches(left, right) || (endsOperand(left) && isOperator(right))) return end;
+    if (!isNumberPart(left) || !isNumberPart(right)) besideNumber ??= end;
   }
-  return { runs, ems, cursorAt: ems && (cursorEms ?? ems) / ems };
+  return besideNumber ?? limit;
 }
 
-/** The cursor position nearest to a point, given as a fraction of the line's width. */
-export function positionAt(line: Line, notation: Notation, fraction: number): number {
-  const widths = labelsOf(line, notation).map(emWidth);
-  let left = fraction * widths.reduce((sum, width) => sum + width, 0);
-  const position = widths.findIndex((width) => (left -= width) < -width / 2);
-  return position < 0 ? widths.length : position;
+export function layOut(line: Line, notation: Notation, box: LineBox): LineLayout {
+  const tokens = tokenize(line.input);
+  const labels = tokenLabels(tokens, notation);
+  if (line.evaluated) labels.push('=');
+  let ems = 0;
+  const offsets = [0];
+  for (const label of labels) offsets.push((ems += emWidth(label)));
+
+  const size = fitSize(ems, box.width, box.leastSize, box.size);
+  const room = emsThatFit(box.width, size);
+  function endOfRun(start: number): number {
+    if (!box.wraps) return Math.min(start + RUN_LENGTH, labels.length);
+    const reach = (offsets[start] ?? 0) + room;
+    let end = start + 1;
+    while ((offsets[end + 1] ?? NaN) <= reach) end++;
+    return end >= labels.length ? labels.length : rowEnd(tokens, start, end);
+  }
+
+  const runs: Run[] = [];
+  for (let start = 0; runs.length === 0 || start < labels.length;) {
+    const end = endOfRun(start);
+    runs.push({ text: labels.slice(start, end).join(''), start, end });
+    start = end;
+  }
+  return { size, wraps: box.wraps, runs, labels, offsets, cursor: line.evaluated ? undefined : line.cursor };
+}
+
+const emsBetween = ({ offsets }: LineLayout, start: number, end: number): number =>
+  (offsets[end] ?? 0) - (offsets[start] ?? 0);
+
+const shareOf = (layout: LineLayout, start: number, position: number, end: number): number =>
+  emsBetween(layout, start, position) / (emsBetween(layout, start, end) || 1);
+
+/** A position between two runs belongs to the first. */
+const holds = ({ start, end }: Run, position: number): boolean =>
+  (position > start || start === 0) && position <= end;
+
+/** How far along a run the cursor stands, from 0 to 1, if it is in that run. */
+export function cursorIn(layout: LineLayout, index: number): number | undefined {
+  const { cursor, runs } = layout;
+  const run = runs[index];
+  return run && cursor !== undefined && holds(run, cursor)
+    ? shareOf(layout, run.start, cursor, run.end)
+    : undefined;
+}
+
+/** How far down a wrapped line, or along another, a position is: from 0 to 1. */
+export function progressAt(layout: LineLayout, position: number = layout.labels.length): number {
+  const { wraps, runs, labels } = layout;
+  if (!wraps) return shareOf(layout, 0, position, labels.length);
+  return (runs.findIndex((run) => holds(run, position)) + 0.5) / runs.length;
+}
+
+/** The cursor position nearest to a point, given as fractions of the text's width and height. */
+export function positionAt(layout: LineLayout, x: number, y: number): number {
+  const rows = layout.wraps ? layout.runs : [{ start: 0, end: layout.labels.length }];
+  const { start = 0, end = 0 } = rows[clamp(Math.floor(y * rows.length), 0, rows.length - 1)] ?? {};
+  const fromRight = (1 - x) * Math.max(...rows.map((row) => emsBetween(layout, row.start, row.end)));
+  const distance = (position: number): number => Math.abs(emsBetween(layout, position, end) - fromRight);
+  // The very start of a later row would show the cursor on the row above.
+  let position = start && start + 1;
+  while (position < end && distance(position + 1) <= distance(position)) position++;
+  return position;
 }

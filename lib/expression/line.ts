@@ -1,5 +1,7 @@
+import type { Amount } from './amount';
 import type { Fault } from './evaluate';
-import { toPiece, type Operator, type Token, type Tokens } from './tokens';
+import type { Refusal } from './refusals';
+import type { Operator, Token, Tokens } from './tokens';
 
 /** An expression being edited. */
 export interface Line {
@@ -8,40 +10,49 @@ export interface Line {
   cursor: number;
   /** Whether the last action was a successful `=`. */
   evaluated: boolean;
+  /** Whether it came over from another currency or category, so that a new number replaces it. */
+  carried: boolean;
 }
-
-export const EMPTY_LINE: Line = { input: '', cursor: 0, evaluated: false };
 
 export const toLine = (tokens: Tokens, cursor: number = tokens.length): Line => ({
   input: tokens.join(''),
   cursor,
   evaluated: false,
+  carried: false,
 });
 
-/** A line that stands as if `=` had just given this value. */
-export const resultLine = (value: string): Line => ({ ...toLine([toPiece(value)]), evaluated: true });
+export const EMPTY_LINE = toLine([]);
+
+export const carriedLine = (tokens: Tokens): Line => ({ ...toLine(tokens), carried: true });
 
 type Digit = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'A' | 'B' | 'C' | 'D' | 'E' | 'F';
-export type PadKey = Digit | Operator | '.' | '(' | ')' | '%' | '±' | '=' | 'clear' | 'backspace';
-export type Key = PadKey | 'left' | 'right';
+export type PadKey =
+  Digit | Operator | '.' | '(' | ')' | '%' | '±' | '=' | 'clear' | 'backspace' | 'left' | 'right';
+export type Key = PadKey | 'previousNumber' | 'nextNumber';
 
-/** Why an edit was not made. Without a `message`, the key simply cannot apply there. */
-export interface Refusal {
-  type: 'refused';
-  message?: string;
+/** Whether what went in brought an automatic `×` on each side. */
+export interface Seams {
+  timesBefore: boolean;
+  timesAfter: boolean;
 }
 
-/** What an edit did. Haptics, speech, toasts and history all follow from this. */
+/** What an edit did. Haptics, speech, toasts, undo and history all follow from this. */
 export type EditEvent =
-  | { type: 'entered'; token: Token; isSign: boolean }
-  | { type: 'removed'; token: Token; isSign: boolean }
-  | { type: 'inserted'; tokens: Tokens }
+  | ({ type: 'entered'; token: Token; isSign?: boolean; opensAtStart?: boolean } & Partial<Seams>)
+  | { type: 'removed'; token: Token; isSign: boolean; timesAfter: boolean }
+  | ({ type: 'inserted'; tokens: Tokens } & Partial<Seams>)
   | { type: 'signed'; negative: boolean }
-  | { type: 'moved'; key?: 'left' | 'right' }
+  /** The cursor passed the token at `index`. */
+  | { type: 'passed'; index: number }
+  | { type: 'placed' }
+  | { type: 'stuck'; at: 'start' | 'end' }
   | { type: 'reopened' }
   | { type: 'cleared' }
+  | { type: 'undone' }
+  /** The base, a currency or a unit changed. */
+  | { type: 'converted' }
   | { type: 'nothingToEvaluate' }
-  | { type: 'result'; value: string; repeated: boolean }
+  | { type: 'result'; value: Amount; repeated: boolean }
   | { type: 'error'; fault: Fault }
   | Refusal;
 

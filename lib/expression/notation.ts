@@ -4,6 +4,8 @@ import { DIGITS, isDigit, isPiece, type Token } from './tokens';
 export const RADIXES = [2, 8, 10, 16] as const;
 export type Radix = (typeof RADIXES)[number];
 
+export const RADIX_NAME: Record<Radix, string> = { 2: 'BIN', 8: 'OCT', 10: 'DEC', 16: 'HEX' };
+
 /** What an expression may hold. */
 export interface Notation {
   radix: Radix;

@@ -2,7 +2,7 @@ import { isNumber, isOperator, isPiece, toItems, type Operator, type Tokens } fr
 
 /*
  * expression = term    { ("+" | "−") term }
- * term       = factor  { ("×" | "÷") factor }
+ * term       = factor  { ("×" | "÷") factor | primary { "%" } }
  * factor     = { "−" } primary { "%" }
  * primary    = number | piece | "(" expression ")"
  *
@@ -30,7 +30,14 @@ export function parse(tokens: Tokens): Step[] | null {
     }
   };
 
+  const operate = (operator: Operator): void => {
+    release(BINDING[operator]);
+    waiting.push(operator);
+    wantsOperand = true;
+  };
+
   for (const item of toItems(tokens)) {
+    if (!wantsOperand && (item === '(' || isNumber(item) || isPiece(item))) operate('×');
     if (wantsOperand) {
       if (item === '(') waiting.push('(');
       else if (item === '−') waiting.push('negate');
@@ -38,11 +45,8 @@ export function parse(tokens: Tokens): Step[] | null {
         steps.push({ operand: item });
         wantsOperand = false;
       } else return null;
-    } else if (isOperator(item)) {
-      release(BINDING[item]);
-      waiting.push(item);
-      wantsOperand = true;
-    } else if (item === '%') steps.push('percent');
+    } else if (isOperator(item)) operate(item);
+    else if (item === '%') steps.push('percent');
     else if (item === ')') {
       release(0);
       if (!waiting.pop()) return null;

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { outcomeOf } from './decimal';
+import { DECIMAL_PATTERN, readAmount } from './amount';
+import { inRange, outcomeOf } from './decimal';
 import type { Line } from './line';
 import { allows, DECIMAL, type Notation } from './notation';
 import { tokenize } from './tokens';
@@ -8,10 +9,22 @@ export const lineEntries = {
   input: v.string(),
   cursor: v.pipe(v.number(), v.integer(), v.minValue(0)),
   evaluated: v.boolean(),
+  carried: v.boolean(),
 };
 
-export const isExpression = (input: string, notation: Notation): boolean =>
+const isExpression = (input: string, notation: Notation): boolean =>
   tokenize(input).every((token) => allows(notation, token));
+
+export const expressionSchema = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.check((input) => isExpression(input, DECIMAL)),
+);
+
+export const decimalSchema = v.pipe(
+  v.string(),
+  v.check((text) => new RegExp(`^${DECIMAL_PATTERN}$`).test(text) && !inRange(readAmount(text)).fault),
+);
 
 /** Whether a stored line is one that the editor can work on. */
 export function isLine({ input, cursor, evaluated }: Line, notation: Notation = DECIMAL): boolean {

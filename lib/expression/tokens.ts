@@ -1,4 +1,5 @@
 import { memoizeLast } from '@/lib/memoize';
+import { AMOUNT_PATTERN } from './amount';
 
 /**
  * One cursor step of an expression: a digit, `.`, an operator, a bracket, `%`, or a piece.
@@ -10,18 +11,12 @@ export type Operator = '+' | '−' | '×' | '÷';
 
 export const DIGITS = '0123456789ABCDEF';
 
-/** A finite decimal string, as pieces and stored results hold it. */
-export const VALUE_PATTERN = String.raw`-?\d+(?:\.\d+)?(?:e[+-]\d{1,4})?`;
-
-const TOKEN = new RegExp(String.raw`\[${VALUE_PATTERN}\]|[^]`, 'g');
+const TOKEN = new RegExp(String.raw`\[${AMOUNT_PATTERN}(?:@\d)?\]|[^]`, 'g');
 const ITEM = new RegExp(`[${DIGITS}.]+|${TOKEN.source}`, 'g');
 
 export const tokenize = memoizeLast((input: string): Tokens => input.match(TOKEN) ?? []);
 
-export const toPiece = (value: string): Token => `[${value}]`;
-export const pieceValue = (piece: Token): string => piece.slice(1, -1);
-
-export const isPiece = (token?: Token): boolean => token !== undefined && token.length > 1;
+export const isPiece = (token?: Token): token is `[${string}]` => token?.[0] === '[' && token.length > 1;
 export const isDigit = (token: Token = ''): boolean =>
   (token >= '0' && token <= '9') || (token >= 'A' && token <= 'F');
 export const isNumberPart = (token?: Token): boolean => token === '.' || isDigit(token);
@@ -33,22 +28,13 @@ export const startsOperand = (token?: Token): boolean =>
 export const endsOperand = (token?: Token): boolean =>
   isNumberPart(token) || isPiece(token) || token === ')' || token === '%';
 
-/** Whether two operands would touch, and so need a `×`. Digits that meet are one number. */
+/** Whether two operands touch, and so multiply, with an automatic `×`. Digits that meet are one number. */
 export const touches = (left?: Token, right?: Token): boolean =>
   endsOperand(left) && startsOperand(right) && !(isNumberPart(left) && isNumberPart(right));
 
 /** Whether the token at `index` is a minus that negates instead of subtracting. */
 export const isSign = (tokens: Tokens, index: number): boolean =>
   tokens[index] === '−' && !endsOperand(tokens[index - 1]);
-
-/** Where the typed number around a cursor position starts and ends. */
-export function numberSpan(tokens: Tokens, position: number): [start: number, end: number] {
-  let start = position;
-  let end = position;
-  while (isNumberPart(tokens[start - 1])) start--;
-  while (isNumberPart(tokens[end])) end++;
-  return [start, end];
-}
 
 /** Counts the brackets left open, and the closing ones that had nothing to close. */
 export function countBrackets(tokens: Tokens): { open: number; stray: number } {
@@ -61,6 +47,11 @@ export function countBrackets(tokens: Tokens): { open: number; stray: number } {
   }
   return { open, stray };
 }
+
+export const withBracketsClosed = (tokens: Tokens): Tokens => [
+  ...tokens,
+  ...')'.repeat(countBrackets(tokens).open),
+];
 
 /** Joins each typed number's characters into one item, and leaves the other tokens as they are. */
 export const toItems = (tokens: Tokens): string[] => tokens.join('').match(ITEM) ?? [];

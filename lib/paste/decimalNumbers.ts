@@ -1,8 +1,9 @@
 import { clamp } from '@/lib/clamp';
-import { Decimal, toResult } from '@/lib/expression/decimal';
-import { FAULT_TEXT, refusal, tooManyDigits } from '@/lib/expression/messages';
+import { readAmount } from '@/lib/expression/amount';
+import { inRange } from '@/lib/expression/decimal';
+import { refusal } from '@/lib/expression/refusals';
 import { DECIMAL } from '@/lib/expression/notation';
-import { toPiece } from '@/lib/expression/tokens';
+import { toPiece } from '@/lib/expression/pieces';
 import { DOT_CURRENCY, DOT_GROUPING_AFTER, DOT_GROUPING_BEFORE } from './currencySigns';
 import { cannotPaste, matchAt, type NumberScanner } from './scanner';
 import { isGroupedBy, withoutGrouping } from './separators';
@@ -28,7 +29,7 @@ export function decimalScanner(text: string): NumberScanner {
 
   return (position) => {
     const prefixed = matchAt(OTHER_BASE, text, position);
-    if (prefixed) return cannotPaste(prefixed[0], 'belongs on the Base tab');
+    if (prefixed) return cannotPaste(prefixed[0], 'otherBase');
     const match = matchAt(NUMBER, text, position);
     if (!match) return null;
 
@@ -42,22 +43,19 @@ export function decimalScanner(text: string): NumberScanner {
     const marks = written.replace(/\d/g, '');
     const isUnsure = marks === '.' ? dotsMayGroup && !dotsGroup : marks === ',' && commasAreDecimal;
     if (isUnsure && isGroupedBy(written, marks)) {
-      return cannotPaste(written, 'is ambiguous: it could be thousands or a fraction');
+      return cannotPaste(written, 'ambiguous', 'thousands or a fraction');
     }
 
     const number = withoutGrouping(written, dotsGroup)?.replace(/\.$/, '');
     if (!number) {
-      return cannotPaste(
-        written,
-        marks.includes(' ') ? 'is more than one number' : 'has misplaced separators',
-      );
+      return cannotPaste(written, marks.includes(' ') ? 'severalNumbers' : 'separators');
     }
-    if (number.replace('.', '').length > DECIMAL.maxDigits) return tooManyDigits(DECIMAL);
+    if (number.replace('.', '').length > DECIMAL.maxDigits) return refusal('tooManyDigits');
     if (exponent === undefined) return { tokens: [...number], length };
 
     // Past decimal.js's own range, a tiny value would silently be 0.
     const power = clamp(Number(exponent), -1e6, 1e6);
-    const { value, fault } = toResult(new Decimal(`${number}e${power}`));
-    return fault ? refusal(FAULT_TEXT[fault]) : { tokens: [toPiece(value)], length };
+    const { value, fault } = inRange(readAmount(`${number}e${power}`));
+    return fault ? refusal(fault) : { tokens: [toPiece(value)], length };
   };
 }

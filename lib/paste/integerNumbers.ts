@@ -1,5 +1,5 @@
-import { allows, RADIXES, type Notation } from '@/lib/expression/notation';
-import { RADIX_NAME, RADIX_PREFIX } from '@/lib/radix';
+import { allows, RADIX_NAME, RADIXES, type Notation } from '@/lib/expression/notation';
+import { RADIX_PREFIX } from '@/lib/radix';
 import { cannotPaste, matchAt, type NumberScanner } from './scanner';
 import { isGroupedBy } from './separators';
 
@@ -17,15 +17,14 @@ export function integerScanner(text: string, notation: Notation): NumberScanner 
     if (!written) return null;
 
     const radix = RADIXES.find((candidate) => prefix && RADIX_PREFIX[candidate] === prefix) ?? notation.radix;
-    if (radix !== notation.radix)
-      return cannotPaste(prefix + written, `is ${RADIX_NAME[radix]}, not ${name}`);
+    if (radix !== notation.radix) return cannotPaste(prefix + written, 'notADigit', name);
     if (written.includes(',') && !(radix === 10 && isGroupedBy(written, ','))) {
-      return cannotPaste(written, 'is not one whole number');
+      return cannotPaste(written, 'notWhole');
     }
 
     const tokens = [...written.replace(/[ _,]/g, '').toUpperCase()];
     const foreign = tokens.find((digit) => !allows(notation, digit));
-    if (foreign) return cannotPaste(foreign, `is not a digit in ${name}`);
+    if (foreign) return cannotPaste(foreign, 'notADigit', name);
     return { tokens, length: prefix.length + written.length };
   };
 }

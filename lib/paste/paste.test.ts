@@ -1,3 +1,5 @@
+import { readAmount } from '@/lib/expression/amount';
+import { refusalText } from '@/lib/expression/refusals';
 import { valuePlain, valueText } from '@/lib/expression/figure';
 import { EMPTY_LINE } from '@/lib/expression/line';
 import { DECIMAL, INTEGER } from '@/lib/expression/notation';
@@ -82,9 +84,9 @@ test.each(
     ['12 apples', '“apples”'],
     ['12:30', '“:”'],
     ['2+2=4', '“=”'],
-    ['2**8', '“××” is missing a number'],
+    ['2**8', '“×” needs a number'],
     ['*3', 'needs a number before it'],
-    ['2)', 'closes no bracket'],
+    ['2)', 'no open bracket'],
     ['[36]', '“[”'],
     ['  ', 'no number'],
     ['1e1000', 'too large'],
@@ -94,10 +96,9 @@ test.each(
     ['1'.repeat(1_000_000), '500 characters'],
   ].map(([text, cause]) => [text.slice(0, 20), cause, text]),
 )('%j is refused: %s', (_start, cause, text) => {
-  expect(pasted(text)).toEqual({
-    line: EMPTY_LINE,
-    event: { type: 'refused', message: expect.stringContaining(cause) },
-  });
+  const { line, event } = pasted(text);
+  expect(line).toBe(EMPTY_LINE);
+  expect(refusalText(event)).toContain(cause);
 });
 
 test.each([
@@ -105,9 +106,22 @@ test.each([
   ['100', '+ 5', '100+5'],
   ['1 + 9 ← ←', '*2', '1×2+9'],
   ['2 + 3 =', '7', '7'],
-  ['5', '1e3', '5×1,000'],
-  ['( 2 )', '3', '(2)×3'],
-  ['1.5', '2.5', '1.5'],
+  ['2 + 3 =', '*2', '5×2'],
+  ['19.99', '$25', '25'],
+  ['− 5', '1e3', '1,000'],
+  ['12 ←', '3+4', '3+4'],
+  ['2 ×', '3+4', '2×(3+4)'],
+  ['2 ×', '(3+4', '2×(3+4)'],
+  ['2 ×', '3+4+', '2×(3+4)+'],
+  ['2 −', '-5%', '2−−5%'],
+  ['2 +', '+5', '2+5'],
+  // Refused.
+  ['( 2 )', '3', '(2)'],
+  ['1 + 2', '3', '1+2'],
+  ['1 + 2', '-3', '1+2'],
+  ['1 + 2 ←', '3', '1+2'],
+  ['12 ←', '+3', '12'],
+  ['2 −', '+5', '2−'],
 ])('after %s, pasting %s shows %s', (script, text, expression) => {
   expect(shownLine(paste(typed(script).line, text, DECIMAL).line)).toBe(expression);
 });
@@ -125,15 +139,15 @@ test.each([
 });
 
 test.each([
-  [10, '0x10', 'is HEX, not DEC'],
-  [16, '0o17', 'is OCT, not HEX'],
+  [10, '0x10', 'DEC'],
+  [16, '0o17', 'HEX'],
   [8, '19', '“9” is not a digit in OCT'],
   [10, '1.5', '“.”'],
-  [10, '1,5', 'not one whole number'],
+  [10, '1,5', 'not a whole number'],
   [16, '0x1 0x2', 'more than one number'],
   [2, '1'.repeat(4097), '4,096 characters'],
 ])('in base %d, a paste is refused by name (%#)', (radix, text, cause) => {
-  expect(pasted(text, INTEGER[radix]).event.message).toContain(cause);
+  expect(refusalText(pasted(text, INTEGER[radix]).event)).toContain(cause);
 });
 
 test('a copied result, or the shown one, pastes as the same shown result', () => {
@@ -144,7 +158,7 @@ test('a copied result, or the shown one, pastes as the same shown result', () =>
       digits(1, 33),
       fc.oneof(fc.integer({ min: -20, max: 20 }), fc.integer({ min: -960, max: 998 })),
     )
-    .map(([sign, whole, fraction, exponent]) => `${sign}${whole}.${fraction}e${exponent}`);
+    .map(([sign, whole, fraction, exponent]) => readAmount(`${sign}${whole}.${fraction}e${exponent}`));
   fc.assert(
     fc.property(value, (exact) => {
       expect(shownResult(pasted(valuePlain(exact)).line)).toBe(valueText(exact));
@@ -161,7 +175,7 @@ test('any text is taken whole or refused with a cause', () => {
   fc.assert(
     fc.property(fc.string({ unit }), fc.constantFrom(DECIMAL, INTEGER[16]), (text, notation) => {
       const { line, event } = pasted(text, notation);
-      if (event.type === 'refused') return line === EMPTY_LINE && event.message.length > 0;
+      if (event.type === 'refused') return line === EMPTY_LINE && refusalText(event).length > 0;
       return line.input !== '' && isLine(line, notation);
     }),
     { numRuns: 3000 },

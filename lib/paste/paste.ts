@@ -1,6 +1,6 @@
-import { insert, refuse } from '@/lib/expression/editor';
-import type { Edit, Line, Refusal } from '@/lib/expression/line';
-import { refusal, tooLong } from '@/lib/expression/messages';
+import { refuse } from '@/lib/expression/editor';
+import type { Edit, Line } from '@/lib/expression/line';
+import { refusal, tooLong, type Refusal } from '@/lib/expression/refusals';
 import { allows, type Notation } from '@/lib/expression/notation';
 import {
   countBrackets,
@@ -15,6 +15,7 @@ import {
 import { CURRENCY_SIGN } from './currencySigns';
 import { decimalScanner } from './decimalNumbers';
 import { integerScanner } from './integerNumbers';
+import { pasteTokens } from './placement';
 import { cannotPaste, matchAt } from './scanner';
 import { tidy } from './tidy';
 
@@ -33,7 +34,7 @@ function addSymbol(tokens: Token[], symbol: Token): Refusal | undefined {
   const lacksOperand = !endsOperand(previous) && (previous !== undefined || !isOperator(symbol));
   if (lacksOperand && symbol === '+') return undefined;
   if (lacksOperand && symbol !== '−' && symbol !== '(') {
-    return cannotPaste((previous ?? '') + symbol, 'is missing a number');
+    return refusal('needsNumber', symbol);
   }
   if (touches(previous, symbol)) tokens.push('×');
   tokens.push(symbol);
@@ -51,7 +52,7 @@ function readTokens(text: string, notation: Notation): Tokens | Refusal {
     if (number && !('tokens' in number)) return number;
     if (number) {
       const previous = tokens.at(-1);
-      if (isNumberPart(previous) || isPiece(previous)) return cannotPaste(text, 'is more than one number');
+      if (isNumberPart(previous) || isPiece(previous)) return cannotPaste(text, 'severalNumbers');
       if (touches(previous, number.tokens[0])) tokens.push('×');
       for (const token of number.tokens) tokens.push(token);
       position += number.length;
@@ -66,18 +67,18 @@ function readTokens(text: string, notation: Notation): Tokens | Refusal {
       const refused = addSymbol(tokens, symbol);
       if (refused) return refused;
     } else if (character.trim()) {
-      const cause = notation.integer ? 'is not part of a whole-number sum' : 'is not a number or an operator';
+      const cause = notation.integer ? 'notWhole' : 'notANumber';
       return cannotPaste(matchAt(WORD, text, position)?.[0] ?? character, cause);
     }
     position += sign?.[0].length ?? 1;
   }
 
-  if (tokens.length === 0) return refusal('There is no number to paste');
-  if (SEVERAL_CELLS.test(text)) return refusal('Cannot paste: the text holds several lines or cells');
-  if (countBrackets(tokens).stray > 0) return cannotPaste(')', 'closes no bracket');
-  if (DATE.test(text)) return cannotPaste(text, 'looks like a date');
+  if (tokens.length === 0) return refusal('noNumber');
+  if (SEVERAL_CELLS.test(text)) return refusal('severalLines');
+  if (countBrackets(tokens).stray > 0) return refusal('nothingToClose');
+  if (DATE.test(text)) return cannotPaste(text, 'dateOrPhone');
   if (BRACKETED_AMOUNT.test(text) && (hasCurrency || GROUPED.test(text))) {
-    return cannotPaste(text, 'is ambiguous: accounts write a negative amount that way');
+    return cannotPaste(text, 'ambiguous', 'a negative amount');
   }
   return tokens;
 }
@@ -86,5 +87,5 @@ function readTokens(text: string, notation: Notation): Tokens | Refusal {
 export function paste(line: Line, text: string, notation: Notation): Edit {
   if (text.length > notation.maxLength * MOST_CHARACTERS_A_TOKEN) return refuse(line, tooLong(notation));
   const read = readTokens(tidy(text), notation);
-  return 'type' in read ? refuse(line, read) : insert(line, read, notation);
+  return 'type' in read ? refuse(line, read) : pasteTokens(line, read, notation);
 }

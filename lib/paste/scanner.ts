@@ -1,5 +1,4 @@
-import type { Refusal } from '@/lib/expression/line';
-import { refusal } from '@/lib/expression/messages';
+import { refusal, type Reason, type Refusal } from '@/lib/expression/refusals';
 import type { Tokens } from '@/lib/expression/tokens';
 
 /** A number found in pasted text, and how many characters it took. */
@@ -20,8 +19,8 @@ export function matchAt(pattern: RegExp, text: string, position: number): RegExp
 const QUOTE_LENGTH = 16;
 
 /** Refuses a paste, quoting the part at fault. */
-export function cannotPaste(part: string, cause: string): Refusal {
+export function cannotPaste(part: string, reason: Reason, ...details: string[]): Refusal {
   const characters = [...part];
   const quote = characters.length > QUOTE_LENGTH ? `${characters.slice(0, QUOTE_LENGTH).join('')}…` : part;
-  return refusal(`Cannot paste: “${quote}” ${cause}`);
+  return refusal(reason, quote, ...details);
 }

@@ -11,9 +11,9 @@ import { join, withPauses, type SpeechStyle } from './style';
 
 /** `money` is null for a currency with no rate. */
 export function moneyWords(style: SpeechStyle, code: CurrencyCode, money: Outcome<Money> | null): string {
-  const { words, faults, currency } = style.language;
-  if (!money) return words.noRate;
-  if (money.fault) return faults[money.fault];
+  const { words, reasons, currency } = style.language;
+  if (!money) return reasons.noRate;
+  if (money.fault) return reasons[money.fault];
   const { figure, tiny } = money.value;
   const bound = figure.negative ? words.greaterThan : words.lessThan;
   return join(
@@ -24,8 +24,8 @@ export function moneyWords(style: SpeechStyle, code: CurrencyCode, money: Outcom
 }
 
 export function measureWords(style: SpeechStyle, id: UnitId, { value, fault }: Outcome<Figure>): string {
-  const { faults, unit } = style.language;
-  return fault ? faults[fault] : figureWords(style, value, (one) => unit(id, one));
+  const { reasons, unit } = style.language;
+  return fault ? reasons[fault] : figureWords(style, value, (one) => unit(id, one));
 }
 
 export function integerWords(
@@ -33,8 +33,8 @@ export function integerWords(
   radix: Radix,
   { value, fault }: Outcome<IntegerResult>,
 ): string {
-  const { faults, radixes, words } = style.language;
-  if (fault) return faults[fault];
+  const { reasons, radixes, words } = style.language;
+  if (fault) return reasons[fault];
   const written = writeInteger(value.integer, radix);
   // A letter needs a pause before it, after the sign too.
   const parts = /^−[A-F]/.test(written) ? ['−', written.slice(1)] : [written];

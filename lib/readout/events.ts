@@ -1,28 +1,97 @@
-import type { EditEvent } from '@/lib/expression/line';
+import type { Edit, EditEvent, Line, Seams } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
+import { numberSpan, numberSpans } from '@/lib/expression/operands';
+import { countBrackets, isDigit, isOperator, isSign, tokenize, touches } from '@/lib/expression/tokens';
 import { expressionWords, tokenWords } from './expressions';
-import { join, type SpeechStyle } from './style';
+import { fill, join, withPauses, type SpeechStyle } from './style';
 
-/** The name of an edit. A tap that only moves the cursor has none. */
-export function eventWords(style: SpeechStyle, event: EditEvent, notation: Notation): string {
-  const { words, symbols, space } = style.language;
+/** What went in, with each automatic `×` that it brought. */
+function withTimes(style: SpeechStyle, words: string, { timesBefore, timesAfter }: Partial<Seams>): string {
+  const times = style.language.symbols['×'];
+  return join(style, timesBefore && times, words, timesAfter && times);
+}
+
+/** What follows a key's name: the number that an operator ended, or how a bracket stands. */
+function keyRemark(
+  style: SpeechStyle,
+  { token, opensAtStart }: Extract<EditEvent, { type: 'entered' }>,
+  { input, cursor }: Line,
+  notation: Notation,
+): string | false {
+  const { words, brackets, spellWhole } = style.language;
+  const tokens = tokenize(input);
+  if (opensAtStart) return words.fromStart;
+  if (token === '(' || token === ')') {
+    const { open } = countBrackets(tokens.slice(0, cursor));
+    return (
+      open > (token === '(' ? 1 : 0) && fill(style, brackets[token], spellWhole(String(open), token === ')'))
+    );
+  }
+  if (!isOperator(token) || style.mode !== 'fluent') return false;
+  const [start, end] = numberSpan(tokens, cursor - 1);
+  if (tokens.slice(start, end).filter(isDigit).length < 2) return false;
+  const number = tokens.slice(isSign(tokens, start - 1) ? start - 1 : start, end);
+  return join(style, words.after, expressionWords(style, number, notation));
+}
+
+/** The number that the cursor is in or after, with the operator before it and all that leads on to the cursor. */
+function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notation): string {
+  if (cursor === 0) return style.language.words.start;
+  const tokens = tokenize(input);
+  let [start, end] = numberSpans(tokens)
+    .filter(([first]) => first < cursor)
+    .at(-1) ?? [0, 0];
+  while (isOperator(tokens[start - 1]) || tokens[start - 1] === '(') start--;
+  while (tokens[end] === '%') end++;
+  return expressionWords(style, tokens.slice(start, Math.max(end, cursor)), notation, tokens[start - 1]);
+}
+
+/** What an edit did, as it is said with keys on. A result's words are the tab's own. */
+export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: Notation): string {
+  const { words, symbols, space, reasons } = style.language;
   switch (event.type) {
     case 'entered':
-      return tokenWords(style, event.token, event.isSign);
+      return withPauses(
+        style,
+        withTimes(style, tokenWords(style, event.token, event.isSign), event),
+        keyRemark(style, event, line, notation),
+      );
     case 'removed':
-      return words.delete + space + tokenWords(style, event.token, event.isSign);
+      return withPauses(
+        style,
+        words.delete + space + tokenWords(style, event.token, event.isSign),
+        event.timesAfter && symbols['×'],
+      );
     case 'inserted':
-      return expressionWords(style, event.tokens, notation);
+      return withTimes(style, expressionWords(style, event.tokens, notation), event);
     case 'signed':
       return event.negative ? words.negative : words.positive;
-    case 'moved':
-      return event.key ? words[event.key] : '';
+    case 'passed': {
+      const tokens = tokenize(line.input);
+      const token = tokens[event.index] ?? '';
+      const timesBefore = touches(tokens[event.index - 1], token);
+      return withTimes(style, tokenWords(style, token, isSign(tokens, event.index)), { timesBefore });
+    }
+    case 'placed':
+      return placeWords(style, line, notation);
+    case 'stuck':
+      return words[event.at];
     case 'reopened':
       return words.edit;
     case 'cleared':
       return words.clear;
+    case 'undone': {
+      const stands = join(
+        style,
+        expressionWords(style, tokenize(line.input), notation),
+        line.evaluated && symbols['='],
+      );
+      return withPauses(style, words.undo, stands || words.empty);
+    }
+    case 'converted':
+      return '';
     case 'refused':
-      return words.refused;
+      return withPauses(style, words.refused, reasons[event.reason]);
     case 'nothingToEvaluate':
     case 'result':
     case 'error':

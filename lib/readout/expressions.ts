@@ -1,12 +1,14 @@
+import type { Amount } from '@/lib/expression/amount';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { groupDigits, toFigure } from '@/lib/expression/figure';
 import type { Notation } from '@/lib/expression/notation';
+import { pieceFigure } from '@/lib/expression/pieces';
 import {
   endsOperand,
   isDigit,
   isNumber,
   isPiece,
-  pieceValue,
+  startsOperand,
   toItems,
   type Token,
   type Tokens,
@@ -18,41 +20,55 @@ import { fill, join, withPauses, type SpeechStyle } from './style';
 /** Other bases have no thousands, and are written down in fours. */
 const RADIX_GROUP = 4;
 
-export const valueWords = (style: SpeechStyle, value: string): string => figureWords(style, toFigure(value));
+export const valueWords = (style: SpeechStyle, amount: Amount): string =>
+  figureWords(style, toFigure(amount));
 
-export function tokenWords(style: SpeechStyle, token: Token, isSign: boolean): string {
+export function tokenWords(style: SpeechStyle, token: Token, isSign = false): string {
   if (isSign) return style.language.words.negative;
-  if (isPiece(token)) return valueWords(style, pieceValue(token));
+  if (isPiece(token)) return figureWords(style, pieceFigure(token));
   if (isDigit(token)) return digitWord(style, token);
   return style.language.symbols[token as keyof Language['symbols']];
 }
 
-export function expressionWords(style: SpeechStyle, tokens: Tokens, { radix }: Notation): string {
-  const items = toItems(tokens);
-  const phrases: string[] = [];
-  items.forEach((item, index) => {
-    const previous = items[index - 1] ?? '';
-    const followsNumber = isNumber(previous) || isPiece(previous);
+/** An expression, or the part of one that follows the token `before`, with a pause before each `+` and `−`. */
+export function expressionWords(
+  style: SpeechStyle,
+  tokens: Tokens,
+  { radix }: Notation,
+  before?: Token,
+): string {
+  const { symbols, percent } = style.language;
+  let phrases: string[] = [];
+  const clauses = [phrases];
+  let previous = before;
+  for (const item of toItems(tokens)) {
+    // A typed number behaves as any one of its digits does.
+    const token = isNumber(item) ? '0' : item;
+    const followsOperand = endsOperand(previous);
+    if (followsOperand && (token === '+' || token === '−')) clauses.push((phrases = []));
+    if (followsOperand && startsOperand(token)) phrases.push(symbols['×']);
+
     if (isNumber(item)) {
       phrases.push(
         radix === 10 ? numberWords(style, item) : spellGroups(style, groupDigits(item, RADIX_GROUP)),
       );
-    } else if (item === '%' && followsNumber && style.mode === 'fluent') {
-      phrases.push(fill(style, style.language.percent, phrases.pop() ?? ''));
+    } else if (token === '%' && style.mode === 'fluent' && (isDigit(previous) || isPiece(previous))) {
+      phrases.push(fill(style, percent, phrases.pop() ?? ''));
     } else {
-      phrases.push(tokenWords(style, item, item === '−' && !followsNumber && !endsOperand(previous)));
+      phrases.push(tokenWords(style, token, token === '−' && !followsOperand));
     }
-  });
-  return phrases.reduce((words, phrase) => join(style, words, phrase), '');
+    previous = token;
+  }
+  return withPauses(style, ...clauses.map((clause) => join(style, ...clause)));
 }
 
 /** A whole line: the expression, then its result or the error that it ends in. */
 export function calculationWords(
   style: SpeechStyle,
   expression: string,
-  { value, fault }: Outcome<string>,
+  { value, fault }: Outcome<Amount>,
 ): string {
-  const { symbols, faults } = style.language;
-  if (fault) return withPauses(style, expression, fault !== 'malformed' && faults[fault]);
+  const { symbols, reasons } = style.language;
+  if (fault) return withPauses(style, expression, fault !== 'malformed' && reasons[fault]);
   return join(style, expression, expression && symbols['='], valueWords(style, value));
 }

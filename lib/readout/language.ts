@@ -1,7 +1,7 @@
 import type { CurrencyCode } from '@/constants/currencies';
 import type { UnitId } from '@/constants/units';
-import type { Fault } from '@/lib/expression/evaluate';
 import type { Radix } from '@/lib/expression/notation';
+import type { Reason } from '@/lib/expression/refusals';
 import type { Operator } from '@/lib/expression/tokens';
 
 type Word =
@@ -13,10 +13,13 @@ type Word =
   | 'delete'
   | 'edit'
   | 'clear'
-  | 'left'
-  | 'right'
+  | 'start'
+  | 'end'
+  | 'after'
+  | 'fromStart'
+  | 'undo'
+  | 'empty'
   | 'refused'
-  | 'noRate'
   | 'integerDivision';
 
 /** Everything that the readout knows of one language. In a phrase, `#` stands for the number. */
@@ -37,7 +40,10 @@ export interface Language {
   digits: readonly string[];
   symbols: Record<Operator | '.' | '(' | ')' | '%' | '=', string>;
   words: Record<Word, string>;
-  faults: Record<Fault, string>;
+  /** Why an edit was refused, or a sum has no result. */
+  reasons: Record<Reason, string>;
+  /** How many brackets are open, after going in and after coming out. */
+  brackets: Record<'(' | ')', string>;
   /** Spells up to 16 digits with no leading zero. `counting` means that a unit's name goes with them. */
   spellWhole(digits: string, counting: boolean): string;
   percent: string;

@@ -1,10 +1,12 @@
+import { readAmount } from '@/lib/expression/amount';
 import { valuePlain } from '@/lib/expression/figure';
 import { readCases } from '@/test/support/cases';
 import { digits, fc } from '@/test/support/editing';
 import { valueWords } from './expressions';
 import { LANGUAGES } from './languages';
 
-const words = (value, code, mode = 'fluent') => valueWords({ language: LANGUAGES[code], mode }, value);
+const words = (value, code, mode = 'fluent') =>
+  valueWords({ language: LANGUAGES[code], mode }, readAmount(value));
 
 test.each(readCases('readout'))('%s', (shown, ...expected) => {
   const value = shown.replaceAll(',', '').replace('−', '-');
@@ -80,7 +82,7 @@ function hearChinese(text) {
 const number = fc
   .tuple(fc.boolean(), digits(1, 16), fc.nat(16))
   .map(([negative, all, split]) =>
-    valuePlain(`${negative ? '-' : ''}${all.slice(0, split + 1)}.${all.slice(split + 1)}0`),
+    valuePlain(readAmount(`${negative ? '-' : ''}${all.slice(0, split + 1)}.${all.slice(split + 1)}0`)),
   );
 
 test.each([

@@ -1,5 +1,5 @@
 import { SHOWN_DIGITS } from '@/constants/limits';
-import { Decimal } from '@/lib/expression/decimal';
+import { Decimal } from '@/lib/expression/amount';
 import { groupDigits, type Figure } from '@/lib/expression/figure';
 import { fill, join, type SpeechStyle } from './style';
 

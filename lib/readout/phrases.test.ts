@@ -1,5 +1,6 @@
 import { CURRENCY_CODES } from '@/constants/currencies';
 import { UNIT_IDS } from '@/constants/units';
+import { readAmount } from '@/lib/expression/amount';
 import { calculate } from '@/lib/expression/decimal';
 import { toFigure } from '@/lib/expression/figure';
 import { DECIMAL } from '@/lib/expression/notation';
@@ -35,10 +36,10 @@ test.each([
   ['5 ⌫', 'delete five', '刪除五'],
   ['6 × 6 = + ⌫ ⌫', 'delete thirty-six', '刪除三十六'],
   ['5 = ⌫', 'edit', '編輯'],
-  ['5 ←', 'left', '向左'],
-  [')', 'not allowed', '無效'],
+  ['5 ←', 'five', '五'],
+  [')', 'not allowed, needs a number first', '無效，前面要有數字'],
 ])('the last key of %s', (script, ...expected) => {
-  expect(both((style) => eventWords(style, typed(script).event, DECIMAL))).toEqual(expected);
+  expect(both((style) => eventWords(style, typed(script), DECIMAL))).toEqual(expected);
 });
 
 const line = (input) => (style) =>
@@ -47,14 +48,18 @@ const line = (input) => (style) =>
 test.each([
   ['', 'zero', '零'],
   ['200×5%', 'two hundred times five percent equals ten', '兩百乘以百分之五等於十'],
-  ['3−−1.50', 'three minus negative one point five zero equals four point five', '三減負一點五零等於四點五'],
+  [
+    '3−−1.50',
+    'three, minus negative one point five zero equals four point five',
+    '三，減負一點五零等於四點五',
+  ],
   [
     '(5)%',
     'open parenthesis five close parenthesis percent equals zero point zero five',
     '左括號五右括號百分比等於零點零五',
   ],
   ['1÷0', 'one divided by zero, cannot divide by zero', '一除以零，不能除以零'],
-  ['12+', 'twelve plus', '十二加'],
+  ['12+', 'twelve, plus', '十二，加'],
   ['1.23.4', 'one point two three point four', '一 點 二 三 點 四'],
   [
     '10000000000000000×',
@@ -67,8 +72,8 @@ test.each([
 
 test('a line by character', () => {
   expect(both(line('120+[3]'), 'char')).toEqual([
-    'one two zero plus three equals one two three',
-    '一 二 零 加 三 等於 一 二 三',
+    'one two zero, plus three equals one two three',
+    '一 二 零，加 三 等於 一 二 三',
   ]);
 });
 
@@ -79,11 +84,13 @@ test.each([
   ['JPY', '2.5', 'two point five Japanese yen', '二點五日圓'],
   ['NZD', '0.001', 'less than zero point zero one New Zealand dollars', '小於紐幣零點零一元'],
 ])('%s %s', (code, value, ...expected) => {
-  expect(both((style) => moneyWords(style, code, { value: toMoney(value, 2) }))).toEqual(expected);
+  expect(both((style) => moneyWords(style, code, { value: toMoney(readAmount(value), 2) }))).toEqual(
+    expected,
+  );
 });
 
 test('by character, money keeps its trailing zeros', () => {
-  expect(both((style) => moneyWords(style, 'TWD', { value: toMoney('12', 2) }), 'char')).toEqual([
+  expect(both((style) => moneyWords(style, 'TWD', { value: toMoney(readAmount('12'), 2) }), 'char')).toEqual([
     'one two point zero zero New Taiwan dollars',
     '新台幣 一 二 點 零 零 元',
   ]);
@@ -101,7 +108,9 @@ test.each([
   ],
   ['gal-us', '12', 'twelve US gallons', '十二美制加侖'],
 ])('%s %s', (id, value, ...expected) => {
-  expect(both((style) => measureWords(style, id, { value: toFigure(value, 12) }))).toEqual(expected);
+  expect(both((style) => measureWords(style, id, { value: toFigure(readAmount(value), 12) }))).toEqual(
+    expected,
+  );
 });
 
 test('every currency and unit has a phrase of its own with a place for the number', () => {

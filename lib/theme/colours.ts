@@ -1,6 +1,6 @@
 import { DANGER, DARK, LIGHT, NAVY, SLATE, WARNING, type Surfaces } from '@/constants/tokens';
 import type { Palette, ThemeSetting } from './palette';
-import { BLACK, blend, inkOn, isLighter, readableOn, wash, WHITE } from './shades';
+import { BLACK, blend, inkOn, isLighter, readableOn, wash, WHITE, withOpacity } from './shades';
 
 export interface Swatch {
   fill: string;
@@ -24,7 +24,14 @@ export interface Colours extends Surfaces {
   tint: string;
   /** A control filled with the accent. */
   solid: Swatch;
-  display: { gradient: readonly [string, string, string]; text: string; control: string; border?: string };
+  display: {
+    gradient: readonly [string, string, string];
+    text: string;
+    control: string;
+    border?: string;
+    /** What the expression fades into at each side. */
+    edges: Record<'top' | 'bottom' | 'left' | 'right', string>;
+  };
   keys: Record<KeyKind, Swatch>;
 }
 
@@ -42,6 +49,11 @@ function swatch(fill: string, label: string, edge: string = inkOn(fill)): Swatch
   };
 }
 
+function edgesOf([first, middle, last]: Colours['display']['gradient']): Colours['display']['edges'] {
+  const shade = withOpacity(blend(first, middle, 0.6), 0.85);
+  return { top: shade, bottom: shade, left: blend(first, middle, 0.15), right: blend(last, middle, 0.15) };
+}
+
 /** The card leans away from its text, so text that reads on the background reads on the card too. */
 function customDisplay({ background, displayText }: Palette): Colours['display'] {
   const away = isLighter(displayText, background) ? BLACK : WHITE;
@@ -50,6 +62,7 @@ function customDisplay({ background, displayText }: Palette): Colours['display']
   return {
     gradient,
     text: displayText,
+    edges: edgesOf(gradient),
     control: readableOn(displayText, ...gradient),
     border: blend(background, inkOn(background), 0.15),
   };
@@ -65,6 +78,7 @@ export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string):
   const tint = wash(card, accent, 0.14);
   const asText = (colour: string): string => readableOn(colour, page, card, glow, tint);
   const solid = palette ? swatch(accent, inkOn(accent)) : swatch(readableOn(accent, WHITE), WHITE);
+  const gradient = [NAVY, blend(NAVY, solid.fill, 0.65), solid.fill] as const;
   const plain = (fill: string): Swatch => swatch(fill, inkOn(fill) === BLACK ? LIGHT.text : DARK.text);
 
   return {
@@ -82,7 +96,7 @@ export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string):
     solid,
     display: palette
       ? customDisplay(palette)
-      : { gradient: [NAVY, blend(NAVY, solid.fill, 0.65), solid.fill], text: WHITE, control: WHITE },
+      : { gradient, edges: edgesOf(gradient), text: WHITE, control: WHITE },
     keys: {
       number: plain(palette?.numberKey ?? card),
       operator: swatch(palette?.operatorKey ?? wash(page, accent, 0.14), accent, accent),

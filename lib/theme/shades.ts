@@ -20,6 +20,11 @@ export const isLighter = (colour: string, other: string): boolean =>
 export const inkOn = (ground: string): string =>
   colord(WHITE).contrast(ground) > colord(BLACK).contrast(ground) ? WHITE : BLACK;
 
+export const withOpacity = (colour: string, opacity: number): string =>
+  colord(colour)
+    .alpha(colord(colour).alpha() * opacity)
+    .toRgbString();
+
 /** `colour` laid over `ground` at an opacity. */
 export function blend(ground: string, colour: string, opacity: number): string {
   const under = colord(ground).toRgb();

@@ -33,6 +33,10 @@ export function emWidth(text: string): number {
   return width;
 }
 
+/** The most ems that fit in `width` points. Any number do, until the width is known. */
+export const emsThatFit = (width: number, size: number): number =>
+  width > 0 ? width / (size * SLACK) : Infinity;
+
 /** The largest font size, within bounds, at which a text `ems` wide fits in `width` points. */
 export const fitSize = (ems: number, width: number, least: number, most: number): number =>
   width > 0 ? clamp(Math.floor(width / (ems * SLACK)), least, most) : most;

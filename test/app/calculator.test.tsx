@@ -5,6 +5,7 @@ import {
   HAPTIC,
   launch,
   longPress,
+  paste,
   restart,
   screen,
   settle,
@@ -42,7 +43,7 @@ test('a reused result stays one piece, with all its digits, through Use expressi
   await openMenu();
   await tap('history-use');
   await restart();
-  expect((await stored('calculator')).input).toBe('[0.3333333333333333333333333333333333]×3');
+  expect((await stored('calculator')).input).toMatch(/^\[0\.3{34}~.*\]×3$/);
   expect(lines()).toEqual(['0.3333333333333333×3', '1']);
   await type('⌫ ⌫ ⌫');
   expect(lines()).toEqual(['', '0']);
@@ -78,8 +79,12 @@ test('copy gives a toast and a light haptic', async () => {
   expect([phone.clipboard, text('toast'), phone.haptics]).toEqual(['2000', 'Copied', [HAPTIC.touch]]);
 });
 
-test('a long press pastes, and a refused paste loses nothing', async () => {
-  for (phone.clipboard of ['NT$ 1,200', '12 apples']) await longPress(byId('calculator-edit'));
+test('a long press offers Paste, and a refused paste loses nothing', async () => {
+  phone.clipboard = 'NT$ 1,200';
+  await longPress(byId('calculator-edit'));
+  expect(lines()).toEqual(['', '0']);
+  await tap('edit-paste');
+  await paste('12 apples');
   expect(lines()).toEqual(['1,200', '1,200']);
   expect(text('toast')).toContain('“apples”');
 });

@@ -83,7 +83,8 @@ test.each([
 
 test('a paste vibrates once', async () => {
   await launch();
-  await paste('5');
+  phone.clipboard = '5';
+  await tap('calculator-paste');
   expect([text('calculator-expression'), phone.haptics]).toEqual(['5', [HAPTIC.touch]]);
 });
 

@@ -7,6 +7,7 @@ import {
   setAppState,
   launch,
   longPress,
+  paste,
   restart,
   screen,
   settle,
@@ -16,7 +17,7 @@ import {
   text,
   type,
 } from '@/test/support/app';
-import { engine, phone } from '@/test/support/standIns';
+import { engine } from '@/test/support/standIns';
 
 const heard = () => engine.said.splice(0).map((utterance) => utterance.text);
 
@@ -37,9 +38,12 @@ test('check 12: character mode says "one two three", once', async () => {
 test.each([
   [
     'en',
-    'four|five|times|two|equals ninety|all clear|one|two|eight|delete eight|zero|plus|ninety|equals two hundred ten|one hundred twenty plus ninety equals two hundred ten',
+    'four|five|times, after forty-five|two|equals ninety|all clear|one|two|eight|delete eight|zero|plus, after one hundred twenty|ninety|equals two hundred ten|one hundred twenty, plus ninety equals two hundred ten',
   ],
-  ['zh', '四|五|乘以|二|等於九十|歸零|一|二|八|刪除八|零|加|九十|等於兩百一十|一百二十加九十等於兩百一十'],
+  [
+    'zh',
+    '四|五|乘以，剛才是四十五|二|等於九十|歸零|一|二|八|刪除八|零|加，剛才是一百二十|九十|等於兩百一十|一百二十，加九十等於兩百一十',
+  ],
 ])('a shopping sum with a slip and a reused entry can be followed in %s', async (language, transcript) => {
   await launchWith({ language });
   await type('45 × 2 = AC 128 ⌫ 0 + H1 =');
@@ -52,7 +56,7 @@ test.each([
   [
     {},
     [
-      'not allowed',
+      'not allowed, needs a number first',
       'one',
       'divided by',
       'zero',
@@ -71,7 +75,7 @@ test.each([
   [
     { onResults: false },
     [
-      'not allowed',
+      'not allowed, needs a number first',
       'one',
       'divided by',
       'zero',
@@ -92,8 +96,7 @@ test.each([
 
 test('a paste says what went in', async () => {
   await launchWith({});
-  phone.clipboard = '$1,200 x 5%';
-  await longPress(byId('calculator-edit'));
+  await paste('$1,200 x 5%');
   expect(heard()).toEqual(['one thousand two hundred times five percent']);
 });
 
@@ -186,7 +189,7 @@ test.each([true, false])(
     await tap('tab-base');
     await type('1 ÷ 0', 'base');
     expect(announce.mock.calls.map(([words]) => words)).toEqual([
-      'not allowed',
+      '“×” needs a number before it',
       'forty-two',
       'Copied',
       'Cannot divide by 0',

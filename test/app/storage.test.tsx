@@ -19,6 +19,16 @@ import {
 
 const NAMES = Object.keys(RECORDS);
 const saved = (name) => FIXTURE[`saysum:${name}`].data;
+/** What a record of the fixture holds once it is migrated. */
+function opened(name) {
+  const data = saved(name);
+  if (name === 'history')
+    return [
+      { ...data[0], expression: data[0].expression.replace(']', '~-31]'), drift: expect.closeTo(-30.7, 1) },
+      data[1],
+    ];
+  return 'input' in data ? { ...data, carried: false } : data;
+}
 const each = (valueOf) => Object.fromEntries(NAMES.map((name) => [name, valueOf(name)]));
 const inMemory = () => each((name) => RECORDS[name].getState());
 const wrap = (data, version = 1) => JSON.stringify({ version, data });
@@ -53,7 +63,7 @@ test('records of format 1 open whole, and opening writes nothing', async () => {
     '256',
     '2,934',
   ]);
-  expect(inMemory()).toEqual(each(saved));
+  expect(inMemory()).toEqual(each(opened));
   expect(setItem).not.toHaveBeenCalled();
 });
 
@@ -84,7 +94,7 @@ test.each([
   await launch();
   expect(screen.getByTestId('calculator-key-7')).toBeOnTheScreen();
   expect(inMemory()).toEqual(
-    each((name) => (name === damaged ? RECORDS[name].getInitialState() : saved(name))),
+    each((name) => (name === damaged ? RECORDS[name].getInitialState() : opened(name))),
   );
 });
 
@@ -98,7 +108,7 @@ test('a damaged history entry costs only itself', async () => {
   ];
   await AsyncStorage.setItem('saysum:history', wrap([newer, ...damaged, older]));
   await launch();
-  expect(RECORDS.history.getState()).toEqual([newer, older]);
+  expect(RECORDS.history.getState()).toEqual(opened('history'));
   await type('=');
   expect(await setAside()).toEqual([wrap([newer, ...damaged, older])]);
 });

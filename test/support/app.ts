@@ -50,7 +50,7 @@ export const text = (id) => flatten(byId(id));
 export const texts = (id) => screen.queryAllByTestId(id).map(flatten);
 
 export async function tap(target) {
-  fireEvent.press(typeof target === 'string' ? byId(target) : target);
+  fireEvent.press(typeof target === 'string' ? byId(target) : target, { nativeEvent: {} });
   await settle();
 }
 
@@ -77,7 +77,9 @@ export function touchKey(view) {
 /** Touches the keys of a script such as `12 × 3 = AC H1`. */
 export async function type(script, tab = 'calculator') {
   for (const key of keysOf(script)) {
-    if (/^H\d/.test(key)) fireEvent.press(screen.getAllByTestId('history-entry')[key[1] - 1]);
+    if (/^H\d/.test(key))
+      fireEvent.press(screen.getAllByTestId('history-entry')[key[1] - 1], { nativeEvent: {} });
+    else if (key === 'U') await tap('calculator-undo');
     else touchKey(byId(`${tab}-key-${faceOf(key).id}`));
     await settle(0);
   }
@@ -92,7 +94,16 @@ export async function longPress(view) {
 export async function paste(copied, tab = 'calculator') {
   phone.clipboard = copied;
   await longPress(byId(`${tab}-edit`));
+  await tap('edit-paste');
+}
+
+export async function undo(tab) {
+  await longPress(byId(`${tab}-edit`));
+  await tap('edit-undo');
 }
 
 export const setAppState = (state) =>
   act(async () => phone.appListeners.forEach((listener) => listener(state)));
+
+export const layOutTo = (id, width, height) =>
+  fireEvent(byId(id), 'layout', { nativeEvent: { layout: { width, height } } });

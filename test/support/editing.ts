@@ -4,7 +4,7 @@ import { press } from '@/lib/expression/editor';
 import { valueText } from '@/lib/expression/figure';
 import { layOut } from '@/lib/expression/layout';
 import { EMPTY_LINE } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/messages';
+import { outcomeText } from '@/lib/expression/faults';
 import { DECIMAL } from '@/lib/expression/notation';
 import { tokenize } from '@/lib/expression/tokens';
 import { keysOf } from './cases';
@@ -18,7 +18,7 @@ export const typed = (script, notation = DECIMAL, line = EMPTY_LINE) =>
   keysOf(script).reduce((edit, key) => press(edit.line, key, notation), { line });
 
 export const shownLine = (line, notation = DECIMAL) =>
-  layOut(line, notation)
+  layOut(line, notation, { width: 300, size: 26, leastSize: 18, wraps: true })
     .runs.map((run) => run.text)
     .join('');
 

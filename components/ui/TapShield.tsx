@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { DOUBLE_TAP_MS } from '@/constants/tokens';
+
+/** How far from the first tap of a double tap the second may land. */
+const REACH = 32;
+
+let lastTap: { left: number; top: number; time: number } | undefined;
+
+/** A press by the keyboard or a screen reader has no place. */
+export function noteTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+  lastTap = pageX ? { left: pageX - REACH, top: pageY - REACH, time: Date.now() } : undefined;
+}
+
+/**
+ * Covers the place of the tap that has just brought it up, for as long as a double tap lasts. What
+ * that tap opened or uncovered is then safe from the second half.
+ */
+export function TapShield(): ReactNode {
+  const [tap, setTap] = useState(() =>
+    lastTap && Date.now() - lastTap.time < DOUBLE_TAP_MS ? lastTap : undefined,
+  );
+  useEffect(() => {
+    if (!tap) return;
+    const timer = setTimeout(() => setTap(undefined), tap.time + DOUBLE_TAP_MS - Date.now());
+    return () => clearTimeout(timer);
+  }, [tap]);
+  if (!tap) return null;
+
+  const { left, top } = tap;
+  return (
+    <View
+      testID="tap-shield"
+      collapsable={false}
+      style={{ position: 'absolute', zIndex: 2, left, top, width: 2 * REACH, height: 2 * REACH }}
+      onStartShouldSetResponder={() => true}
+      onTouchStart={(event) => event.stopPropagation()}
+    />
+  );
+}
+
+const uncoverings = createStore(() => 0);
+
+/** For what lies over the screen: once it goes, the screen is shielded. */
+export function useShieldOnClose(): void {
+  useEffect(() => () => uncoverings.setState((count) => count + 1), []);
+}
+
+export function ScreenShield(): ReactNode {
+  return <TapShield key={useStore(uncoverings)} />;
+}

@@ -1,0 +1,141 @@
+import { RECEIPT } from '@/test/support/cases';
+import { expect, test } from './app';
+
+const expression = (app) => app.id('calculator-expression');
+
+/** The place on screen of the gap before each match of `mark` in the expression. */
+const gapsBefore = (app, mark) =>
+  expression(app).evaluate((line, sought) => {
+    const gaps = [];
+    for (const walker = document.createTreeWalker(line, NodeFilter.SHOW_TEXT); walker.nextNode();) {
+      for (const { index } of walker.currentNode.data.matchAll(sought)) {
+        const range = document.createRange();
+        range.setStart(walker.currentNode, index);
+        const { x, y, height } = range.getBoundingClientRect();
+        gaps.push({ x, y: y + height / 2 });
+      }
+    }
+    return gaps;
+  }, mark);
+
+test('twelve amounts, the result, a history row and all keys show at once, and no key moves', async ({
+  app,
+}) => {
+  await app.setInsets({ top: 47, bottom: 34 });
+  await app.open();
+  await app.type('1 + 1 = 2 + 2 = 3 + 3 = 4 + 4 =');
+  const keypad = await app.id('calculator-keypad').boundingBox();
+  await app.paste(RECEIPT.slice(0, 12).join('+'));
+  await expect(app.id('calculator-result')).toHaveText('1,938.26');
+  expect(await expression(app).evaluate((line) => line.scrollHeight - line.clientHeight)).toBe(0);
+  await expect(app.id('history-entry').first()).toBeInViewport({ ratio: 0.99 });
+  await expect(app.id('history').getByTestId('fade-bottom')).toBeVisible();
+  expect(await app.id('calculator-keypad').boundingBox()).toEqual(keypad);
+});
+
+test('a tap on any wrapped row puts the cursor under the finger', async ({ app, page }) => {
+  await app.open();
+  await app.paste(RECEIPT.join('+'));
+  await expect(expression(app)).toContainText('42.42');
+  await page.evaluate(() => document.fonts.ready);
+  const gaps = await gapsBefore(app, '\\.');
+  expect(new Set(gaps.map(({ y }) => y)).size).toBeGreaterThan(3);
+  for (const gap of gaps) {
+    await page.touchscreen.tap(gap.x - 2, gap.y);
+    await expect
+      .poll(async () => {
+        const cursor = await app.centre('cursor');
+        return Math.hypot(cursor.x - gap.x, cursor.y - gap.y);
+      })
+      .toBeLessThan(3);
+  }
+});
+
+test('a forgotten term goes in where the finger points', async ({ app, page }) => {
+  await app.open();
+  await app.type('8.25 + 2.49');
+  const [gap] = await gapsBefore(app, '2\\.49');
+  await page.touchscreen.tap(gap.x, gap.y);
+  await app.type('3.75 +');
+  await expect(app.id('calculator-result')).toHaveText('14.49');
+});
+
+test('a swipe that starts on AC does nothing, and a tap on it can be undone', async ({ app, page }) => {
+  await app.open();
+  await app.type('129 + 85');
+  const { x, y } = await app.centre('calculator-key-clear');
+  for (const [to, end] of [
+    [{ x: x + 30, y }, 'touchEnd'],
+    [{ x, y: y - 150 }, 'touchEnd'],
+    [{ x: x + 2, y }, 'touchCancel'],
+  ]) {
+    await app.touch('touchStart', { x, y });
+    await app.touch('touchMove', to);
+    await app.touch(end);
+  }
+  await app.type('0');
+  await expect(expression(app)).toHaveText('129+850');
+  await app.type('AC');
+  await page.keyboard.press('ControlOrMeta+z');
+  await expect(expression(app)).toHaveText('129+850');
+});
+
+test('a double tap is one action on an entry, a menu item, a flag and a picker’s option', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.open();
+  await app.type('12 × 3 = AC 100 +');
+  await app.doubleTap('history-entry');
+  await expect(expression(app)).toHaveText('100+36');
+  await app.doubleTap('history-more');
+  await app.doubleTap('history-use');
+  await expect(expression(app)).toHaveText('12×3');
+
+  await app.tap('tab-currency', 'currency-key-5');
+  await app.doubleTap('currency-flag-JPY');
+  await app.doubleTap('picker-option-DKK');
+  await expect(app.id('currency-expression')).toHaveText('5');
+  await expect(app.id('currency-row-DKK')).toBeVisible();
+});
+
+test('Enter activates an entry reached with Tab only until the user types again', async ({ app, page }) => {
+  await app.open();
+  await page.keyboard.type('7*8=4+');
+  while (!(await app.id('history-entry').evaluate((entry) => entry === document.activeElement)))
+    await page.keyboard.press('Tab');
+  await page.keyboard.type('\n+1\n');
+  await expect(app.id('calculator-result')).toHaveText('61');
+});
+
+test.describe('with a German locale', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('a comma is the decimal mark', async ({ app, page }) => {
+    await app.open();
+    await page.keyboard.type('3,75*4=');
+    await expect(app.id('calculator-result')).toHaveText('15');
+  });
+});
+
+test('a preview is smaller and lighter than an answer, and a percentage has its note', async ({ app }) => {
+  await app.open();
+  await app.type('680 − 15 %');
+  await expect(app.id('calculator-note')).toContainText('680×85%');
+  const font = () =>
+    app
+      .id('calculator-result')
+      .evaluate((result) => [
+        getComputedStyle(result).fontFamily,
+        parseFloat(getComputedStyle(result).fontSize),
+      ]);
+  const preview = await font();
+  await app.type('=');
+  const answer = await font();
+  expect([preview[0], answer[0], answer[1] > 1.25 * preview[1]]).toEqual([
+    'SpaceGrotesk-Medium',
+    'SpaceGrotesk-Bold',
+    true,
+  ]);
+});

@@ -1,0 +1,56 @@
+import { PRECISION } from '@/constants/limits';
+import { FAULT_TEXT } from './faults';
+import { groupDigits } from './figure';
+import type { Notation } from './notation';
+
+/** What the screen says for each reason. Each `#` takes one of the refusal's details. */
+const REFUSAL_TEXT = {
+  ...FAULT_TEXT,
+  secondPoint: 'This number already has a decimal point',
+  needsNumber: '“#” needs a number before it',
+  nothingToClose: 'There is no open bracket to close',
+  nothingToDelete: '',
+  nothingToUndo: 'There is nothing to undo',
+  notAKey: '“#” is not a key here',
+  notADigit: '“#” is not a digit in #',
+  tooLong: 'An expression holds at most # characters',
+  tooManyDigits: `A number holds at most ${PRECISION} digits`,
+  noRate: 'There is no rate to convert this amount to #',
+  noClipboard: 'The clipboard is empty, or access to it was not allowed',
+  noNumber: 'There is no number to paste',
+  wouldTouch: 'Cannot paste next to a number: press an operator first',
+  notANumber: 'Cannot paste: “#” is not a number or an operator',
+  notWhole: 'Cannot paste: “#” is not a whole number',
+  severalNumbers: 'Cannot paste: “#” is more than one number',
+  severalLines: 'Cannot paste: the text holds several lines or cells',
+  separators: 'Cannot paste: “#” has misplaced separators',
+  ambiguous: 'Cannot paste: “#” is ambiguous, as it could be #',
+  otherBase: 'Cannot paste: “#” belongs on the Base tab',
+  dateOrPhone: 'Cannot paste: “#” looks like a date or a phone number',
+};
+
+export type Reason = keyof typeof REFUSAL_TEXT;
+
+/** Why an edit was not made. */
+export interface Refusal {
+  type: 'refused';
+  reason: Reason;
+  details: readonly string[];
+}
+
+export const refusal = (reason: Reason, ...details: string[]): Refusal => ({
+  type: 'refused',
+  reason,
+  details,
+});
+
+export const isRefusal = (outcome: object): outcome is Refusal => 'reason' in outcome;
+
+/** Empty for a refusal that needs no words. */
+export function refusalText({ reason, details }: Refusal): string {
+  let next = 0;
+  return REFUSAL_TEXT[reason].replace(/#/g, () => details[next++] ?? '');
+}
+
+export const tooLong = ({ maxLength }: Notation): Refusal =>
+  refusal('tooLong', groupDigits(String(maxLength), 3).join(','));

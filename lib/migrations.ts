@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+import { DECIMAL_PATTERN, readUnmarked, storedDrift } from './expression/amount';
+import { calculate } from './expression/decimal';
+import { toPiece } from './expression/pieces';
+import { decimalSchema, expressionSchema } from './expression/schema';
+import { tokenize } from './expression/tokens';
+import type { Migration } from './recordFormat';
+
+/** Version 1 had no drifts. It wrote a rounded value with all 34 digits instead. */
+const withDrifts = (input: string): string =>
+  input.replace(new RegExp(String.raw`\[(${DECIMAL_PATTERN})\]`, 'g'), (_piece, value: string) =>
+    toPiece(readUnmarked(value)),
+  );
+
+export const addLineDrifts: Migration = (data) => {
+  const line = v.parse(v.looseObject({ input: v.optional(v.string(), '') }), data);
+  return { ...line, input: withDrifts(line.input) };
+};
+
+/** An entry's drift is found by doing its sum again. A damaged entry is left for the schema to find. */
+export const addHistoryDrifts: Migration = (data) =>
+  v.parse(v.array(v.unknown()), data).map((entry) => {
+    if (!v.is(v.object({ expression: expressionSchema, result: decimalSchema }), entry)) return entry;
+    const expression = withDrifts(entry.expression);
+    const again = calculate(tokenize(expression)).value;
+    return {
+      ...entry,
+      expression,
+      drift: storedDrift(again?.value.eq(entry.result) ? again : readUnmarked(entry.result)),
+    };
+  });
