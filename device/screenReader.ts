@@ -1,5 +1,8 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type View } from 'react-native';
 import { logFailure } from './log';
+
+/** A sheet that closes takes the focus with it for this long. */
+const SHEET_CLOSING_MS = 500;
 
 let running = false;
 
@@ -17,7 +20,16 @@ export function watchScreenReader(): () => void {
 
 export const isScreenReaderRunning = (): boolean => running;
 
-/** Says a text through the screen reader, if one runs, after the name of the key just pressed. */
+/** Says a text through the screen reader, if one runs, in place of what it was saying. */
 export function announce(text: string, _language: string): void {
-  if (running) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  if (running) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: false });
+}
+
+/** Moves the screen reader to a view. Returns how to call that off. */
+export function moveFocus(view: View): () => void {
+  const timer = setTimeout(
+    () => running && AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    SHEET_CLOSING_MS,
+  );
+  return () => clearTimeout(timer);
 }

@@ -1,6 +1,9 @@
+import type { View } from 'react-native';
+
 const region = document.createElement('div');
 region.role = 'status';
-region.ariaLive = 'polite';
+// The newest announcement replaces the last, where a polite one would queue.
+region.ariaLive = 'assertive';
 region.style.cssText =
   'position: fixed; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%)';
 
@@ -14,6 +17,11 @@ export const isScreenReaderRunning = (): boolean => false;
 
 /** A new text node is announced even if it repeats the last. */
 export function announce(text: string, language: string): void {
-  region.lang = language;
+  if (region.lang !== language) region.lang = language;
   region.replaceChildren(text);
+}
+
+export function moveFocus(view: View): () => void {
+  view.focus();
+  return () => {};
 }

@@ -5,8 +5,14 @@ const MS_A_CHARACTER = 70;
 /** Time to notice a slip, and to reach the button. */
 const UNDO_MS = 8000;
 
-/** With `onUndo`, the toast has an Undo button. */
-export function showToast(message: string, onUndo?: () => void): void {
-  const visibilityTime = onUndo ? UNDO_MS : LEAST_MS + message.length * MS_A_CHARACTER;
-  Toast.show({ type: 'info', text1: message, visibilityTime, props: { onUndo } });
+export interface ToastOptions {
+  /** Gives it an Undo button. */
+  onUndo?(): void;
+  /** Whether the readout tells screen readers the same, in its own language. */
+  isRead?: boolean;
+}
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const visibilityTime = options.onUndo ? UNDO_MS : LEAST_MS + message.length * MS_A_CHARACTER;
+  Toast.show({ type: 'info', text1: message, visibilityTime, props: options });
 }

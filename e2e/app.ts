@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { faceOf } from '@/components/keypad/faces';
 import { interceptRates, seedRecords } from '@/scripts/browserSetup';
 import { serve } from '@/scripts/serve';
-import { keysOf } from '@/test/support/cases';
+import { BUTTONS, keysOf } from '@/test/support/cases';
 
 export { expect };
 
@@ -33,7 +33,7 @@ function drive(page, url) {
     async type(script, tab = 'calculator') {
       for (const key of keysOf(script)) {
         if (key.endsWith('Number')) await page.keyboard.press(key === 'nextNumber' ? 'ArrowDown' : 'ArrowUp');
-        else if (key === 'U') await app.tap('calculator-undo');
+        else if (key in BUTTONS) await app.tap(BUTTONS[key]);
         else if (/^H\d/.test(key))
           await app
             .id('history-entry')

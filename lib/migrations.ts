@@ -29,3 +29,8 @@ export const addHistoryDrifts: Migration = (data) =>
       drift: storedDrift(again?.value.eq(entry.result) ? again : readUnmarked(entry.result)),
     };
   });
+
+/** Version 1 showed one notice for any language. Nearly every device has an English voice. */
+export const addNoticeLanguages: Migration = (data) => ({
+  shownFor: v.parse(v.object({ shown: v.optional(v.boolean()) }), data).shown ? ['zh'] : [],
+});

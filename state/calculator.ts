@@ -1,24 +1,21 @@
 import * as v from 'valibot';
 import { DOUBLE_TAP_MS } from '@/constants/tokens';
-import type { Amount } from '@/lib/expression/amount';
 import { outcomeOf } from '@/lib/expression/decimal';
 import { insert, load } from '@/lib/expression/editor';
-import type { Outcome } from '@/lib/expression/evaluate';
 import { valuePlain, valueText } from '@/lib/expression/figure';
 import { EMPTY_LINE, type Line } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/faults';
-import { DECIMAL } from '@/lib/expression/notation';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { toPiece } from '@/lib/expression/pieces';
-import { tokenize } from '@/lib/expression/tokens';
 import { resultOf, type HistoryEntry } from '@/lib/history';
+import { memoizeLast } from '@/lib/memoize';
 import { addLineDrifts } from '@/lib/migrations';
-import { calculationWords, expressionWords } from '@/lib/readout/expressions';
-import type { Phrasing } from '@/lib/readout/style';
+import { readBack, totalPassage } from '@/lib/readout/readBack';
 import { createLineEditor } from './lineEditor';
 import { saveCalculation } from './history';
-import { say } from './readout';
+import { readTotal } from './readout';
 import { createRecord } from './record';
+import { say } from './speech';
 
 export const calculator = createRecord<Line>('calculator', {
   schema: v.pipe(
@@ -31,23 +28,15 @@ export const calculator = createRecord<Line>('calculator', {
 });
 
 /** The result line. A malformed expression has no preview. */
-export function resultText({ input }: Line): string {
+export const resultText = memoizeLast(({ input }: Line): string => {
   const outcome = outcomeOf(input);
   return outcome.fault === 'malformed' ? '' : outcomeText(outcome, valueText);
-}
-
-const calculationPhrasing =
-  (input: string, outcome: Outcome<Amount>): Phrasing =>
-  (style) =>
-    calculationWords(style, expressionWords(style, tokenize(input), DECIMAL), outcome);
+});
 
 export const calculatorEditor = createLineEditor({
   record: calculator,
-  result:
-    ({ input }) =>
-    (style) =>
-      calculationWords(style, '', outcomeOf(input)),
-  reading: ({ input }) => calculationPhrasing(input, outcomeOf(input)),
+  result: ({ input }) => totalPassage(input).words,
+  passages: ({ input }) => readBack(input),
   plain({ input }) {
     const { value } = outcomeOf(input);
     return value && valuePlain(value);
@@ -74,5 +63,10 @@ export function reuseExpression({ expression }: HistoryEntry): void {
 }
 
 export function readAloud(entry: HistoryEntry): void {
-  say(calculationPhrasing(entry.expression, { value: resultOf(entry) }));
+  // The entry is not on the display, so there is nothing to highlight.
+  const passages = readBack(entry.expression, { value: resultOf(entry) }).map(({ words }) => ({ words }));
+  say(passages, { owner: calculatorEditor, asked: true });
 }
+
+export const readResult = (inOtherMode: boolean): void =>
+  readTotal(totalPassage(calculator.getState().input), inOtherMode);

@@ -65,7 +65,9 @@ export const currencyEditor = createLineEditor({
   result: (state) => (style) =>
     withPauses(
       style,
-      ...new Set(state.secondaries.map((code) => moneyWords(style, code, moneyIn(code, state)))),
+      ...new Set(
+        [state.primary, ...state.secondaries].map((code) => moneyWords(style, code, moneyIn(code, state))),
+      ),
     ),
   plain: (state) => plainIn(state.secondaries[0], state),
 });

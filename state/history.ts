@@ -4,6 +4,7 @@ import type { Amount } from '@/lib/expression/amount';
 import { decimalSchema, expressionSchema } from '@/lib/expression/schema';
 import { mergeHistory, withCalculation, withRestored, type History, type HistoryEntry } from '@/lib/history';
 import { addHistoryDrifts } from '@/lib/migrations';
+import { tell } from './readout';
 import { createRecord } from './record';
 
 const entrySchema = v.object({
@@ -40,5 +41,17 @@ export function deleteCalculation(entry: HistoryEntry): void {
   const before = history.getState();
   const older = before.slice(before.findIndex(({ id }) => id === entry.id));
   history.set(before.filter(({ id }) => id !== entry.id));
-  showToast('Entry deleted', () => history.set(withRestored(history.getState(), entry, older)));
+  tell(({ language }) => language.words.entryDeleted);
+  showToast('Entry deleted', {
+    isRead: true,
+    onUndo() {
+      history.set(withRestored(history.getState(), entry, older));
+      tell(({ language }) => language.words.entryRestored);
+    },
+  });
+}
+
+export function clearHistory(): void {
+  history.set([]);
+  tell(({ language }) => language.words.historyCleared);
 }

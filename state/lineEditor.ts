@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { readClipboard } from '@/device/clipboard';
 import { showToast } from '@/device/toast';
 import type { Amount } from '@/lib/expression/amount';
-import { moveTo } from '@/lib/expression/cursor';
+import { isArrow, moveTo } from '@/lib/expression/cursor';
 import { press, refuse } from '@/lib/expression/editor';
 import { FAULT_TEXT } from '@/lib/expression/faults';
 import type { Edit, EditEvent, Key, Line } from '@/lib/expression/line';
@@ -10,14 +10,19 @@ import { DECIMAL, type Notation } from '@/lib/expression/notation';
 import { refusal, refusalText, type Refusal } from '@/lib/expression/refusals';
 import { isNumberPart } from '@/lib/expression/tokens';
 import { paste } from '@/lib/paste/paste';
+import type { Passage } from '@/lib/readout/readBack';
 import type { Phrasing } from '@/lib/readout/style';
 import { createTrail } from '@/lib/undo';
 import { copy } from './clipboard';
 import { derive } from './derive';
-import { readEdit, say } from './readout';
+import { readEdit } from './readout';
 import type { Readable, StoredRecord } from './record';
 import { giveHaptic } from './settings';
+import { reading, say, type Reading } from './speech';
 import { voice } from './voice';
+
+/** Time to say a number, before a held arrow steps to the next. */
+const SPOKEN_STEP_MS = 1000;
 
 /** What differs between the tabs that have a keypad. */
 interface Tab<T extends Line> {
@@ -25,8 +30,8 @@ interface Tab<T extends Line> {
   notation?(state: T): Notation;
   /** The words for the tab's result. */
   result(state: T): Phrasing;
-  /** The words for the speaker button, if they are more than the result. */
-  reading?(state: T): Phrasing;
+  /** What the speaker button reads, if that is more than the result. */
+  passages?(state: T): Passage[];
   /** The result as it is copied. */
   plain(state: T): string | undefined;
   onResult?(state: T, value: Amount): void;
@@ -36,6 +41,8 @@ interface Tab<T extends Line> {
 export interface LineEditor {
   record: Readable<Line>;
   notation: Readable<Notation>;
+  /** How far its speaker button's reading has come, while that goes on. */
+  reading: Readable<Reading | undefined>;
   /** Counts the failed `=` presses. */
   failures: StoreApi<number>;
   edit(change: (line: Line, notation: Notation) => Edit): void;
@@ -63,7 +70,7 @@ function signal(event: EditEvent): void {
   giveHaptic(event.type === 'error' ? 'failure' : isRefused ? 'refusal' : 'touch');
   const reason =
     event.type === 'refused' ? refusalText(event) : event.type === 'error' && FAULT_TEXT[event.fault];
-  if (reason) showToast(reason);
+  if (reason) showToast(reason, { isRead: true });
 }
 
 /** Whether more than the cursor differs, so that there is something to undo. */
@@ -77,6 +84,7 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
   const { record } = tab;
   const notation = derive(record, (state) => tab.notation?.(state) ?? DECIMAL);
   const trail = createTrail<T>();
+  let lastStep = 0;
   let committed = record.getState();
 
   function remember(before: T, next: T, event: EditEvent, isHeld: boolean): void {
@@ -105,18 +113,28 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
     commit(line === before ? before : { ...before, ...line }, event, isHeld);
   }
 
+  function pressKey(key: Key, isHeld: boolean): void {
+    const line = record.getState();
+    if (isArrow(key)) {
+      if (isHeld && voice.getState().onKeys && Date.now() - lastStep < SPOKEN_STEP_MS) return;
+      lastStep = Date.now();
+      const heardTo = editor.reading.getState()?.heardTo;
+      if (heardTo !== undefined) return commitEdit(moveTo(line, heardTo));
+    }
+    const edit = press(line, key, notation.getState());
+    // A hold that has reached the line's end stays quiet.
+    if (!isHeld || edit.line !== line) commitEdit(edit, isHeld);
+  }
+
   const editor: TabEditor<T> = {
     record,
     notation,
+    reading: derive(reading, (current) => (current.owner === editor ? current : undefined)),
     failures: createStore(() => 0),
     edit: (change) => commitEdit(change(record.getState(), notation.getState())),
     convert: (fields) => commit({ ...record.getState(), ...fields }, { type: 'converted' }),
-    press: (key) => editor.edit((line, rules) => press(line, key, rules)),
-    repeat(key) {
-      const edit = press(record.getState(), key, notation.getState());
-      // A hold that has reached the line's end stays quiet.
-      if (edit.line !== record.getState()) commitEdit(edit, true);
-    },
+    press: (key) => pressKey(key, false),
+    repeat: (key) => pressKey(key, true),
     moveTo: (position) => editor.edit((line) => moveTo(line, position)),
     refuse: (event) => editor.edit((line) => refuse(line, event)),
     undo() {
@@ -132,9 +150,12 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
     },
     copy: () => void copy(tab.plain(record.getState())),
     speak(inOtherMode) {
-      const isFluent = voice.getState().mode === 'fluent';
-      const phrasing = (tab.reading ?? tab.result)(record.getState());
-      say(phrasing, { mode: isFluent === inOtherMode ? 'char' : 'fluent', highlights: true });
+      const state = record.getState();
+      say(tab.passages?.(state) ?? [{ words: tab.result(state) }], {
+        owner: editor,
+        asked: true,
+        inOtherMode,
+      });
     },
   };
   return editor;

@@ -10,11 +10,13 @@ import { calculator } from './calculator';
 import { currency } from './currency';
 import { history } from './history';
 import { rates, refreshStaleRates, reportConnection } from './rates';
-import { hush, warmUp } from './readout';
+import { warmUp } from './readout';
 import { settings } from './settings';
+import { hush } from './speech';
 import { theme } from './theme';
 import { units } from './units';
-import { voice, voiceNotice, voiceToggle } from './voice';
+import { voice, voiceToggle } from './voice';
+import { checkVoice, voiceNotice, voiceStatus } from './voiceCheck';
 
 export const RECORDS = {
   calculator,
@@ -61,7 +63,7 @@ function followRecord(key: string | null): void {
 
 function onReturn(): void {
   refreshStaleRates();
-  void speaker.refreshVoices();
+  void speaker.refreshVoices().then(() => voiceStatus.getState().missing && checkVoice());
 }
 
 /** The app may not run again, so nothing is left for later. */

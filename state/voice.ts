@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { deviceLanguage } from '@/device/locale';
-import { LANGUAGE_CODES } from '@/lib/readout/languages';
-import { MODES } from '@/lib/readout/style';
+import { LANGUAGE_CODES, LANGUAGES } from '@/lib/readout/languages';
+import { MODES, type SpeechStyle } from '@/lib/readout/style';
 import { createRecord } from './record';
 
 export const RATE = { least: 0.5, most: 2, step: 0.1 } as const;
@@ -19,6 +19,11 @@ export type VoiceSetting = v.InferOutput<typeof voiceSchema>;
 
 export const isReadoutOn = ({ onKeys, onResults }: Pick<VoiceSetting, 'onKeys' | 'onResults'>): boolean =>
   onKeys || onResults;
+
+export const styleOf = ({ language, mode }: VoiceSetting): SpeechStyle => ({
+  language: LANGUAGES[language],
+  mode,
+});
 
 export const voice = createRecord<VoiceSetting>('voice', {
   schema: voiceSchema,
@@ -38,9 +43,4 @@ export const voiceToggle = createRecord('voiceToggle', {
     v.check((remembered) => isReadoutOn(remembered)),
   ),
   defaults: { onKeys: true, onResults: true },
-});
-
-export const voiceNotice = createRecord('voiceNotice', {
-  schema: v.object({ shown: v.boolean() }),
-  defaults: { shown: false },
 });

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tap } from '@/components/ui/Tap';
 import { Body, Label } from '@/components/ui/text';
 import { TOUCH } from '@/constants/tokens';
-import { history } from '@/state/history';
+import { clearHistory } from '@/state/history';
 
 const Target = styled(Tap)`
   height: ${TOUCH}px;
@@ -15,7 +15,7 @@ const Target = styled(Tap)`
 `;
 
 /** The button that clears history, and the question that it asks first. */
-export function ClearHistory(): ReactNode {
+export function ClearHistory({ onCleared }: { onCleared(): void }): ReactNode {
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
   return (
@@ -32,7 +32,10 @@ export function ClearHistory(): ReactNode {
             testID="history-clear-confirm"
             look="danger"
             label="Clear history"
-            onPress={() => history.set([])}
+            onPress={() => {
+              clearHistory();
+              onCleared();
+            }}
           />
           <Button label="Cancel" onPress={close} />
         </Sheet>

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { divided, Row } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
+import { useFocusWhen } from '@/components/ui/useFocusWhen';
 import { TOUCH } from '@/constants/tokens';
 import { valueText } from '@/lib/expression/figure';
 import { expressionText, resultOf, type HistoryEntry } from '@/lib/history';
@@ -33,17 +34,26 @@ const Expression = styled(Label)`
 interface Props {
   entry: HistoryEntry;
   width: number;
+  takesFocus: boolean;
   onUse?(): void;
   onMenu(entry: HistoryEntry): void;
 }
 
-export const HistoryRow = memo(function HistoryRow({ entry, width, onUse, onMenu }: Props): ReactNode {
+export const HistoryRow = memo(function HistoryRow({
+  entry,
+  width,
+  takesFocus,
+  onUse,
+  onMenu,
+}: Props): ReactNode {
   const { colours, sizes } = useTheme();
+  const target = useFocusWhen(takesFocus);
   const result = valueText(resultOf(entry));
   const ending = ` = ${result}`;
   return (
     <Line>
       <Target
+        ref={target}
         edits
         testID="history-entry"
         accessibilityHint="Inserts this result"

@@ -1,23 +1,26 @@
 import type { ComponentProps, ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
+import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { LineEditor } from '@/state/lineEditor';
+import { hush } from '@/state/speech';
 
 export function DisplayButton(props: ComponentProps<typeof IconButton>): ReactNode {
   return <IconButton colour={useTheme().colours.display.control} {...props} />;
 }
 
 export function SpeakButton({ tab, editor }: { tab: string; editor: LineEditor }): ReactNode {
+  const isReading = useStore(editor.reading, Boolean);
   return (
     <DisplayButton
       testID={`${tab}-speak`}
-      icon="volume-high-outline"
-      label="Read aloud"
-      onPress={() => editor.speak(false)}
+      icon={isReading ? 'stop-circle' : 'volume-high-outline'}
+      label={isReading ? 'Stop reading' : 'Read aloud'}
+      onPress={() => (isReading ? hush() : editor.speak(false))}
       longPress={{ label: 'Read in the other mode', run: () => editor.speak(true) }}
     />
   );

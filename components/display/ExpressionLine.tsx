@@ -7,7 +7,7 @@ import { FadingScroll, type Scroller } from '@/components/ui/FadingScroll';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { useExtent } from '@/components/ui/useExtent';
 import { SPACE } from '@/constants/tokens';
-import { positionAt, progressAt, type LineLayout } from '@/lib/expression/layout';
+import { positionAt, progressAt } from '@/lib/expression/layout';
 import type { LineEditor } from '@/state/lineEditor';
 import { EditMenu } from './EditMenu';
 import { LineText } from './LineText';
@@ -65,11 +65,17 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
   // The cursor stays clear of the fades, and rows stay whole.
   const margin = wraps ? rowHeight * (rows > 2 ? 1.5 : 0.5) : SIDE_FADE + SPACE.sm;
   useEffect(() => {
-    const follow = (current: LineLayout): void =>
-      scroller.current?.reveal(progressAt(current, current.cursor), margin);
-    follow(layout.getState());
-    return layout.subscribe(follow);
-  }, [layout, margin]);
+    const reveal = (position?: number): void =>
+      scroller.current?.reveal(progressAt(layout.getState(), position), margin);
+    reveal(layout.getState().cursor);
+    const stops = [
+      layout.subscribe(({ cursor }) => reveal(cursor)),
+      editor.reading.subscribe((current) =>
+        reveal(current?.number?.[1] ?? current?.heardTo ?? layout.getState().cursor),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [editor, layout, margin]);
 
   function moveCursor({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const box = text.current?.getBoundingClientRect();
@@ -106,7 +112,13 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
           onAccessibilityTap={() => editor.moveTo(Infinity)}
           longPress={{ label: 'Paste, copy or undo', run: () => setHasMenu(true) }}
         >
-          <LineText ref={text} layout={layout} rowHeight={rowHeight} colour={colours.display.text} />
+          <LineText
+            ref={text}
+            layout={layout}
+            reading={editor.reading}
+            rowHeight={rowHeight}
+            colour={colours.display.text}
+          />
         </Target>
       </FadingScroll>
       {hasMenu && <EditMenu editor={editor} onClose={() => setHasMenu(false)} />}

@@ -1,10 +1,11 @@
 import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { cursorIn, type LineLayout } from '@/lib/expression/layout';
+import { charactersOf, cursorIn, type LineLayout } from '@/lib/expression/layout';
+import type { LineEditor } from '@/state/lineEditor';
 import type { Readable } from '@/state/record';
 import { Figures } from './Figures';
-import { LiveText } from './LiveText';
+import { Marked } from './Marked';
 
 const styles = StyleSheet.create({
   rows: { alignItems: 'flex-end' },
@@ -15,6 +16,7 @@ const styles = StyleSheet.create({
 
 interface Props {
   layout: Readable<LineLayout>;
+  reading: LineEditor['reading'];
   rowHeight: number;
   colour: string;
 }
@@ -36,12 +38,21 @@ function Cursor({ layout, index, size, colour }: RunProps): ReactNode {
   );
 }
 
+/** A bare string, so that a key redraws no view; or, while a number of it is read, that number marked. */
+function Characters({ layout, reading, index, colour }: RunProps): ReactNode {
+  const text = useStore(layout, ({ runs }) => runs[index]?.text ?? '');
+  const number = useStore(reading, (current) => current?.number);
+  const run = layout.getState().runs[index];
+  const span = number && run && charactersOf(layout.getState(), run, number);
+  return span ? <Marked testID="spoken-number" text={text} span={span} ink={colour} /> : text;
+}
+
 const TextRun = memo(function TextRun(props: RunProps): ReactNode {
-  const { layout, index, size, rowHeight, colour } = props;
+  const { size, rowHeight, colour } = props;
   return (
     <View style={[styles.run, { minHeight: rowHeight }]}>
       <Figures size={size} colour={colour}>
-        <LiveText store={layout} select={({ runs }) => runs[index]?.text ?? ''} />
+        <Characters {...props} />
       </Figures>
       <Cursor {...props} />
     </View>

@@ -1,16 +1,15 @@
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useExtent } from '@/components/ui/useExtent';
 import { memoizeLast } from '@/lib/memoize';
 import { digitPosition } from '@/lib/readout/highlight';
-import { inkOn } from '@/lib/theme/shades';
 import { emWidth, fitSize } from '@/lib/theme/textWidth';
-import { highlight } from '@/state/readout';
 import type { Readable } from '@/state/record';
 import { Figures } from './Figures';
 import { LiveText } from './LiveText';
+import { Marked } from './Marked';
 
 const styles = StyleSheet.create({ box: { flex: 1, justifyContent: 'center' } });
 
@@ -24,41 +23,28 @@ interface ValueProps<State> {
   colour?: string;
   bold?: boolean;
   testID?: string;
-  /** Whether this is the result that the readout speaks, and so highlights digit by digit. */
-  spoken?: boolean;
-}
-
-function Highlighted({ text, digit, ink }: { text: string; digit: number; ink: string }): ReactNode {
-  const position = digitPosition(text, digit);
-  if (position < 0) return text;
-  return (
-    <>
-      {text.slice(0, position)}
-      <Text testID="spoken-digit" style={{ backgroundColor: ink, color: inkOn(ink) }}>
-        {text[position]}
-      </Text>
-      {text.slice(position + 1)}
-    </>
-  );
+  /** The digit to highlight, counted from the last. */
+  spokenDigit?: number;
 }
 
 /** A live number that fills the rest of a row and shrinks to fit. */
 export function Value<State>(props: ValueProps<State>): ReactNode {
-  const { store, select, size, leastSize = 9, colour, bold = true, testID, spoken } = props;
+  const { store, select, size, leastSize = 9, colour, bold = true, testID, spokenDigit } = props;
   const { colours } = useTheme();
   const [width, onLayout] = useExtent('width');
   const textOf = useMemo(() => memoizeLast(select), [select]);
   const fitted = useStore(store, (state) => fitSize(emWidth(textOf(state)), width, leastSize, size));
-  const digit = useStore(highlight, (current) => (spoken ? current : null));
+  const text = textOf(store.getState());
+  const marked = spokenDigit === undefined ? -1 : digitPosition(text, spokenDigit);
   const ink = colour ?? colours.text;
 
   return (
     <View style={styles.box} onLayout={onLayout}>
       <Figures bold={bold} testID={testID} size={fitted} colour={ink}>
-        {digit === null ? (
+        {marked < 0 ? (
           <LiveText store={store} select={textOf} />
         ) : (
-          <Highlighted text={textOf(store.getState())} digit={digit} ink={ink} />
+          <Marked testID="spoken-digit" text={text} span={[marked, marked + 1]} ink={ink} />
         )}
       </Figures>
     </View>

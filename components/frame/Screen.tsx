@@ -6,7 +6,7 @@ import styled from 'styled-components/native';
 import { Themed } from '@/components/theme/Themed';
 import type { TabName } from '@/constants/tabs';
 import { RADIUS } from '@/constants/tokens';
-import { hush } from '@/state/readout';
+import { hush } from '@/state/speech';
 import { Header } from './Header';
 
 const Page = styled.View<{ $shown: boolean }>`

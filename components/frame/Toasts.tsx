@@ -8,6 +8,7 @@ import { useShieldOnClose } from '@/components/ui/TapShield';
 import { Label } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { MAX_WIDTH, RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import type { ToastOptions } from '@/device/toast';
 
 const Bubble = styled(Row)<{ $takesTaps: boolean }>`
   max-width: ${MAX_WIDTH}px;
@@ -44,10 +45,14 @@ function UndoButton({ onUndo }: { onUndo(): void }): ReactNode {
   );
 }
 
-function Message({ text, onUndo }: { text: string; onUndo?(): void }): ReactNode {
-  useAnnouncement(text);
+function Message({ text, onUndo, isRead }: ToastOptions & { text: string }): ReactNode {
+  useAnnouncement(isRead ? '' : text);
   return (
-    <Bubble testID="toast" role="alert" $takesTaps={onUndo !== undefined}>
+    <Bubble
+      testID="toast"
+      {...(isRead ? { role: 'region', 'aria-label': 'Message' } : { role: 'alert' })}
+      $takesTaps={onUndo !== undefined}
+    >
       <Words>{text}</Words>
       {onUndo && <UndoButton onUndo={onUndo} />}
     </Bubble>
@@ -55,8 +60,7 @@ function Message({ text, onUndo }: { text: string; onUndo?(): void }): ReactNode
 }
 
 const CONFIG: ToastConfig = {
-  info: ({ text1, isVisible, props }) =>
-    isVisible && text1 ? <Message text={text1} onUndo={props.onUndo} /> : null,
+  info: ({ text1, isVisible, props }) => (isVisible && text1 ? <Message text={text1} {...props} /> : null),
 };
 
 /** Toasts stay clear of the expression, the result and the keys: over the header or, with none, the tab bar. */

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
+import type { PadKey } from '@/lib/expression/line';
 import type { LineEditor } from '@/state/lineEditor';
+import { styleOf, voice } from '@/state/voice';
 import { faceOf } from './faces';
 import { isDisabled } from './fingers';
 import type { KeypadInput } from './input';
@@ -32,12 +34,14 @@ interface Props {
 
 export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
   const notation = useStore(editor.notation);
+  const { tag, symbols, keyNames } = useStore(voice, (setting) => styleOf(setting).language);
+  const names: Partial<Record<PadKey, string>> = { ...symbols, ...keyNames };
   return (
-    <Pad testID={`${tab}-keypad`} {...input.pad}>
+    <Pad {...{ lang: tag }} testID={`${tab}-keypad`} {...input.pad}>
       {layout.map((row) => (
         <KeyRow key={row[0]} $tall={layout.length <= 4}>
           {[...new Set(row)].map((key) => {
-            const { id, name } = faceOf(key);
+            const { id } = faceOf(key);
             const disabled = isDisabled(key, notation);
             return (
               <Cell key={key} $share={row.filter((cell) => cell === key).length / row.length}>
@@ -46,7 +50,8 @@ export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
                   testID={`${tab}-key-${id}`}
                   accessible
                   role="button"
-                  aria-label={name}
+                  aria-label={names[key] ?? key}
+                  accessibilityLanguage={tag}
                   aria-disabled={disabled}
                   disabled={disabled}
                   tabIndex={disabled ? -1 : 0}

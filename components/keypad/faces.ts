@@ -4,28 +4,25 @@ import type { KeyKind } from '@/lib/theme/colours';
 export interface Face {
   /** Its name in test IDs. */
   id: string;
-  /** What a screen reader calls it. */
-  name: string;
   kind: KeyKind;
   icon?: 'backspace-outline' | 'caret-back' | 'caret-forward';
 }
 
 const FACES: Partial<Record<PadKey, Face>> = {
-  '.': { id: 'point', name: 'Point', kind: 'number' },
-  '(': { id: 'open', name: 'Open parenthesis', kind: 'number' },
-  ')': { id: 'close', name: 'Close parenthesis', kind: 'number' },
-  '%': { id: 'percent', name: 'Percent', kind: 'number' },
-  '±': { id: 'sign', name: 'Change sign', kind: 'number' },
-  backspace: { id: 'backspace', name: 'Backspace', kind: 'number', icon: 'backspace-outline' },
-  left: { id: 'left', name: 'Cursor left', kind: 'number', icon: 'caret-back' },
-  right: { id: 'right', name: 'Cursor right', kind: 'number', icon: 'caret-forward' },
-  '+': { id: 'plus', name: 'Plus', kind: 'operator' },
-  '−': { id: 'minus', name: 'Minus', kind: 'operator' },
-  '×': { id: 'times', name: 'Times', kind: 'operator' },
-  '÷': { id: 'divide', name: 'Divide', kind: 'operator' },
-  clear: { id: 'clear', name: 'AC, all clear', kind: 'clear' },
-  '=': { id: 'equals', name: 'Equals', kind: 'equals' },
+  '.': { id: 'point', kind: 'number' },
+  '(': { id: 'open', kind: 'number' },
+  ')': { id: 'close', kind: 'number' },
+  '%': { id: 'percent', kind: 'number' },
+  '±': { id: 'sign', kind: 'number' },
+  backspace: { id: 'backspace', kind: 'number', icon: 'backspace-outline' },
+  left: { id: 'left', kind: 'number', icon: 'caret-back' },
+  right: { id: 'right', kind: 'number', icon: 'caret-forward' },
+  '+': { id: 'plus', kind: 'operator' },
+  '−': { id: 'minus', kind: 'operator' },
+  '×': { id: 'times', kind: 'operator' },
+  '÷': { id: 'divide', kind: 'operator' },
+  clear: { id: 'clear', kind: 'clear' },
+  '=': { id: 'equals', kind: 'equals' },
 };
 
-export const faceOf = (key: PadKey): Face =>
-  FACES[key] ?? { id: key.toLowerCase(), name: key, kind: 'number' };
+export const faceOf = (key: PadKey): Face => FACES[key] ?? { id: key.toLowerCase(), kind: 'number' };

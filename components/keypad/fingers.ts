@@ -88,8 +88,8 @@ export function createFingers(
     const repeated = HOLDS[finger.key];
     if (!repeated) return;
     finger.repeat = setTimeout(() => {
+      editor[finger.waiting ? 'press' : 'repeat'](repeated.key);
       finger.waiting = false;
-      editor.repeat(repeated.key);
       hold(finger, repeated.every);
     }, delay);
   }

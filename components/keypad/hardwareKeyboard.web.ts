@@ -26,10 +26,10 @@ function keyOf(event: KeyboardEvent, isInteger: boolean): Key | undefined {
   return key && (isInteger ? key === '=' : /^[A-F]$/.test(key)) ? undefined : key;
 }
 
+const isSheetOpen = (): boolean => document.querySelector('[aria-modal="true"]') !== null;
+
 const isOthersBusiness = ({ target }: Event): boolean =>
-  target instanceof HTMLInputElement ||
-  target instanceof HTMLTextAreaElement ||
-  document.querySelector('[aria-modal="true"]') !== null;
+  target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement || isSheetOpen();
 
 /** Types into an editor from a browser's keyboard. Returns how to stop. */
 export function listenToKeyboard(editor: LineEditor): () => void {
@@ -37,12 +37,21 @@ export function listenToKeyboard(editor: LineEditor): () => void {
   // clicked since the last Tab. On them, Enter still means `=`.
   let clicked = new WeakSet<Element>([document.activeElement ?? document.body]);
 
+  // A sheet that is closed by a click hands the focus on, which the user did not choose either.
+  let clickedSheet = false;
+
+  function onFocus({ target }: FocusEvent): void {
+    if (clickedSheet && target instanceof Element) clicked.add(target);
+  }
+
   function onPointerDown({ target }: PointerEvent): void {
     const control = target instanceof Element && target.closest('button, [tabindex]');
     if (control) clicked.add(control);
+    clickedSheet = isSheetOpen();
   }
 
   function onKeyDown(event: KeyboardEvent): void {
+    clickedSheet = false;
     if (event.key === 'Tab') clicked = new WeakSet();
     if (event.isComposing || isOthersBusiness(event)) return;
 
@@ -82,6 +91,7 @@ export function listenToKeyboard(editor: LineEditor): () => void {
   const listening = new AbortController();
   const options = { capture: true, signal: listening.signal };
   window.addEventListener('pointerdown', onPointerDown, options);
+  window.addEventListener('focusin', onFocus, options);
   window.addEventListener('keydown', onKeyDown, options);
   window.addEventListener('paste', onPaste, options);
   return () => listening.abort();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Choices } from '@/components/ui/Choices';
@@ -7,9 +7,10 @@ import { clamp } from '@/lib/clamp';
 import { valueText } from '@/lib/expression/figure';
 import { LANGUAGE_CODES, LANGUAGES } from '@/lib/readout/languages';
 import { MODES } from '@/lib/readout/style';
-import { changeVoice, SAMPLE, samplePhrasing, say, styleOf } from '@/state/readout';
+import { changeVoice, SAMPLE, sampleWords, saySample } from '@/state/readout';
 import { giveHaptic } from '@/state/settings';
-import { RATE, voice } from '@/state/voice';
+import { RATE, styleOf, voice } from '@/state/voice';
+import { checkVoice, missingVoiceText, voiceStatus } from '@/state/voiceCheck';
 import { RateSlider } from './RateSlider';
 import { ActionRow, Block, Section, SettingRow, SwitchRow } from './rows';
 
@@ -25,6 +26,8 @@ function changeRate(position: number): void {
 
 export function ReadoutSection(): ReactNode {
   const setting = useStore(voice);
+  const lacksVoice = useStore(voiceStatus, ({ missing }) => missing === setting.language);
+  useEffect(() => void checkVoice(), [setting.language]);
   return (
     <Section title="Voice readout">
       <SwitchRow
@@ -70,6 +73,11 @@ export function ReadoutSection(): ReactNode {
           nameOf={(code) => LANGUAGES[code].label}
           onChoose={(language) => changeVoice({ language })}
         />
+        {lacksVoice && (
+          <Body testID="setting-voice-missing" $size={13} $tone="warning">
+            {missingVoiceText(setting.language)}
+          </Body>
+        )}
       </SettingRow>
       <SettingRow icon="speedometer-outline" title={`Speed ${setting.rate.toFixed(1)}×`}>
         <RateSlider rate={setting.rate} onChange={changeRate} />
@@ -78,8 +86,8 @@ export function ReadoutSection(): ReactNode {
         testID="setting-voice-sample"
         icon="play"
         title={`Hear ${valueText(SAMPLE)}`}
-        detail={samplePhrasing(styleOf(setting))}
-        onPress={() => say(samplePhrasing)}
+        detail={sampleWords(styleOf(setting))}
+        onPress={saySample}
       />
     </Section>
   );

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { PRESSED_OPACITY } from '@/constants/tokens';
@@ -17,6 +18,7 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress'
   longPress?: LongPressAction;
   /** For a control that edits the expression, as the edit gives its own haptic. */
   edits?: boolean;
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 

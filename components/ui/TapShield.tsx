@@ -8,8 +8,9 @@ const REACH = 32;
 
 let lastTap: { left: number; top: number; time: number } | undefined;
 
-/** A press by the keyboard or a screen reader has no place. */
-export function noteTap({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+/** A press by the keyboard or a screen reader has no place, and on the web may have no `nativeEvent`. */
+export function noteTap({ nativeEvent }: Partial<GestureResponderEvent>): void {
+  const { pageX = 0, pageY = 0 } = nativeEvent ?? {};
   lastTap = pageX ? { left: pageX - REACH, top: pageY - REACH, time: Date.now() } : undefined;
 }
 

@@ -3,6 +3,7 @@ import { emWidth, emsThatFit, fitSize } from '@/lib/theme/textWidth';
 import { tokenLabels } from './labels';
 import type { Line } from './line';
 import type { Notation } from './notation';
+import type { Span } from './operands';
 import { endsOperand, isNumberPart, isOperator, tokenize, touches, type Tokens } from './tokens';
 
 /** Labels in a run of an unwrapped line. An edit redraws only the runs that it changes, and no view grows too wide to draw. */
@@ -110,4 +111,13 @@ export function positionAt(layout: LineLayout, x: number, y: number): number {
   let position = start && start + 1;
   while (position < end && distance(position + 1) <= distance(position)) position++;
   return position;
+}
+
+/** The characters of a run that show a number's tokens, if it holds any of them. */
+export function charactersOf({ labels }: LineLayout, run: Run, [start, end]: Span): Span | undefined {
+  if (end <= run.start || start >= run.end) return undefined;
+  const lengthTo = (position: number): number =>
+    labels.slice(run.start, Math.min(position, run.end)).join('').length;
+  const first = lengthTo(start);
+  return [run.text[first] === '×' ? first + 1 : first, lengthTo(end)];
 }

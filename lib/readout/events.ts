@@ -99,5 +99,9 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
   }
 }
 
-export const equalsWords = (style: SpeechStyle, result: string): string =>
-  join(style, style.language.symbols['='], result);
+/** Whether an edit has nothing to say but its key's name, which a screen reader has said already. */
+export function isBareName(style: SpeechStyle, edit: Edit, notation: Notation): boolean {
+  const { event } = edit;
+  if (event.type === 'entered') return eventWords(style, edit, notation) === tokenWords(style, event.token);
+  return event.type === 'cleared' || event.type === 'nothingToEvaluate';
+}

@@ -1,5 +1,4 @@
 import type { Amount } from '@/lib/expression/amount';
-import type { Outcome } from '@/lib/expression/evaluate';
 import { groupDigits, toFigure } from '@/lib/expression/figure';
 import type { Notation } from '@/lib/expression/notation';
 import { pieceFigure } from '@/lib/expression/pieces';
@@ -60,15 +59,4 @@ export function expressionWords(
     previous = token;
   }
   return withPauses(style, ...clauses.map((clause) => join(style, ...clause)));
-}
-
-/** A whole line: the expression, then its result or the error that it ends in. */
-export function calculationWords(
-  style: SpeechStyle,
-  expression: string,
-  { value, fault }: Outcome<Amount>,
-): string {
-  const { symbols, reasons } = style.language;
-  if (fault) return withPauses(style, expression, fault !== 'malformed' && reasons[fault]);
-  return join(style, expression, expression && symbols['='], valueWords(style, value));
 }

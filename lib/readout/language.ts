@@ -1,5 +1,6 @@
 import type { CurrencyCode } from '@/constants/currencies';
 import type { UnitId } from '@/constants/units';
+import type { PadKey } from '@/lib/expression/line';
 import type { Radix } from '@/lib/expression/notation';
 import type { Reason } from '@/lib/expression/refusals';
 import type { Operator } from '@/lib/expression/tokens';
@@ -19,6 +20,11 @@ type Word =
   | 'fromStart'
   | 'undo'
   | 'empty'
+  | 'soFar'
+  | 'voiceOn'
+  | 'entryDeleted'
+  | 'entryRestored'
+  | 'historyCleared'
   | 'refused'
   | 'integerDivision';
 
@@ -40,6 +46,8 @@ export interface Language {
   digits: readonly string[];
   symbols: Record<Operator | '.' | '(' | ')' | '%' | '=', string>;
   words: Record<Word, string>;
+  /** What a screen reader calls the keys that `symbols` lacks. A digit left out goes by its face. */
+  keyNames: Partial<Record<PadKey, string>> & Record<'±' | 'clear' | 'backspace' | 'left' | 'right', string>;
   /** Why an edit was refused, or a sum has no result. */
   reasons: Record<Reason, string>;
   /** How many brackets are open, after going in and after coming out. */

@@ -1,15 +1,13 @@
 import { CURRENCY_CODES } from '@/constants/currencies';
 import { UNIT_IDS } from '@/constants/units';
 import { readAmount } from '@/lib/expression/amount';
-import { calculate } from '@/lib/expression/decimal';
 import { toFigure } from '@/lib/expression/figure';
 import { DECIMAL } from '@/lib/expression/notation';
-import { tokenize } from '@/lib/expression/tokens';
 import { toMoney } from '@/lib/money';
 import { typed } from '@/test/support/editing';
 import { integerWords, measureWords, moneyWords } from './conversions';
 import { eventWords } from './events';
-import { calculationWords, expressionWords } from './expressions';
+import { readBack } from './readBack';
 import { digitPosition, spokenDigit } from './highlight';
 import { LANGUAGES } from './languages';
 import { splitAtPauses } from './split';
@@ -43,7 +41,9 @@ test.each([
 });
 
 const line = (input) => (style) =>
-  calculationWords(style, expressionWords(style, tokenize(input), DECIMAL), calculate(tokenize(input)));
+  readBack(input)
+    .map(({ words }) => words(style))
+    .join('');
 
 test.each([
   ['', 'zero', '零'],
@@ -59,12 +59,12 @@ test.each([
     '左括號五右括號百分比等於零點零五',
   ],
   ['1÷0', 'one divided by zero, cannot divide by zero', '一除以零，不能除以零'],
-  ['12+', 'twelve, plus', '十二，加'],
-  ['1.23.4', 'one point two three point four', '一 點 二 三 點 四'],
+  ['12+', 'twelve, plus, so far twelve', '十二，加，目前十二'],
+  ['1.23.4', 'one point two three point four, incomplete expression', '一 點 二 三 點 四，算式不完整'],
   [
     '10000000000000000×',
-    'one zero, zero zero zero, zero zero zero, zero zero zero, zero zero zero, zero zero zero times',
-    '一 零，零 零 零，零 零 零，零 零 零，零 零 零，零 零 零乘以',
+    'one zero, zero zero zero, zero zero zero, zero zero zero, zero zero zero, zero zero zero times, so far one times ten to the power of sixteen',
+    '一 零，零 零 零，零 零 零，零 零 零，零 零 零，零 零 零乘以，目前一乘以十的十六次方',
   ],
 ])('the line %j', (input, ...expected) => {
   expect(both(line(input))).toEqual(expected);
@@ -139,8 +139,8 @@ test.each([
   ['en', 'equals one, two three four point five', ['equals', 'one', 'two', 'point', 'five']],
   ['zh', '等於 一，二 三 四 點 五', ['等於', '一', '二', '點', '五']],
 ])('a word boundary in %s finds its digit on the display', (code, text, spoken) => {
-  const found = spoken.map((word) => spokenDigit(text, text.indexOf(word), LANGUAGES[code]));
-  expect(found.map((digit) => (digit === null ? null : digitPosition('1,234.5', digit)))).toEqual([
+  const found = spoken.map((word) => spokenDigit(text.slice(text.indexOf(word)), LANGUAGES[code]));
+  expect(found.map((digit) => (digit === undefined ? null : digitPosition('1,234.5', digit)))).toEqual([
     null,
     0,
     2,

@@ -14,9 +14,11 @@ export type Phrasing = (style: SpeechStyle) => string;
 
 type Part = string | false | undefined;
 
-/** Joins words. By character they always stand apart, or an engine reads digits as one number. */
-export const join = ({ language, mode }: SpeechStyle, ...parts: Part[]): string =>
-  parts.filter(Boolean).join(mode === 'char' ? ' ' : language.space);
+/** By character, words always stand apart, or an engine reads digits as one number. */
+export const spaceOf = ({ language, mode }: SpeechStyle): string => (mode === 'char' ? ' ' : language.space);
+
+export const join = (style: SpeechStyle, ...parts: Part[]): string =>
+  parts.filter(Boolean).join(spaceOf(style));
 
 export const withPauses = ({ language }: SpeechStyle, ...parts: Part[]): string =>
   parts.filter(Boolean).join(language.pause);

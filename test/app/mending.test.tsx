@@ -4,6 +4,7 @@ import {
   act,
   byId,
   fireEvent,
+  holdKey,
   launch,
   layOutTo,
   paste,
@@ -13,7 +14,6 @@ import {
   tap,
   text,
   texts,
-  touch,
   type,
   undo,
 } from '@/test/support/app';
@@ -47,10 +47,7 @@ test('a tap on any wrapped row puts the cursor under the finger', async () => {
 test('holding an arrow steps from number to number', async () => {
   await launch();
   await type('1250 + 89 + 40 +');
-  const finger = { identifier: 0, pageX: 150, pageY: 325 };
-  touch(byId('calculator-key-left'), 'onTouchStart', finger, [finger]);
-  await settle(900);
-  touch(byId('calculator-key-left'), 'onTouchEnd', finger, []);
+  await holdKey(byId('calculator-key-left'), 900);
   await type('0');
   expect(text('calculator-expression')).toBe('1,250+890+40+');
 });

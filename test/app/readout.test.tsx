@@ -6,6 +6,7 @@ import {
   fireEvent,
   setAppState,
   launch,
+  launchWithVoice,
   longPress,
   paste,
   restart,
@@ -21,11 +22,6 @@ import { engine } from '@/test/support/standIns';
 
 const heard = () => engine.said.splice(0).map((utterance) => utterance.text);
 
-async function launchWith(voice, path) {
-  await store('voice', { onKeys: true, onResults: true, mode: 'fluent', language: 'en', rate: 1, ...voice });
-  await launch(path);
-}
-
 test('check 12: character mode says "one two three", once', async () => {
   await launch('/settings');
   await tap('setting-mode-char');
@@ -38,14 +34,14 @@ test('check 12: character mode says "one two three", once', async () => {
 test.each([
   [
     'en',
-    'four|five|times, after forty-five|two|equals ninety|all clear|one|two|eight|delete eight|zero|plus, after one hundred twenty|ninety|equals two hundred ten|one hundred twenty, plus ninety equals two hundred ten',
+    'four|five|times, after forty-five|two|equals ninety|all clear|one|two|eight|delete eight|zero|plus, after one hundred twenty|ninety|equals two hundred ten|one hundred twenty, |plus ninety |equals two hundred ten',
   ],
   [
     'zh',
-    '四|五|乘以，剛才是四十五|二|等於九十|歸零|一|二|八|刪除八|零|加，剛才是一百二十|九十|等於兩百一十|一百二十，加九十等於兩百一十',
+    '四|五|乘以，剛才是四十五|二|等於九十|歸零|一|二|八|刪除八|零|加，剛才是一百二十|九十|等於兩百一十|一百二十，|加九十|等於兩百一十',
   ],
 ])('a shopping sum with a slip and a reused entry can be followed in %s', async (language, transcript) => {
-  await launchWith({ language });
+  await launchWithVoice({ language });
   await type('45 × 2 = AC 128 ⌫ 0 + H1 =');
   await tap('calculator-speak');
   expect(engine.said[0].language).toBe(language === 'en' ? ENGLISH : 'zh-TW');
@@ -89,13 +85,13 @@ test.each([
   ],
   [{ onKeys: false, onResults: false }, []],
 ])('the switches %j decide what is said', async (switches, expected) => {
-  await launchWith(switches);
+  await launchWithVoice(switches);
   await type('× 1 ÷ 0 = ⌫ = 4 = =');
   expect(heard()).toEqual(expected);
 });
 
 test('a paste says what went in', async () => {
-  await launchWith({});
+  await launchWithVoice({});
   await paste('$1,200 x 5%');
   expect(heard()).toEqual(['one thousand two hundred times five percent']);
 });
@@ -106,7 +102,9 @@ test('the speaker button and Read aloud work with readout off', async () => {
   await longPress(byId('calculator-speak'));
   await longPress(byId('history-entry'));
   await tap('history-speak');
-  expect(heard()).toEqual(['one two times three equals three six', 'twelve times three equals thirty-six']);
+  expect(heard()).toEqual(
+    'one two |times three |equals three six|twelve |times three |equals thirty-six'.split('|'),
+  );
 });
 
 test('the toggle turns both kinds on at first, and later restores what was on', async () => {
@@ -124,7 +122,7 @@ test('the toggle turns both kinds on at first, and later restores what was on', 
 });
 
 test('the highlight follows the digits, and ends with the speech or the next key', async () => {
-  await launchWith({ mode: 'char', onKeys: false });
+  await launchWithVoice({ mode: 'char', onKeys: false });
   await type('120 + 3 =');
   const reach = (charIndex) => act(() => engine.queue[0].onBoundary({ charIndex }));
   reach(4);
@@ -138,7 +136,7 @@ test('the highlight follows the digits, and ends with the speech or the next key
 });
 
 test('a change of mode, language or speed plays the sample, and persists', async () => {
-  await launchWith({}, '/settings');
+  await launchWithVoice({}, '/settings');
   const rate = Platform.OS === 'ios' ? 1.05 : 1.2;
   await tap('setting-language-zh');
   await tap('setting-mode-char');
@@ -160,7 +158,7 @@ test('a change of mode, language or speed plays the sample, and persists', async
 
 test('the notice of a missing voice shows once across restarts', async () => {
   engine.voices = ['en-US'];
-  await launchWith({ language: 'zh' });
+  await launchWithVoice({ language: 'zh' });
   expect(text('toast')).toContain('no Chinese voice');
   await restart();
   await type('1');
@@ -168,7 +166,7 @@ test('the notice of a missing voice shows once across restarts', async () => {
 });
 
 test('leaving the tab or the app stops speech', async () => {
-  await launchWith({});
+  await launchWithVoice({});
   await type('1');
   engine.stops = 0;
   await tap('tab-units');
@@ -182,14 +180,14 @@ test.each([true, false])(
   async (on) => {
     AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
     const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
-    await launchWith({ onKeys: on, onResults: on });
+    await launchWithVoice({ onKeys: on, onResults: on });
     await settle();
     await type('× 6 × 7 =');
     await tap('calculator-copy');
     await tap('tab-base');
     await type('1 ÷ 0', 'base');
     expect(announce.mock.calls.map(([words]) => words)).toEqual([
-      '“×” needs a number before it',
+      'not allowed, needs a number first',
       'forty-two',
       'Copied',
       'Cannot divide by 0',
@@ -204,7 +202,7 @@ test('the converters speak their keys and their results', async () => {
     rates: { TWD: '32', JPY: '150' },
     fetchedAt: new Date().toISOString(),
   });
-  await launchWith({}, '/currency');
+  await launchWithVoice({}, '/currency');
   await type('2 =', 'currency');
   await tap('tab-base');
   await tap('base-select-16');
@@ -216,9 +214,11 @@ test('the converters speak their keys and their results', async () => {
   await tap('units-speak');
   expect(heard()).toEqual([
     'two',
-    'equals sixty-four New Taiwan dollars, three hundred Japanese yen',
+    'equals two US dollars, sixty-four New Taiwan dollars, three hundred Japanese yen',
+    'hexadecimal, zero',
     'A',
     'hexadecimal, A',
+    'zero metres',
     'one',
     'zero point three zero four eight metres',
   ]);

@@ -27,6 +27,7 @@ function opened(name) {
       { ...data[0], expression: data[0].expression.replace(']', '~-31]'), drift: expect.closeTo(-30.7, 1) },
       data[1],
     ];
+  if (name === 'voiceNotice') return { shownFor: ['zh'] };
   return 'input' in data ? { ...data, carried: false } : data;
 }
 const each = (valueOf) => Object.fromEntries(NAMES.map((name) => [name, valueOf(name)]));

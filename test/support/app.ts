@@ -6,7 +6,8 @@ import { createDeviceSpeaker } from '@/device/speech/deviceSpeaker';
 import { speaker } from '@/device/speech/speaker';
 import { rateStatus } from '@/state/rates';
 import { AFTER_START_MS, RECORDS, recordsLoaded } from '@/state/startup';
-import { keysOf } from './cases';
+import { voiceStatus } from '@/state/voiceCheck';
+import { BUTTONS, keysOf } from './cases';
 import { phone } from './standIns';
 
 export { act, fireEvent, screen };
@@ -31,10 +32,16 @@ export async function launch(path = '/', overrides = {}) {
   AsyncStorage.getItem = getItem;
   recordsLoaded.setState(false);
   rateStatus.setState(rateStatus.getInitialState());
+  voiceStatus.setState({}, true);
   Object.assign(speaker, createDeviceSpeaker());
   renderRouter({ appDir: './app', overrides }, { initialUrl: path });
   await settle();
   await settle(AFTER_START_MS);
+}
+
+export async function launchWithVoice(voice, path) {
+  await store('voice', { onKeys: true, onResults: true, ...voice });
+  await launch(path);
 }
 
 export async function restart(path = '/') {
@@ -68,8 +75,15 @@ export function touch(view, handler, changed, touches) {
   });
 }
 
+const finger = { identifier: 0, pageX: 200, pageY: 500 };
+
+export async function holdKey(view, ms) {
+  touch(view, 'onTouchStart', finger, [finger]);
+  await settle(ms);
+  touch(view, 'onTouchEnd', finger, []);
+}
+
 export function touchKey(view) {
-  const finger = { identifier: 0, pageX: 200, pageY: 500 };
   touch(view, 'onTouchStart', finger, [finger]);
   touch(view, 'onTouchEnd', finger, []);
 }
@@ -79,7 +93,9 @@ export async function type(script, tab = 'calculator') {
   for (const key of keysOf(script)) {
     if (/^H\d/.test(key))
       fireEvent.press(screen.getAllByTestId('history-entry')[key[1] - 1], { nativeEvent: {} });
-    else if (key === 'U') await tap('calculator-undo');
+    else if (key.endsWith('Number'))
+      await holdKey(byId(`${tab}-key-${key === 'nextNumber' ? 'right' : 'left'}`), 500);
+    else if (key in BUTTONS) await tap(BUTTONS[key]);
     else touchKey(byId(`${tab}-key-${faceOf(key).id}`));
     await settle(0);
   }

@@ -6,6 +6,7 @@ export function readCases(name) {
   return lines.filter((line) => line && !line.startsWith('#')).map((line) => line.split('\t'));
 }
 
+export const BUTTONS = { U: 'calculator-undo', R: 'calculator-result-speak', S: 'calculator-speak' };
 const NAMES = {
   AC: 'clear',
   '⌫': 'backspace',
@@ -15,7 +16,7 @@ const NAMES = {
   '↓': 'nextNumber',
 };
 
-/** Splits a script such as `12 × 3 = AC H1` into keys. `H1` is the newest history entry, and `U` is Undo. */
+/** Splits a script such as `12 × 3 = AC H1` into keys. `H1` is the newest history entry. */
 export const keysOf = (script) => (script.match(/AC\b|H\d|\S/g) ?? []).map((key) => NAMES[key] ?? key);
 
 /** 25 everyday amounts, which come to 3,519.61. */
