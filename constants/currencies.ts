@@ -1,37 +1,215 @@
-export interface Currency {
-  name: string;
+import type { Named } from './names';
+
+export interface Currency extends Named {
   flag: string;
+  /** Where it is used, and other words that only a search takes. */
+  places: string;
+  /** How prices are written at home, if not as 1,234.56: as 1.234,56, or whole, as 1.234. */
+  prices?: 'comma' | 'whole';
 }
 
-export const CURRENCIES = {
-  AUD: { name: 'Australian dollar', flag: '🇦🇺' },
-  BRL: { name: 'Brazilian real', flag: '🇧🇷' },
-  CAD: { name: 'Canadian dollar', flag: '🇨🇦' },
-  CHF: { name: 'Swiss franc', flag: '🇨🇭' },
-  CNY: { name: 'Chinese yuan', flag: '🇨🇳' },
-  DKK: { name: 'Danish krone', flag: '🇩🇰' },
-  EUR: { name: 'Euro', flag: '🇪🇺' },
-  GBP: { name: 'British pound', flag: '🇬🇧' },
-  HKD: { name: 'Hong Kong dollar', flag: '🇭🇰' },
-  IDR: { name: 'Indonesian rupiah', flag: '🇮🇩' },
-  INR: { name: 'Indian rupee', flag: '🇮🇳' },
-  JPY: { name: 'Japanese yen', flag: '🇯🇵' },
-  KRW: { name: 'South Korean won', flag: '🇰🇷' },
-  MXN: { name: 'Mexican peso', flag: '🇲🇽' },
-  MYR: { name: 'Malaysian ringgit', flag: '🇲🇾' },
-  NOK: { name: 'Norwegian krone', flag: '🇳🇴' },
-  NZD: { name: 'New Zealand dollar', flag: '🇳🇿' },
-  PHP: { name: 'Philippine peso', flag: '🇵🇭' },
-  SEK: { name: 'Swedish krona', flag: '🇸🇪' },
-  SGD: { name: 'Singapore dollar', flag: '🇸🇬' },
-  THB: { name: 'Thai baht', flag: '🇹🇭' },
-  TWD: { name: 'New Taiwan dollar', flag: '🇹🇼' },
-  USD: { name: 'US dollar', flag: '🇺🇸' },
-  VND: { name: 'Vietnamese dong', flag: '🇻🇳' },
-  ZAR: { name: 'South African rand', flag: '🇿🇦' },
-} as const satisfies Record<string, Currency>;
+const LIST = {
+  AUD: {
+    flag: '🇦🇺',
+    name: 'Australian dollar',
+    chinese: '澳幣#元',
+    signs: ['A$', 'AU$', '$', 'dollar', 'dollars', '澳元'],
+    places: 'Australia 澳洲',
+  },
+  BRL: {
+    flag: '🇧🇷',
+    name: 'Brazilian real',
+    plural: 'Brazilian reais',
+    chinese: '#巴西里爾',
+    signs: ['R$', 'reais'],
+    places: 'Brazil',
+    prices: 'comma',
+  },
+  CAD: {
+    flag: '🇨🇦',
+    name: 'Canadian dollar',
+    chinese: '加幣#元',
+    signs: ['C$', 'CA$', '$', 'dollar', 'dollars', '加元'],
+    places: 'Canada 加拿大',
+  },
+  CHF: {
+    flag: '🇨🇭',
+    name: 'Swiss franc',
+    chinese: '#瑞士法郎',
+    signs: ['Fr', 'Fr.', 'franc', 'francs', '瑞郎'],
+    places: 'Switzerland',
+  },
+  CNY: {
+    flag: '🇨🇳',
+    name: 'Chinese yuan',
+    plural: 'Chinese yuan',
+    chinese: '人民幣#元',
+    signs: ['RMB', 'CN¥', '¥', '元', '塊', '块', 'yuan', 'renminbi', '人民币'],
+    places: 'China 中國 大陸',
+  },
+  DKK: {
+    flag: '🇩🇰',
+    name: 'Danish krone',
+    plural: 'Danish kroner',
+    chinese: '#丹麥克朗',
+    signs: ['kr', 'kr.'],
+    places: 'Denmark',
+    prices: 'comma',
+  },
+  EUR: {
+    flag: '🇪🇺',
+    name: 'euro',
+    chinese: '#歐元',
+    signs: ['€', '欧元'],
+    places:
+      'Europe Eurozone Austria Belgium Bulgaria Croatia Cyprus Estonia Finland France Germany Greece Ireland Italy Latvia Lithuania Luxembourg Malta Netherlands Portugal Slovakia Slovenia Spain 歐洲 歐盟 法國 德國 義大利 西班牙 荷蘭',
+    prices: 'comma',
+  },
+  GBP: {
+    flag: '🇬🇧',
+    name: 'British pound',
+    chinese: '#英鎊',
+    signs: ['£', 'pound', 'pounds'],
+    places: 'UK United Kingdom Great Britain England sterling 英國',
+  },
+  HKD: {
+    flag: '🇭🇰',
+    name: 'Hong Kong dollar',
+    chinese: '港幣#元',
+    signs: ['HK$', '$', '元', 'dollar', 'dollars', '港元', '港币'],
+    places: '香港',
+  },
+  IDR: {
+    flag: '🇮🇩',
+    name: 'Indonesian rupiah',
+    plural: 'Indonesian rupiah',
+    chinese: '#印尼盾',
+    signs: ['Rp', 'Rp.', 'rupiah'],
+    places: 'Indonesia',
+    prices: 'whole',
+  },
+  INR: {
+    flag: '🇮🇳',
+    name: 'Indian rupee',
+    chinese: '#印度盧比',
+    signs: ['₹', 'Rs', 'Rs.', 'rupee', 'rupees'],
+    places: 'India',
+  },
+  JPY: {
+    flag: '🇯🇵',
+    name: 'Japanese yen',
+    plural: 'Japanese yen',
+    chinese: '#日圓',
+    signs: ['JP¥', '¥', '円', '圓', 'yen', '日幣', '日元'],
+    places: 'Japan 日本',
+  },
+  KRW: {
+    flag: '🇰🇷',
+    name: 'South Korean won',
+    plural: 'South Korean won',
+    chinese: '#韓元',
+    signs: ['₩', '원', 'won', '韓圓', '韓幣'],
+    places: 'South Korea 韓國 南韓',
+  },
+  MXN: {
+    flag: '🇲🇽',
+    name: 'Mexican peso',
+    chinese: '#墨西哥披索',
+    signs: ['MX$', 'Mex$', '$', 'peso', 'pesos'],
+    places: 'Mexico',
+  },
+  MYR: {
+    flag: '🇲🇾',
+    name: 'Malaysian ringgit',
+    plural: 'Malaysian ringgit',
+    chinese: '#馬來西亞令吉',
+    signs: ['RM', 'ringgit', '馬幣'],
+    places: 'Malaysia',
+  },
+  NOK: {
+    flag: '🇳🇴',
+    name: 'Norwegian krone',
+    plural: 'Norwegian kroner',
+    chinese: '#挪威克朗',
+    signs: ['kr', 'kr.'],
+    places: 'Norway',
+    prices: 'comma',
+  },
+  NZD: {
+    flag: '🇳🇿',
+    name: 'New Zealand dollar',
+    chinese: '紐幣#元',
+    signs: ['NZ$', '$', 'dollar', 'dollars', '紐元'],
+    places: '紐西蘭',
+  },
+  PHP: {
+    flag: '🇵🇭',
+    name: 'Philippine peso',
+    chinese: '#菲律賓披索',
+    signs: ['₱', 'peso', 'pesos'],
+    places: 'Philippines',
+  },
+  SEK: {
+    flag: '🇸🇪',
+    name: 'Swedish krona',
+    plural: 'Swedish kronor',
+    chinese: '#瑞典克朗',
+    signs: ['kr', 'kr.'],
+    places: 'Sweden',
+    prices: 'comma',
+  },
+  SGD: {
+    flag: '🇸🇬',
+    name: 'Singapore dollar',
+    chinese: '新加坡幣#元',
+    signs: ['S$', 'SG$', '$', 'dollar', 'dollars', '新幣', '星幣'],
+    places: 'Singapore',
+  },
+  THB: {
+    flag: '🇹🇭',
+    name: 'Thai baht',
+    plural: 'Thai baht',
+    chinese: '#泰銖',
+    signs: ['฿', 'baht', 'บาท', '泰幣'],
+    places: 'Thailand 泰國',
+  },
+  TWD: {
+    flag: '🇹🇼',
+    name: 'New Taiwan dollar',
+    chinese: '新台幣#元',
+    signs: ['NT$', 'NT', 'NTD', '$', '元', '塊', '圓', 'dollar', 'dollars', '台幣'],
+    places: '台灣',
+  },
+  USD: {
+    flag: '🇺🇸',
+    name: 'US dollar',
+    chinese: '#美元',
+    signs: ['US$', '$', 'dollar', 'dollars', '美金'],
+    places: 'USA United States of America 美國',
+  },
+  VND: {
+    flag: '🇻🇳',
+    name: 'Vietnamese dong',
+    plural: 'Vietnamese dong',
+    chinese: '#越南盾',
+    signs: ['₫', 'đ', 'VNĐ', 'dong', '越幣'],
+    places: 'Vietnam',
+    prices: 'whole',
+  },
+  ZAR: {
+    flag: '🇿🇦',
+    name: 'South African rand',
+    plural: 'South African rand',
+    chinese: '南非幣#元',
+    signs: ['R', 'rand'],
+    places: 'South Africa',
+    prices: 'comma',
+  },
+} satisfies Record<string, Currency>;
 
-export type CurrencyCode = keyof typeof CURRENCIES;
+export type CurrencyCode = keyof typeof LIST;
+
+export const CURRENCIES: Record<CurrencyCode, Currency> = LIST;
 
 /** In alphabetical order. */
-export const CURRENCY_CODES = Object.keys(CURRENCIES) as CurrencyCode[];
+export const CURRENCY_CODES = Object.keys(LIST) as CurrencyCode[];

@@ -35,3 +35,11 @@ export const FIRST_PALETTE = {
   operatorKey: '#DBEAFE',
   accent: '#2563EB',
 };
+
+export const FIRST_DARK_PALETTE: typeof FIRST_PALETTE = {
+  background: DARK.page,
+  displayText: DARK.text,
+  numberKey: DARK.card,
+  operatorKey: '#1E3A6E',
+  accent: '#3B82F6',
+};

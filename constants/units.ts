@@ -1,71 +1,274 @@
+import type { Named } from './names';
+
 export const CATEGORIES = ['length', 'speed', 'weight', 'volume', 'area'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
-export interface Unit {
+export interface Unit extends Named {
   category: Category;
   label: string;
-  name: string;
+  /** What it is, where its name does not say. */
+  gloss?: string;
   /** The factor to the SI unit: m, m/s, kg, m³ or m². */
   toBase: string;
 }
 
-const unit = (category: Category, label: string, name: string, toBase: string): Unit => ({
-  category,
-  label,
-  name,
-  toBase,
-});
-
 /** Factors are exact by definition, except km/h and knot (34 digits) and ping, fen and jia. */
-export const UNITS = {
-  mm: unit('length', 'mm', 'Millimetre', '0.001'),
-  cm: unit('length', 'cm', 'Centimetre', '0.01'),
-  m: unit('length', 'm', 'Metre', '1'),
-  km: unit('length', 'km', 'Kilometre', '1000'),
-  in: unit('length', 'in', 'Inch', '0.0254'),
-  ft: unit('length', 'ft', 'Foot', '0.3048'),
-  yd: unit('length', 'yd', 'Yard', '0.9144'),
-  mi: unit('length', 'mi', 'Mile', '1609.344'),
+const LIST = {
+  mm: {
+    category: 'length',
+    label: 'mm',
+    toBase: '0.001',
+    name: 'millimetre',
+    chinese: '#公釐',
+    signs: ['毫米', '公厘'],
+  },
+  cm: {
+    category: 'length',
+    label: 'cm',
+    toBase: '0.01',
+    name: 'centimetre',
+    chinese: '#公分',
+    signs: ['厘米'],
+  },
+  m: { category: 'length', label: 'm', toBase: '1', name: 'metre', chinese: '#公尺', signs: ['米'] },
+  km: {
+    category: 'length',
+    label: 'km',
+    toBase: '1000',
+    name: 'kilometre',
+    chinese: '#公里',
+    signs: ['千米'],
+  },
+  in: {
+    category: 'length',
+    label: 'in',
+    toBase: '0.0254',
+    name: 'inch',
+    plural: 'inches',
+    chinese: '#英寸',
+    signs: ['吋', '英吋'],
+  },
+  ft: {
+    category: 'length',
+    label: 'ft',
+    toBase: '0.3048',
+    name: 'foot',
+    plural: 'feet',
+    chinese: '#英尺',
+    signs: ['呎', '英呎'],
+  },
+  yd: { category: 'length', label: 'yd', toBase: '0.9144', name: 'yard', chinese: '#碼', signs: ['yds'] },
+  mi: { category: 'length', label: 'mi', toBase: '1609.344', name: 'mile', chinese: '#英里', signs: ['哩'] },
 
-  mps: unit('speed', 'm/s', 'Metre per second', '1'),
-  kmh: unit('speed', 'km/h', 'Kilometre per hour', '0.2777777777777777777777777777777778'),
-  mph: unit('speed', 'mph', 'Mile per hour', '0.44704'),
-  knot: unit('speed', 'knot', 'Knot', '0.5144444444444444444444444444444444'),
+  mps: {
+    category: 'speed',
+    label: 'm/s',
+    toBase: '1',
+    name: 'metre per second',
+    plural: 'metres per second',
+    chinese: '每秒#公尺',
+  },
+  kmh: {
+    category: 'speed',
+    label: 'km/h',
+    toBase: '0.2777777777777777777777777777777778',
+    name: 'kilometre per hour',
+    plural: 'kilometres per hour',
+    chinese: '每小時#公里',
+    signs: ['kph', 'kmh', 'km/hr'],
+  },
+  mph: {
+    category: 'speed',
+    label: 'mph',
+    toBase: '0.44704',
+    name: 'mile per hour',
+    plural: 'miles per hour',
+    chinese: '每小時#英里',
+  },
+  knot: {
+    category: 'speed',
+    label: 'knot',
+    toBase: '0.5144444444444444444444444444444444',
+    name: 'knot',
+    chinese: '#節',
+    signs: ['kn', 'kt'],
+  },
 
-  mg: unit('weight', 'mg', 'Milligram', '0.000001'),
-  g: unit('weight', 'g', 'Gram', '0.001'),
-  kg: unit('weight', 'kg', 'Kilogram', '1'),
-  t: unit('weight', 't', 'Metric tonne', '1000'),
-  oz: unit('weight', 'oz', 'Ounce', '0.028349523125'),
-  lb: unit('weight', 'lb', 'Pound', '0.45359237'),
-  jin: unit('weight', 'jin 台斤', 'Taiwanese catty', '0.6'),
-  liang: unit('weight', 'liang 台兩', 'Taiwanese tael', '0.0375'),
+  mg: { category: 'weight', label: 'mg', toBase: '0.000001', name: 'milligram', chinese: '#毫克' },
+  g: { category: 'weight', label: 'g', toBase: '0.001', name: 'gram', chinese: '#公克', signs: ['克'] },
+  kg: {
+    category: 'weight',
+    label: 'kg',
+    toBase: '1',
+    name: 'kilogram',
+    chinese: '#公斤',
+    signs: ['kgs', 'kilo', 'kilos', '千克'],
+  },
+  t: {
+    category: 'weight',
+    label: 't',
+    toBase: '1000',
+    name: 'metric tonne',
+    chinese: '#公噸',
+    signs: ['tonne', 'tonnes', '噸'],
+  },
+  oz: { category: 'weight', label: 'oz', toBase: '0.028349523125', name: 'ounce', chinese: '#盎司' },
+  lb: {
+    category: 'weight',
+    label: 'lb',
+    toBase: '0.45359237',
+    name: 'pound',
+    chinese: '#磅',
+    signs: ['lbs'],
+  },
+  jin: {
+    category: 'weight',
+    label: 'jin 台斤',
+    toBase: '0.6',
+    name: 'jin',
+    plural: 'jin',
+    gloss: 'Taiwanese catty',
+    chinese: '#台斤',
+    signs: ['catty', 'catties', '斤'],
+  },
+  liang: {
+    category: 'weight',
+    label: 'liang 台兩',
+    toBase: '0.0375',
+    name: 'liang',
+    plural: 'liang',
+    gloss: 'Taiwanese tael',
+    chinese: '#台兩',
+    signs: ['tael', 'taels', '兩'],
+  },
 
-  ml: unit('volume', 'mL', 'Millilitre', '0.000001'),
-  l: unit('volume', 'L', 'Litre', '0.001'),
-  m3: unit('volume', 'm³', 'Cubic metre', '1'),
-  'floz-us': unit('volume', 'US fl oz', 'US fluid ounce', '0.0000295735295625'),
-  'cup-us': unit('volume', 'US cup', 'US customary cup', '0.0002365882365'),
-  'gal-us': unit('volume', 'US gal', 'US gallon', '0.003785411784'),
-  'gal-uk': unit('volume', 'UK gal', 'Imperial gallon', '0.00454609'),
+  ml: {
+    category: 'volume',
+    label: 'mL',
+    toBase: '0.000001',
+    name: 'millilitre',
+    chinese: '#毫升',
+    signs: ['cc', 'c.c.'],
+  },
+  l: { category: 'volume', label: 'L', toBase: '0.001', name: 'litre', chinese: '#公升', signs: ['l', '升'] },
+  m3: {
+    category: 'volume',
+    label: 'm³',
+    toBase: '1',
+    name: 'cubic metre',
+    chinese: '#立方公尺',
+    signs: ['立方米'],
+  },
+  'floz-us': {
+    category: 'volume',
+    label: 'US fl oz',
+    toBase: '0.0000295735295625',
+    name: 'US fluid ounce',
+    chinese: '#美制液量盎司',
+    signs: ['fl oz'],
+  },
+  'cup-us': {
+    category: 'volume',
+    label: 'US cup',
+    toBase: '0.0002365882365',
+    name: 'US customary cup',
+    chinese: '#美制杯',
+    signs: ['cup', 'cups'],
+  },
+  'gal-us': {
+    category: 'volume',
+    label: 'US gal',
+    toBase: '0.003785411784',
+    name: 'US gallon',
+    chinese: '#美制加侖',
+    signs: ['gal', 'gallon', 'gallons', '加侖'],
+  },
+  'gal-uk': {
+    category: 'volume',
+    label: 'UK gal',
+    toBase: '0.00454609',
+    name: 'imperial gallon',
+    chinese: '#英制加侖',
+    signs: ['gal', 'gallon', 'gallons', '加侖'],
+  },
 
-  cm2: unit('area', 'cm²', 'Square centimetre', '0.0001'),
-  m2: unit('area', 'm²', 'Square metre', '1'),
-  ha: unit('area', 'ha', 'Hectare', '10000'),
-  km2: unit('area', 'km²', 'Square kilometre', '1000000'),
-  ft2: unit('area', 'ft²', 'Square foot', '0.09290304'),
-  acre: unit('area', 'acre', 'Acre', '4046.8564224'),
-  ping: unit('area', 'ping 坪', 'Taiwanese ping', '3.305785'),
-  fen: unit('area', 'fen 分', 'Taiwanese fen', '969.917'),
-  jia: unit('area', 'jia 甲', 'Taiwanese jia', '9699.17'),
-} as const;
+  cm2: { category: 'area', label: 'cm²', toBase: '0.0001', name: 'square centimetre', chinese: '#平方公分' },
+  m2: {
+    category: 'area',
+    label: 'm²',
+    toBase: '1',
+    name: 'square metre',
+    chinese: '#平方公尺',
+    signs: ['sqm', 'sq m', '平方米', '平米'],
+  },
+  ha: { category: 'area', label: 'ha', toBase: '10000', name: 'hectare', chinese: '#公頃' },
+  km2: {
+    category: 'area',
+    label: 'km²',
+    toBase: '1000000',
+    name: 'square kilometre',
+    chinese: '#平方公里',
+    signs: ['sq km'],
+  },
+  ft2: {
+    category: 'area',
+    label: 'ft²',
+    toBase: '0.09290304',
+    name: 'square foot',
+    plural: 'square feet',
+    chinese: '#平方英尺',
+    signs: ['sqft', 'sq ft'],
+  },
+  acre: {
+    category: 'area',
+    label: 'acre',
+    toBase: '4046.8564224',
+    name: 'acre',
+    chinese: '#英畝',
+    signs: ['ac'],
+  },
+  ping: {
+    category: 'area',
+    label: 'ping 坪',
+    toBase: '3.305785',
+    name: 'ping',
+    plural: 'ping',
+    gloss: 'Taiwanese ping',
+    chinese: '#坪',
+  },
+  fen: {
+    category: 'area',
+    label: 'fen 分',
+    toBase: '969.917',
+    name: 'fen',
+    plural: 'fen',
+    gloss: 'Taiwanese fen',
+    chinese: '#分',
+  },
+  jia: {
+    category: 'area',
+    label: 'jia 甲',
+    toBase: '9699.17',
+    name: 'jia',
+    plural: 'jia',
+    gloss: 'Taiwanese jia',
+    chinese: '#甲',
+  },
+} satisfies Record<string, Unit>;
 
-export type UnitId = keyof typeof UNITS;
+export type UnitId = keyof typeof LIST;
+
+export const UNITS: Record<UnitId, Unit> = LIST;
 
 export const UNIT_IDS = Object.keys(UNITS) as UnitId[];
 
+export interface UnitPair {
+  fromUnit: UnitId;
+  toUnit: UnitId;
+}
+
 /** The units that a category opens with. */
-export const FIRST_UNITS: Record<Category, { fromUnit: UnitId; toUnit: UnitId }> = {
+export const FIRST_UNITS: Record<Category, UnitPair> = {
   length: { fromUnit: 'm', toUnit: 'ft' },
   speed: { fromUnit: 'kmh', toUnit: 'mph' },
   weight: { fromUnit: 'kg', toUnit: 'jin' },

@@ -12,16 +12,19 @@ const rateSchema = v.pipe(
   v.transform((rate) => String(rate)),
 );
 
-/** Keeps the listed currencies and ignores the provider's others. */
+/** Keeps the listed currencies that have a rate, and ignores the provider's others. */
 const replySchema = v.object({
   result: v.literal('success'),
   base_code: v.literal('USD'),
-  rates: v.object(v.entriesFromList(CURRENCY_CODES, v.optional(rateSchema))),
+  rates: v.pipe(
+    v.object(v.entriesFromList(CURRENCY_CODES, v.nullish(rateSchema))),
+    v.transform((rates) => Object.fromEntries(Object.entries(rates).filter(([, rate]) => rate))),
+  ),
 });
 
 export const httpRateSource = (url: string, timeout: number = TIMEOUT_MS): RateSource => ({
-  async fetchRates() {
-    const { data } = await axios.get<unknown>(url, { timeout });
+  async fetchRates(signal) {
+    const { data } = await axios.get<unknown>(url, { timeout, signal });
     return { base: 'USD', rates: v.parse(replySchema, data).rates, fetchedAt: new Date().toISOString() };
   },
 });

@@ -38,3 +38,16 @@ test('one tap on Reset works while a field is being edited', async ({ app }) => 
   await app.id('palette-reset').click();
   await expect(app.id('palette-background')).toHaveValue('#F0F4F8');
 });
+
+test('the hue bar colours a picker that starts on white', async ({ app, page }) => {
+  await app.tap('palette-pick-numberKey');
+  await app.id('colour-picker').hover();
+  const { x, y, height } = await app.id('colour-picker').boundingBox();
+  await expect(app.id('tap-shield')).toHaveCount(0);
+  await page.mouse.move(x + 60, y + height - 16);
+  await page.mouse.down();
+  await page.mouse.move(x + 125, y + height - 16, { steps: 8 });
+  await page.mouse.up();
+  // A green.
+  await expect(app.id('palette-numberKey')).toHaveValue(/^#[5-9].FF[5-9].$/);
+});

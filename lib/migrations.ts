@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { FIRST_PALETTE } from '@/constants/tokens';
 import { DECIMAL_PATTERN, readUnmarked, storedDrift } from './expression/amount';
 import { calculate } from './expression/decimal';
 import { toPiece } from './expression/pieces';
@@ -34,3 +35,13 @@ export const addHistoryDrifts: Migration = (data) =>
 export const addNoticeLanguages: Migration = (data) => ({
   shownFor: v.parse(v.object({ shown: v.optional(v.boolean()) }), data).shown ? ['zh'] : [],
 });
+
+/** Version 1 held all five colours. Those that differ from its first palette count as set. */
+export const keepSetColours: Migration = (data) => {
+  const setting = v.parse(v.looseObject({ custom: v.optional(v.record(v.string(), v.string()), {}) }), data);
+  const first: Record<string, string> = FIRST_PALETTE;
+  const set = Object.entries(setting.custom).filter(
+    ([field, colour]) => colour.toUpperCase() !== first[field],
+  );
+  return { ...setting, custom: Object.fromEntries(set) };
+};

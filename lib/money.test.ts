@@ -1,9 +1,11 @@
+import { CURRENCY_CODES } from '@/constants/currencies';
+import { UNIT_IDS } from '@/constants/units';
 import { pickerOrder, withCurrency, withRecent } from './currencyRows';
 import { readAmount } from './expression/amount';
 import { calculate } from './expression/decimal';
 import { exchange, moneyPlain, moneyText, toMoney } from './money';
 import { describeRates, needsRefresh, needsWarning } from './rates';
-import { matchesQuery } from './search';
+import { currencyOption, search, unitOption } from './search';
 
 const snapshot = {
   base: 'USD',
@@ -73,11 +75,25 @@ test('the five most recent lead the picker, then the rest by code', () => {
 });
 
 test.each([
-  ['TWD New Taiwan dollar', ' ｔｗｄ ', true],
-  ['TWD New Taiwan dollar', 'DOLLAR taiwan', true],
-  ['m² Square metre', 'meter', true],
-  ['m² Square metre', 'm2', true],
-  ['TWD New Taiwan dollar', 'yen', false],
-])('searching %s for %j', (text, query, found) => {
-  expect(matchesQuery(text, query)).toBe(found);
+  [' ｔｗｄ ', 'TWD'],
+  ['DOLLAR taiwan', 'TWD'],
+  ['臺幣', 'TWD'],
+  ['Thailand', 'THB'],
+  ['China', 'CNY'],
+  ['UK', 'GBP gal-uk'],
+  ['RMB', 'CNY'],
+  ['euros', 'EUR'],
+  ['日幣', 'JPY'],
+  ['美金', 'USD'],
+  ['feet', 'ft ft2'],
+  ['square meters', 'm2 cm2 km2'],
+  ['m3', 'm3'],
+  ['公斤', 'kg'],
+])('a search for %j finds %s', (query, ids) => {
+  const options = [...CURRENCY_CODES.map(currencyOption), ...UNIT_IDS.map(unitOption)];
+  expect(
+    search(options, query)
+      .map(({ id }) => id)
+      .join(' '),
+  ).toBe(ids);
 });

@@ -28,6 +28,8 @@ test.each([
   ['FF+1', '256'],
   ['FF÷0', '255÷0'],
   ['A(B)', '110'],
+  ['FF+', '255+'],
+  ['2×(A+B', '2×(10+11'],
   ['', ''],
 ])('changing HEX %j to DEC gives %j', (input, converted) => {
   expect(convertLine(toLine([...input]), 16, 10).input).toBe(converted);
@@ -57,5 +59,24 @@ test('a value survives any chain of base changes', () => {
       for (const to of chain) [line, from] = [convertLine(line, from, to), to];
       return valueOf(line.input, from).integer === value;
     }),
+  );
+});
+
+test('with a change of base after any operator, each number counts in the base that it was typed in', () => {
+  const term = fc.tuple(fc.constantFrom(...'+−×÷'), radix, fc.bigInt(1n, 2n ** 70n));
+  fc.assert(
+    fc.property(fc.array(term), (terms) => {
+      let [line, from] = [toLine(['9']), 10];
+      for (const [operator, to, value] of terms) {
+        line = convertLine(typed(operator, INTEGER[from], line).line, from, to);
+        // Spaced, or the script would take A and C for AC.
+        [line, from] = [typed([...value.toString(to).toUpperCase()].join(' '), INTEGER[to], line).line, to];
+      }
+      return (
+        valueOf(line.input, from).integer ===
+        valueOf(`9${terms.map(([operator, , value]) => operator + value).join('')}`, 10).integer
+      );
+    }),
+    { numRuns: 200 },
   );
 });

@@ -1,7 +1,18 @@
 import { evaluate, type Outcome } from './expression/evaluate';
+import { groupDigits } from './expression/figure';
 import { toLine, type Line } from './expression/line';
 import type { Radix } from './expression/notation';
-import { isNumber, toItems, tokenize, withoutPendingTail, type Tokens } from './expression/tokens';
+import { numberSpan } from './expression/operands';
+import {
+  countBrackets,
+  endsOperand,
+  isDigit,
+  isNumber,
+  toItems,
+  tokenize,
+  withoutPendingTail,
+  type Tokens,
+} from './expression/tokens';
 
 export const RADIX_PREFIX: Record<Radix, string> = { 2: '0b', 8: '0o', 10: '', 16: '0x' };
 
@@ -36,13 +47,32 @@ export function calculateInteger(tokens: Tokens, radix: Radix): Outcome<IntegerR
   return fault ? { fault } : { value: { integer: value, truncated } };
 }
 
-/** The line's value in another base. A line with no value keeps its shape, with each number converted. */
+export const convertDigits = (digits: string, from: Radix, to: Radix): string =>
+  writeInteger(readInteger(digits, from), to);
+
+/** The line's value in another base. An unfinished line keeps its shape, with each number converted. */
 export function convertLine(line: Line, from: Radix, to: Radix): Line {
   const tokens = tokenize(line.input);
-  const { value } = calculateInteger(tokens, from);
-  if (value && tokens.some(isNumber)) return toLine([...writeInteger(value.integer, to)]);
-  const items = toItems(tokens).map((item) =>
-    isNumber(item) ? writeInteger(readInteger(item, from), to) : item,
-  );
-  return toLine([...items.join('')]);
+  const isFinished = endsOperand(tokens.at(-1)) && countBrackets(tokens).open === 0;
+  const value = isFinished && calculateInteger(tokens, from).value;
+  if (value) return toLine([...writeInteger(value.integer, to)]);
+
+  const convert = (part: Tokens): string =>
+    toItems(part)
+      .map((item) => (isNumber(item) ? convertDigits(item, from, to) : item))
+      .join('');
+  const cursor = isDigit(tokens[line.cursor - 1]) ? numberSpan(tokens, line.cursor)[1] : line.cursor;
+  const before = convert(tokens.slice(0, cursor));
+  return toLine([...(before + convert(tokens.slice(cursor)))], before.length);
+}
+
+const MOST_UNGROUPED = 12;
+
+/** A written value as its row shows it: a long one in fours, or in threes for OCT and DEC. */
+export function groupInteger(written: string, radix: Radix): string {
+  const sign = written.startsWith('−') ? '−' : '';
+  const digits = written.slice(sign.length);
+  return digits.length > MOST_UNGROUPED
+    ? sign + groupDigits(digits, radix === 2 || radix === 16 ? 4 : 3).join(' ')
+    : written;
 }

@@ -8,7 +8,7 @@ export interface RateSnapshot {
 }
 
 export interface RateSource {
-  fetchRates(): Promise<RateSnapshot>;
+  fetchRates(signal?: AbortSignal): Promise<RateSnapshot>;
 }
 
 const HOUR = 60 * 60 * 1000;
@@ -29,11 +29,12 @@ export const snapshotSchema: v.GenericSchema<unknown, RateSnapshot> = v.object({
   ),
 });
 
-/** Checks a fetched snapshot. Throws if it is malformed or lacks a currency that the saved one has. */
+/** Checks a fetched snapshot. Throws if it is malformed or has under half of the saved one's currencies. */
 export function acceptSnapshot(fetched: unknown, saved: RateSnapshot | null): RateSnapshot {
   const snapshot = v.parse(snapshotSchema, fetched);
-  const lost = CURRENCY_CODES.find((code) => saved?.rates[code] && !snapshot.rates[code]);
-  if (lost) throw new Error(`The new rates lack ${lost}`);
+  const had = CURRENCY_CODES.filter((code) => saved?.rates[code]);
+  const lost = had.filter((code) => !snapshot.rates[code]);
+  if (lost.length > had.length / 2) throw new Error(`The new rates lack ${lost.join(', ')}`);
   return snapshot;
 }
 

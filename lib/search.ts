@@ -1,10 +1,41 @@
-const fold = (text: string): string => text.normalize('NFKC').toLowerCase();
+import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
+import { UNITS, type UnitId } from '@/constants/units';
+import { fold, spellingsOf, titleOf } from './names';
 
-/** Whether every word of a query is in a text, whatever its case, width or spelling of metre and litre. */
-export function matchesQuery(text: string, query: string): boolean {
-  const british = fold(text);
-  const spellings = `${british} ${british.replace(/(met|lit)re/g, '$1er')}`;
-  return fold(query)
-    .split(/\s+/)
-    .every((word) => spellings.includes(word));
+/** A row of a picker. */
+export interface Option<T> {
+  id: T;
+  label: string;
+  name: string;
+  flag?: string;
+  /** What else it is found by. */
+  keywords: readonly string[];
+}
+
+export function currencyOption(id: CurrencyCode): Option<CurrencyCode> {
+  const currency = CURRENCIES[id];
+  return {
+    id,
+    label: id,
+    name: titleOf(currency),
+    flag: currency.flag,
+    keywords: [...spellingsOf(currency), currency.places],
+  };
+}
+
+export function unitOption(id: UnitId): Option<UnitId> {
+  const unit = UNITS[id];
+  return { id, label: unit.label, name: unit.gloss ?? titleOf(unit), keywords: spellingsOf(unit) };
+}
+
+/** The options that have every word of a query. Those with a word that starts so come first. */
+export function search<T>(options: readonly Option<T>[], query: string): readonly Option<T>[] {
+  const words = fold(query).match(/\S+/g);
+  if (!words) return options;
+  const having = (before: string): Option<T>[] =>
+    options.filter(({ label, name, keywords }) => {
+      const text = fold(['', label, name, ...keywords].join(' '));
+      return words.every((word) => text.includes(before + word));
+    });
+  return [...new Set([...having(' '), ...having('')])];
 }

@@ -1,4 +1,4 @@
-import { UNIT_IDS, UNITS, type Category, type UnitId } from '@/constants/units';
+import { FIRST_UNITS, UNIT_IDS, UNITS, type Category, type UnitId, type UnitPair } from '@/constants/units';
 import { inProportion, readUnmarked, type Amount } from './expression/amount';
 import { inRange } from './expression/decimal';
 import type { Outcome } from './expression/evaluate';
@@ -23,3 +23,23 @@ export function convertUnit(amount: Outcome<Amount>, from: UnitId, to: UnitId): 
   const isLand = isPingToLand(from, to) || isPingToLand(to, from);
   return { value: toFigure(value, isLand ? LAND_DIGITS : UNIT_DIGITS) };
 }
+
+export interface UnitChoice extends UnitPair {
+  category: Category;
+  /** The pair that each category had when it was left. */
+  pairs: Partial<Record<Category, UnitPair>>;
+}
+
+export function withCategory(
+  { category: left, fromUnit, toUnit, pairs }: UnitChoice,
+  category: Category,
+): UnitChoice {
+  const remembered = { ...pairs, [left]: { fromUnit, toUnit } };
+  return { category, ...(remembered[category] ?? FIRST_UNITS[category]), pairs: remembered };
+}
+
+/** Puts a unit on one side. If it is on the other already, the two swap. */
+export const withUnit = ({ fromUnit, toUnit }: UnitPair, side: keyof UnitPair, id: UnitId): UnitPair =>
+  side === 'fromUnit'
+    ? { fromUnit: id, toUnit: id === toUnit ? fromUnit : toUnit }
+    : { fromUnit: id === fromUnit ? toUnit : fromUnit, toUnit: id };

@@ -5,7 +5,7 @@ import { INTEGER, RADIXES, type Radix } from '@/lib/expression/notation';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { tokenize } from '@/lib/expression/tokens';
 import { memoizeLast } from '@/lib/memoize';
-import { calculateInteger, convertLine, writeInteger } from '@/lib/radix';
+import { calculateInteger, convertLine, groupInteger, writeInteger } from '@/lib/radix';
 import { integerWords } from '@/lib/readout/conversions';
 import { createLineEditor } from './lineEditor';
 import { createRecord } from './record';
@@ -26,10 +26,13 @@ export const base = createRecord<BaseState>('base', {
 const integerOf = memoizeLast((input: string, radix: Radix) => calculateInteger(tokenize(input), radix));
 
 /** A row's value. With an error there is none, and `noteOn` says why. */
-export function textInBase(radix: Radix, state: BaseState): string {
+function writtenInBase(radix: Radix, state: BaseState): string {
   const { value } = integerOf(state.input, state.base);
   return value ? writeInteger(value.integer, radix) : '';
 }
+
+export const textInBase = (radix: Radix, state: BaseState): string =>
+  groupInteger(writtenInBase(radix, state), radix);
 
 export function noteOn(state: BaseState): string {
   return outcomeText(integerOf(state.input, state.base), ({ truncated }) =>
@@ -38,7 +41,7 @@ export function noteOn(state: BaseState): string {
 }
 
 export function plainInBase(radix: Radix, state: BaseState): string | undefined {
-  return textInBase(radix, state).replace('−', '-') || undefined;
+  return writtenInBase(radix, state).replace('−', '-') || undefined;
 }
 
 export const baseEditor = createLineEditor({

@@ -6,10 +6,11 @@ import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { carriedLine, EMPTY_LINE } from '@/lib/expression/line';
 import { toPiece } from '@/lib/expression/pieces';
-import { refusal } from '@/lib/expression/refusals';
+import { isRefusal, refusal } from '@/lib/expression/refusals';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { addLineDrifts } from '@/lib/migrations';
 import { exchange, moneyPlain, toMoney, type Money } from '@/lib/money';
+import { meaningToAdopt } from '@/lib/paste/paste';
 import type { RateSnapshot } from '@/lib/rates';
 import { moneyWords } from '@/lib/readout/conversions';
 import { withPauses } from '@/lib/readout/style';
@@ -69,6 +70,11 @@ export const currencyEditor = createLineEditor({
         [state.primary, ...state.secondaries].map((code) => moneyWords(style, code, moneyIn(code, state))),
       ),
     ),
+  adopt(mark, replaces) {
+    const meaning = meaningToAdopt(mark, mark.currencies, currency.getState().primary, replaces, String);
+    return isRefusal(meaning) ? meaning : { currency: meaning.id };
+  },
+  counting: (state, { currency: code }) => code && withCurrency(state, state.primary, code),
   plain: (state) => plainIn(state.secondaries[0], state),
 });
 

@@ -5,11 +5,11 @@ import type { Amount } from '@/lib/expression/amount';
 import { isArrow, moveTo } from '@/lib/expression/cursor';
 import { press, refuse } from '@/lib/expression/editor';
 import { FAULT_TEXT } from '@/lib/expression/faults';
-import type { Edit, EditEvent, Key, Line } from '@/lib/expression/line';
+import type { Counted, Edit, EditEvent, Key, Line } from '@/lib/expression/line';
 import { DECIMAL, type Notation } from '@/lib/expression/notation';
 import { refusal, refusalText, type Refusal } from '@/lib/expression/refusals';
 import { isNumberPart } from '@/lib/expression/tokens';
-import { paste } from '@/lib/paste/paste';
+import { paste, type Adopter } from '@/lib/paste/paste';
 import type { Passage } from '@/lib/readout/readBack';
 import type { Phrasing } from '@/lib/readout/style';
 import { createTrail } from '@/lib/undo';
@@ -34,6 +34,9 @@ interface Tab<T extends Line> {
   passages?(state: T): Passage[];
   /** The result as it is copied. */
   plain(state: T): string | undefined;
+  /** For a converter: what a pasted mark makes the line count, and the fields that say so. */
+  adopt?: Adopter;
+  counting?(state: T, counted: Counted): Partial<T> | undefined;
   onResult?(state: T, value: Amount): void;
 }
 
@@ -110,7 +113,8 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
 
   function commitEdit({ line, event }: Edit, isHeld?: boolean): void {
     const before = record.getState();
-    commit(line === before ? before : { ...before, ...line }, event, isHeld);
+    const counting = event.type === 'inserted' && tab.counting?.(before, event);
+    commit(line === before ? before : { ...before, ...counting, ...line }, event, isHeld);
   }
 
   function pressKey(key: Key, isHeld: boolean): void {
@@ -142,7 +146,7 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
       if (earlier) commit(earlier, { type: 'undone' });
       else editor.refuse(refusal('nothingToUndo'));
     },
-    paste: (text) => editor.edit((line, rules) => paste(line, text, rules)),
+    paste: (text) => editor.edit((line, rules) => paste(line, text, rules, tab.adopt)),
     async pasteClipboard() {
       const text = await readClipboard();
       if (text) editor.paste(text);

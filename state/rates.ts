@@ -13,17 +13,27 @@ export const rates = createRecord<RateSnapshot | null>('rates', {
 
 export const rateStatus = createStore(() => ({ fetching: false, failed: false, connected: true }));
 
-/** Sends a request unless one is running. A failure keeps the saved rates, and is not retried. */
-export async function refreshRates(): Promise<void> {
-  if (rateStatus.getState().fetching) return;
+let request: AbortController | undefined;
+
+/** Sends a request, in place of any that is running. A failure keeps the saved rates, and is not retried. */
+async function fetchRates(): Promise<void> {
+  request?.abort();
+  const { signal } = (request = new AbortController());
   rateStatus.setState({ fetching: true });
   try {
-    rates.set(acceptSnapshot(await rateSource.fetchRates(), rates.getState()));
+    const fetched = await rateSource.fetchRates(signal);
+    if (signal.aborted) return;
+    rates.set(acceptSnapshot(fetched, rates.getState()));
     rateStatus.setState({ fetching: false, failed: false });
   } catch (error) {
+    if (signal.aborted) return;
     logFailure('fetch the rates', error);
     rateStatus.setState({ fetching: false, failed: true });
   }
+}
+
+export async function refreshRates(): Promise<void> {
+  if (!rateStatus.getState().fetching) await fetchRates();
 }
 
 export function refreshStaleRates(): void {
@@ -33,5 +43,8 @@ export function refreshStaleRates(): void {
 export function reportConnection(connected: boolean): void {
   if (connected === rateStatus.getState().connected) return;
   rateStatus.setState(connected ? { connected, failed: false } : { connected });
-  if (connected) refreshStaleRates();
+  if (!connected) return;
+  // A request from before the connection returned is lost.
+  if (rateStatus.getState().fetching) void fetchRates();
+  else refreshStaleRates();
 }

@@ -1,19 +1,47 @@
 import * as v from 'valibot';
-import { FIRST_PALETTE } from '@/constants/tokens';
-import { PALETTE_FIELDS, THEME_MODES, type PaletteField, type ThemeSetting } from '@/lib/theme/palette';
+import { showToast } from '@/device/toast';
+import { keepSetColours } from '@/lib/migrations';
+import {
+  hasColours,
+  PALETTE_FIELDS,
+  THEME_MODES,
+  type PaletteField,
+  type ThemeSetting,
+} from '@/lib/theme/palette';
 import { createRecord } from './record';
 
 export const theme = createRecord<ThemeSetting>('theme', {
   schema: v.object({
     mode: v.picklist(THEME_MODES),
-    custom: v.object(v.entriesFromList(PALETTE_FIELDS, v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i)))),
+    custom: v.record(v.picklist(PALETTE_FIELDS), v.pipe(v.string(), v.regex(/^#[\dA-F]{6}$/i))),
+    startsFrom: v.picklist(['light', 'dark']),
   }),
-  defaults: { mode: 'light', custom: FIRST_PALETTE },
+  defaults: { mode: 'light', custom: {}, startsFrom: 'light' },
+  migrations: [keepSetColours],
+  merge: (stored, current, changed) => ({
+    mode: changed.mode ?? stored.mode,
+    custom: { ...stored.custom, ...changed.custom },
+    startsFrom: (hasColours(stored) ? stored : current).startsFrom,
+  }),
 });
+
+export function chooseTheme(mode: ThemeSetting['mode']): void {
+  const before = theme.getState();
+  const startsFrom = before.mode === 'custom' || hasColours(before) ? before.startsFrom : before.mode;
+  theme.update({ mode, startsFrom });
+}
 
 export function setColour(field: PaletteField, colour: string): void {
   const { custom } = theme.getState();
   if (custom[field] !== colour) theme.update({ custom: { ...custom, [field]: colour } });
 }
 
-export const resetPalette = (): void => theme.update({ custom: FIRST_PALETTE });
+export function resetPalette(): void {
+  const before = theme.getState();
+  // A second tap must not take the way back from the first.
+  if (!hasColours(before)) return;
+  theme.update({ custom: {} });
+  showToast('Colours reset', {
+    onUndo: () => theme.update({ custom: before.custom, startsFrom: before.startsFrom }),
+  });
+}

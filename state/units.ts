@@ -1,28 +1,45 @@
 import * as v from 'valibot';
-import { CATEGORIES, FIRST_UNITS, UNIT_IDS, UNITS, type Category, type UnitId } from '@/constants/units';
+import {
+  CATEGORIES,
+  FIRST_UNITS,
+  UNIT_IDS,
+  UNITS,
+  type Category,
+  type UnitId,
+  type UnitPair,
+} from '@/constants/units';
 import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { figurePlain, figureText, type Figure } from '@/lib/expression/figure';
-import { EMPTY_LINE } from '@/lib/expression/line';
+import { carriedLine, EMPTY_LINE } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/faults';
+import { isRefusal } from '@/lib/expression/refusals';
 import { isLine, lineEntries } from '@/lib/expression/schema';
+import { endsOperand, tokenize } from '@/lib/expression/tokens';
 import { memoizeLast } from '@/lib/memoize';
 import { addLineDrifts } from '@/lib/migrations';
+import { meaningToAdopt } from '@/lib/paste/paste';
 import { measureWords } from '@/lib/readout/conversions';
-import { convertUnit } from '@/lib/units';
+import { convertUnit, withCategory, withUnit } from '@/lib/units';
 import { createLineEditor } from './lineEditor';
 import { createRecord } from './record';
+
+const pairEntries = { fromUnit: v.picklist(UNIT_IDS), toUnit: v.picklist(UNIT_IDS) };
+const isPairOf = (category: string, { fromUnit, toUnit }: UnitPair): boolean =>
+  UNITS[fromUnit].category === category && UNITS[toUnit].category === category;
 
 const unitsSchema = v.pipe(
   v.object({
     category: v.picklist(CATEGORIES),
-    fromUnit: v.picklist(UNIT_IDS),
-    toUnit: v.picklist(UNIT_IDS),
+    ...pairEntries,
+    pairs: v.record(v.picklist(CATEGORIES), v.object(pairEntries)),
     ...lineEntries,
   }),
   v.check(
     (state) =>
-      isLine(state) && [state.fromUnit, state.toUnit].every((id) => UNITS[id].category === state.category),
+      isLine(state) &&
+      isPairOf(state.category, state) &&
+      Object.entries(state.pairs).every((pair) => isPairOf(...pair)),
   ),
 );
 
@@ -30,9 +47,12 @@ type UnitState = v.InferOutput<typeof unitsSchema>;
 
 export const units = createRecord<UnitState>('units', {
   schema: unitsSchema,
-  defaults: { category: 'length', ...FIRST_UNITS.length, ...EMPTY_LINE },
+  defaults: { category: 'length', ...FIRST_UNITS.length, pairs: {}, ...EMPTY_LINE },
   migrations: [addLineDrifts],
-  merge: (_stored, current) => current,
+  merge: (stored, current) => ({
+    ...current,
+    pairs: { ...withCategory(stored, current.category).pairs, ...current.pairs },
+  }),
 });
 
 const measureIn = (id: UnitId, { input, fromUnit }: UnitState): Outcome<Figure> =>
@@ -53,13 +73,31 @@ export const unitsEditor = createLineEditor({
   record: units,
   result: (state) => (style) => measureWords(style, state.toUnit, resultOf(state)),
   plain: (state) => plainInUnit(state.toUnit, state),
+  adopt(mark, replaces) {
+    const meaning = meaningToAdopt(
+      mark,
+      mark.units,
+      units.getState().fromUnit,
+      replaces,
+      (id) => UNITS[id].label,
+    );
+    return isRefusal(meaning) ? meaning : { unit: meaning.id };
+  },
+  counting(state, { unit }) {
+    const choice = unit && withCategory(state, UNITS[unit].category);
+    return choice && { ...choice, ...withUnit(choice, 'fromUnit', unit) };
+  },
 });
 
+/** The next number is most likely a new measure, unless the line is waiting for it. */
 export function chooseCategory(category: Category): void {
-  unitsEditor.convert({ category, ...FIRST_UNITS[category] });
+  const state = units.getState();
+  const tokens = tokenize(state.input);
+  const line = !state.evaluated && endsOperand(tokens.at(-1)) && carriedLine(tokens);
+  unitsEditor.convert({ ...withCategory(state, category), ...line });
 }
 
-export function swapUnits(): void {
-  const { fromUnit, toUnit } = units.getState();
-  unitsEditor.convert({ fromUnit: toUnit, toUnit: fromUnit });
-}
+export const chooseUnit = (side: keyof UnitPair, id: UnitId): void =>
+  unitsEditor.convert(withUnit(units.getState(), side, id));
+
+export const swapUnits = (): void => chooseUnit('fromUnit', units.getState().toUnit);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/layout';
@@ -23,13 +23,14 @@ const Name = styled(Caption)`
 
 /** The value in each base. The rows scroll once wrapped values make them too tall. */
 export function BaseRows(): ReactNode {
+  const { colours } = useTheme();
   const chosen = useStore(base, (state) => state.base);
   return (
     <ListCard>
       {RADIXES.map((radix) => (
         <ResultRow key={radix} $chosen={radix === chosen}>
           <Name>{RADIX_NAME[radix]}</Name>
-          <BaseValue radix={radix} />
+          <BaseValue radix={radix} ground={radix === chosen ? colours.tint : colours.card} />
           <IconButton
             testID={`base-copy-${radix}`}
             icon="copy-outline"

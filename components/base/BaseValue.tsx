@@ -1,10 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Figures } from '@/components/display/Figures';
 import { LiveText } from '@/components/display/LiveText';
 import { Value } from '@/components/display/Value';
+import { FadingScroll } from '@/components/ui/FadingScroll';
 import type { Radix } from '@/lib/expression/notation';
 import { memoizeLast } from '@/lib/memoize';
 import { emWidth } from '@/lib/theme/textWidth';
@@ -12,7 +13,7 @@ import { base, textInBase } from '@/state/base';
 
 const LEAST_SIZE = 13;
 /** A longer value would push the other rows far away if it wrapped, so it scrolls sideways. */
-const MOST_WRAPPED = 130;
+const MOST_WRAPPED = 160;
 /** Characters in each text of a scrolling value. One view of them all would be too wide to draw. */
 const RUN_LENGTH = 256;
 
@@ -30,7 +31,7 @@ const styles = StyleSheet.create({
 });
 
 /** The value in one base. It shrinks, then wraps, then scrolls, and is never cut. */
-export function BaseValue({ radix }: { radix: Radix }): ReactNode {
+export function BaseValue({ radix, ground }: { radix: Radix; ground: string }): ReactNode {
   const { colours, sizes } = useTheme();
   const textOf = useMemo(() => memoizeLast(textInBase.bind(null, radix)), [radix]);
   const runs = useStore(base, (state) => {
@@ -46,7 +47,8 @@ export function BaseValue({ radix }: { radix: Radix }): ReactNode {
     );
   }
   return (
-    <ScrollView
+    <FadingScroll
+      groundAt={() => ground}
       testID={testID}
       horizontal
       tabIndex={0}
@@ -63,6 +65,6 @@ export function BaseValue({ radix }: { radix: Radix }): ReactNode {
           </Figures>
         </View>
       ))}
-    </ScrollView>
+    </FadingScroll>
   );
 }

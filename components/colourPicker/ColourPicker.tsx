@@ -1,7 +1,13 @@
-import type { ReactNode } from 'react';
+import { colord } from 'colord';
+import { useRef, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Picker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+import Picker, {
+  HueSlider,
+  Panel1,
+  type ColorFormatsObject,
+  type ColorPickerRef,
+} from 'reanimated-color-picker';
 import { RADIUS, SPACE } from '@/constants/tokens';
 
 export interface ColourPickerProps {
@@ -12,21 +18,38 @@ export interface ColourPickerProps {
   onComplete(colour: string): void;
 }
 
-const toHex = ({ hex }: { hex: string }): string => hex.slice(0, 7).toUpperCase();
+/** Below this saturation or brightness, in percent, a hue does not show. */
+const FAINT = 10;
+const VIVID = 60;
 
 /** The only module that brings in reanimated and gesture-handler. Load it on demand. */
 export function ColourPicker({ start, onChange, onComplete }: ColourPickerProps): ReactNode {
+  const picker = useRef<ColorPickerRef>(null);
+  const hue = useRef(colord(start).toHsv().h);
+
+  /** White, grey and black have every hue, so a move of the hue bar gives them some colour to show it. */
+  function picked({ hex, hsv }: ColorFormatsObject): string {
+    const [h = 0, s = 0, v = 0] = hsv.match(/[\d.]+/g)?.map(Number) ?? [];
+    const isLost = Math.abs(h - hue.current) > 1 && Math.min(s, v) < FAINT;
+    if (isLost || Math.min(s, v) >= FAINT) hue.current = h;
+    if (!isLost) return hex.slice(0, 7).toUpperCase();
+    const shown = colord({ h, s: s < FAINT ? VIVID : s, v: v < FAINT ? VIVID : v }).toHex();
+    picker.current?.setColor(shown, 0);
+    return shown.toUpperCase();
+  }
+
   return (
     // In a browser it works by pointer alone. The hex fields serve keyboards and screen readers.
     <View testID="colour-picker" aria-hidden={Platform.OS === 'web'}>
       <GestureHandlerRootView style={{ paddingHorizontal: SPACE.sm }}>
         <Picker
+          ref={picker}
           value={start}
           sliderThickness={32}
           thumbSize={32}
           style={{ gap: SPACE.lg }}
-          onChangeJS={(colour) => onChange(toHex(colour))}
-          onCompleteJS={(colour) => onComplete(toHex(colour))}
+          onChangeJS={(colour) => onChange(picked(colour))}
+          onCompleteJS={(colour) => onComplete(picked(colour))}
         >
           <Panel1 style={{ height: 160, borderRadius: RADIUS.md }} />
           <HueSlider style={{ borderRadius: RADIUS.pill }} />

@@ -7,8 +7,9 @@ import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CONVERTER_KEYS } from '@/components/keypad/layouts';
 import { PageScroll } from '@/components/ui/FadingScroll';
 import { Picker } from '@/components/ui/Picker';
-import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
+import type { CurrencyCode } from '@/constants/currencies';
 import { pickerOrder } from '@/lib/currencyRows';
+import { currencyOption } from '@/lib/search';
 import { chooseCurrency, currency, currencyEditor } from '@/state/currency';
 import { refreshRates, refreshStaleRates } from '@/state/rates';
 import { PrimaryRow, SecondaryRow } from './CurrencyRows';
@@ -19,7 +20,7 @@ function CurrencyPicker({ replaced, onClose }: { replaced: CurrencyCode; onClose
   return (
     <Picker
       title="Choose a currency"
-      options={pickerOrder(recent).map((code) => ({ id: code, label: code, ...CURRENCIES[code] }))}
+      options={pickerOrder(recent).map(currencyOption)}
       chosen={replaced}
       onChoose={(code) => chooseCurrency(replaced, code)}
       onClose={onClose}

@@ -38,6 +38,7 @@ const Outline = styled.View<{ $filled?: boolean }>`
   padding: 0 10px;
   flex-direction: row;
   align-items: center;
+  justify-content: space-between;
   gap: ${SPACE.xs}px;
   border: 1px solid ${({ theme }) => `${theme.colours.display.control}66`};
   border-radius: ${RADIUS.pill}px;

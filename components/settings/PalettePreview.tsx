@@ -6,7 +6,7 @@ import { Themed } from '@/components/theme/Themed';
 import { Card } from '@/components/ui/layout';
 import { Label } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
-import type { Palette } from '@/lib/theme/palette';
+import { paletteOf, type ThemeSetting } from '@/lib/theme/palette';
 
 const Page = styled(Card)`
   padding: ${SPACE.sm}px;
@@ -26,12 +26,12 @@ const Keys = styled.View`
 `;
 
 /** A small calculator in a palette's colours. */
-export function PalettePreview({ palette }: { palette: Palette }): ReactNode {
+export function PalettePreview({ setting }: { setting: ThemeSetting }): ReactNode {
   return (
-    <Themed tab="calculator" setting={{ mode: 'custom', custom: palette }}>
+    <Themed tab="calculator" setting={setting}>
       <Page testID="palette-preview" accessible role="img" aria-label="Preview of the palette">
         <SampleDisplay>
-          <Label $size={24} $bold $colour={palette.displayText} aria-hidden>
+          <Label $size={24} $bold $colour={paletteOf(setting).displayText} aria-hidden>
             1,234.5
           </Label>
         </SampleDisplay>

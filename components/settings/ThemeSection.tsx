@@ -5,9 +5,9 @@ import { Choices } from '@/components/ui/Choices';
 import { Fill, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import { Body } from '@/components/ui/text';
-import { PALETTE_FIELDS, THEME_MODES, type Palette } from '@/lib/theme/palette';
+import { PALETTE_FIELDS, paletteOf, THEME_MODES, type ThemeSetting } from '@/lib/theme/palette';
 import { isReadable } from '@/lib/theme/shades';
-import { resetPalette, theme } from '@/state/theme';
+import { chooseTheme, resetPalette, theme } from '@/state/theme';
 import { ColourRow } from './ColourRow';
 import { PalettePreview } from './PalettePreview';
 import { Block, Section } from './rows';
@@ -18,7 +18,8 @@ const MODES = {
   custom: { name: 'Custom', icon: 'color-palette-outline' },
 } as const;
 
-function PaletteEditor({ palette }: { palette: Palette }): ReactNode {
+function PaletteEditor({ setting }: { setting: ThemeSetting }): ReactNode {
+  const palette = paletteOf(setting);
   // Reset also empties the fields of text that was never applied.
   const [resets, setResets] = useState(0);
   return (
@@ -38,7 +39,7 @@ function PaletteEditor({ palette }: { palette: Palette }): ReactNode {
           }}
         />
       </Row>
-      <PalettePreview palette={palette} />
+      <PalettePreview setting={setting} />
       {!isReadable(palette.displayText, palette.background) && (
         <Notice
           testID="palette-warning"
@@ -54,7 +55,8 @@ function PaletteEditor({ palette }: { palette: Palette }): ReactNode {
 }
 
 export function ThemeSection(): ReactNode {
-  const { mode, custom } = useStore(theme);
+  const setting = useStore(theme);
+  const { mode } = setting;
   return (
     <Section title="Theme">
       <Block $first>
@@ -65,10 +67,10 @@ export function ThemeSection(): ReactNode {
           chosen={mode}
           nameOf={(option) => MODES[option].name}
           iconOf={(option) => MODES[option].icon}
-          onChoose={(option) => theme.update({ mode: option })}
+          onChoose={chooseTheme}
         />
       </Block>
-      {mode === 'custom' && <PaletteEditor palette={custom} />}
+      {mode === 'custom' && <PaletteEditor setting={setting} />}
     </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
-import { matchesQuery } from '@/lib/search';
+import { search, type Option } from '@/lib/search';
 import { PageScroll } from './FadingScroll';
 import { Field } from './Field';
 import { Icon } from './Icon';
@@ -8,13 +8,6 @@ import { Card, Fill } from './layout';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Body, Label } from './text';
-
-export interface Option<T> {
-  id: T;
-  label: string;
-  name: string;
-  flag?: string;
-}
 
 interface Props<T> {
   title: string;
@@ -28,7 +21,7 @@ interface Props<T> {
 export function Picker<T extends string>({ title, options, chosen, onChoose, onClose }: Props<T>): ReactNode {
   const { colours } = useTheme();
   const [query, setQuery] = useState('');
-  const found = options.filter(({ label, name }) => matchesQuery(`${label} ${name}`, query));
+  const found = search(options, query);
 
   function choose(id: T): void {
     onChoose(id);

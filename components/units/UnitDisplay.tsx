@@ -1,30 +1,37 @@
 import { useState, type ReactNode } from 'react';
-import { useTheme } from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Display, Suffix } from '@/components/display/Display';
 import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
+import { EDIT_ACTIONS } from '@/components/display/EditMenu';
 import { Value } from '@/components/display/Value';
-import { Fill } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Picker } from '@/components/ui/Picker';
-import { UNITS } from '@/constants/units';
-import { figureText } from '@/lib/expression/figure';
+import { UNITS, type UnitPair } from '@/constants/units';
 import { outcomeText } from '@/lib/expression/faults';
+import { figureText } from '@/lib/expression/figure';
+import { unitOption } from '@/lib/search';
 import { unitsOf } from '@/lib/units';
-import { resultOf, swapUnits, units, unitsEditor } from '@/state/units';
+import { chooseUnit, resultOf, swapUnits, units, unitsEditor } from '@/state/units';
 
 const SIDES = {
   fromUnit: { testID: 'units-from', title: 'Convert from' },
   toUnit: { testID: 'units-to', title: 'Convert to' },
 } as const;
 
-function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
+/** Of one width whatever its unit, so that the swap button stays under the finger. */
+const UnitPill = styled(DisplayPill)`
+  width: 120px;
+`;
+
+function UnitChoice({ side }: { side: keyof UnitPair }): ReactNode {
   const id = useStore(units, (state) => state[side]);
   const [picking, setPicking] = useState(false);
   const { testID, title } = SIDES[side];
   const { label, category } = UNITS[id];
   return (
     <>
-      <DisplayPill
+      <UnitPill
         testID={testID}
         text={label}
         aria-label={`${title} ${label}`}
@@ -33,9 +40,9 @@ function UnitChoice({ side }: { side: keyof typeof SIDES }): ReactNode {
       {picking && (
         <Picker
           title={title}
-          options={unitsOf(category).map((option) => ({ id: option, ...UNITS[option] }))}
+          options={unitsOf(category).map(unitOption)}
           chosen={id}
-          onChoose={(chosen) => unitsEditor.convert({ [side]: chosen })}
+          onChoose={(chosen) => chooseUnit(side, chosen)}
           onClose={() => setPicking(false)}
         />
       )}
@@ -53,12 +60,11 @@ export function UnitDisplay(): ReactNode {
       tab="units"
       editor={unitsEditor}
       tools={
-        <>
+        <Row style={{ flex: 1 }}>
           <UnitChoice side="fromUnit" />
           <DisplayButton testID="units-swap" icon="swap-horizontal" label="Swap units" onPress={swapUnits} />
           <UnitChoice side="toUnit" />
-          <Fill />
-        </>
+        </Row>
       }
       suffix={UNITS[from].label}
     >
@@ -70,6 +76,12 @@ export function UnitDisplay(): ReactNode {
         colour={colours.display.text}
       />
       {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
+      <DisplayButton
+        testID="units-copy"
+        {...EDIT_ACTIONS.copy}
+        style={{ marginLeft: -6, marginRight: -10 }}
+        onPress={unitsEditor.copy}
+      />
     </Display>
   );
 }

@@ -1,3 +1,5 @@
+import type { CurrencyCode } from '@/constants/currencies';
+import type { UnitId } from '@/constants/units';
 import type { Amount } from './amount';
 import type { Fault } from './evaluate';
 import type { Refusal } from './refusals';
@@ -36,11 +38,17 @@ export interface Seams {
   timesAfter: boolean;
 }
 
+/** The currency or unit that a paste has changed a converter to. */
+export interface Counted {
+  currency?: CurrencyCode;
+  unit?: UnitId;
+}
+
 /** What an edit did. Haptics, speech, toasts, undo and history all follow from this. */
 export type EditEvent =
   | ({ type: 'entered'; token: Token; isSign?: boolean; opensAtStart?: boolean } & Partial<Seams>)
   | { type: 'removed'; token: Token; isSign: boolean; timesAfter: boolean }
-  | ({ type: 'inserted'; tokens: Tokens } & Partial<Seams>)
+  | ({ type: 'inserted'; tokens: Tokens } & Counted & Partial<Seams>)
   | { type: 'signed'; negative: boolean }
   /** The cursor passed the token at `index`. */
   | { type: 'passed'; index: number }

@@ -26,7 +26,12 @@ const REFUSAL_TEXT = {
   separators: 'Cannot paste: “#” has misplaced separators',
   ambiguous: 'Cannot paste: “#” is ambiguous, as it could be #',
   otherBase: 'Cannot paste: “#” belongs on the Base tab',
-  dateOrPhone: 'Cannot paste: “#” looks like a date or a phone number',
+  dateOrPhone: 'Cannot paste: “#” looks like a date, a time or a phone number',
+  range: 'Cannot paste: “#” looks like a range',
+  mixedMarks: 'Cannot paste: “#” mixes currencies or units',
+  unitInSum: 'Cannot paste: “#” is a sum with a unit',
+  sharedMark: 'Cannot paste: “#” could be #. Choose which first',
+  otherMark: 'Cannot paste “#” into a sum in #',
 };
 
 export type Reason = keyof typeof REFUSAL_TEXT;

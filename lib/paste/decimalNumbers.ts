@@ -1,61 +1,81 @@
+import { CURRENCIES } from '@/constants/currencies';
 import { clamp } from '@/lib/clamp';
 import { readAmount } from '@/lib/expression/amount';
 import { inRange } from '@/lib/expression/decimal';
-import { refusal } from '@/lib/expression/refusals';
 import { DECIMAL } from '@/lib/expression/notation';
 import { toPiece } from '@/lib/expression/pieces';
-import { DOT_CURRENCY, DOT_GROUPING_AFTER, DOT_GROUPING_BEFORE } from './currencySigns';
-import { cannotPaste, matchAt, type NumberScanner } from './scanner';
+import { refusal, type Refusal } from '@/lib/expression/refusals';
+import { cannotPaste } from './cannotPaste';
+import type { NumberReader } from './lexemes';
+import type { Mark } from './marks';
+import { SCALE_SIGNS, withoutScales } from './scales';
 import { isGroupedBy, withoutGrouping } from './separators';
 
-const WRITTEN = String.raw`(?:[.,]?\d+(?:[., ']\d+)*)`;
+const DIGITS = String.raw`(?:[.,]?\d+(?:[., ']\d+)*)`;
+/** 千克 and 千米 are units. */
+const SCALE = ` ?[${SCALE_SIGNS}](?![克米])`;
 /** The dash that ends a round price, as in `100,-` or `500/-`. Before an operand it is a minus. */
-const PRICE_DASH = String.raw`[.,:/]-(?=$|[+*/x×÷)]| (?![\d.(]))`;
-const NUMBER = new RegExp(
-  String.raw`(${WRITTEN}(?:(?!${PRICE_DASH})\.)?)(?:e([+-]?\d+)|(${PRICE_DASH}))?`,
+const PRICE_DASH = String.raw`[.,:/][-–](?=$|[+*/x×÷)]| (?![\d.(]))`;
+const OTHER_BASE = String.raw`0(?:x[\da-f]+|b[01]+|o[0-7]+)`;
+
+/** Sticky. */
+export const DECIMAL_NUMBER = new RegExp(
+  String.raw`${OTHER_BASE}|${DIGITS}(?:(?:${SCALE}${DIGITS}?)+|${PRICE_DASH}|\.?(?:e[-−+]?\d+)?)`,
   'iy',
 );
-const SEVERAL_DOTS = /\d\.\d+\.\d/;
-const OTHER_BASE = /0(?:x[\da-f]+|b[01]+|o[0-7]+)/iy;
-/** How far from a number its currency sign can start or end. */
-const SIGN_REACH = 6;
+const ANY_DIGITS = new RegExp(DIGITS, 'g');
 
 const hasDecimalComma = (written: string): boolean => /,\d+$/.test(written) && !isGroupedBy(written, ',');
 
-export function decimalScanner(text: string): NumberScanner {
-  const commasAreDecimal = (text.match(new RegExp(WRITTEN, 'g')) ?? []).some(hasDecimalComma);
-  const dotsMayGroup =
-    commasAreDecimal || text.includes(',-') || SEVERAL_DOTS.test(text) || DOT_CURRENCY.test(text);
+/**
+ * Reads the numbers of one text. A lone mark before three digits is a fraction if it is a dot, and
+ * thousands if it is a comma, unless the text or its currency shows that the writer does otherwise.
+ */
+export function decimalReader(text: string, mark?: Mark): NumberReader {
+  const prices = mark?.currencies.map((code) => CURRENCIES[code].prices) ?? [];
+  const isUnknownCurrency = mark?.currencies.length === 0 && mark.units.length === 0;
+  const isCommaCurrency = prices.includes('comma') || isUnknownCurrency;
+  const showsDecimalComma = (text.match(ANY_DIGITS) ?? []).some(hasDecimalComma);
+  const mayBeEither: Record<string, boolean> = {
+    // Only English puts the euro sign straight before the digits.
+    ',': showsDecimalComma || (isCommaCurrency && !/€\d/.test(text)),
+    '.': showsDecimalComma || isCommaCurrency || prices.includes('whole') || /,[-–]|\d\.\d+\.\d/.test(text),
+  };
 
-  return (position) => {
-    const prefixed = matchAt(OTHER_BASE, text, position);
-    if (prefixed) return cannotPaste(prefixed[0], 'otherBase');
-    const match = matchAt(NUMBER, text, position);
-    if (!match) return null;
-
-    const [{ length }, written = '', exponent, dash] = match;
-    const end = position + length;
-    const dotsGroup =
-      dash === ',-' ||
-      dash === ':-' ||
-      DOT_GROUPING_BEFORE.test(text.slice(Math.max(0, position - SIGN_REACH), position)) ||
-      DOT_GROUPING_AFTER.test(text.slice(end, end + SIGN_REACH));
-    const marks = written.replace(/\d/g, '');
-    const isUnsure = marks === '.' ? dotsMayGroup && !dotsGroup : marks === ',' && commasAreDecimal;
-    if (isUnsure && isGroupedBy(written, marks)) {
-      return cannotPaste(written, 'ambiguous', 'thousands or a fraction');
+  function plainDigits(digits: string, dotsGroup: boolean): string | Refusal {
+    const marks = digits.replace(/\d/g, '');
+    if (mayBeEither[marks] && !(marks === '.' && dotsGroup) && isGroupedBy(digits, marks)) {
+      return cannotPaste(digits, 'ambiguous', 'thousands or a fraction');
     }
+    return (
+      withoutGrouping(digits, dotsGroup) ??
+      cannotPaste(digits, marks.includes(' ') ? 'severalNumbers' : 'separators')
+    );
+  }
 
-    const number = withoutGrouping(written, dotsGroup)?.replace(/\.$/, '');
-    if (!number) {
-      return cannotPaste(written, marks.includes(' ') ? 'severalNumbers' : 'separators');
-    }
+  return ({ text: written, isMarked }) => {
+    if (/^0[xbo]/i.test(written)) return cannotPaste(written, 'otherBase');
+    const [mantissa = '', exponent] = written.split(/e/i);
+    // In a price that has no fraction, a dot can only group.
+    const dotsGroup = (isMarked && prices.includes('whole')) || /[,:][-–]$/.test(written);
+
+    let refused: Refusal | undefined;
+    const ungrouped = mantissa.replace(/[.,:/][-–]$|\.$/, '').replace(ANY_DIGITS, (digits) => {
+      const plain = plainDigits(digits, dotsGroup);
+      if (typeof plain === 'string') return plain;
+      refused ??= plain;
+      return '';
+    });
+    if (refused) return refused;
+    if (ungrouped.replace(/\D/g, '').length > DECIMAL.maxDigits) return refusal('tooManyDigits');
+    const number = withoutScales(ungrouped);
+    if (!number) return cannotPaste(written, 'ambiguous', 'more than one amount');
     if (number.replace('.', '').length > DECIMAL.maxDigits) return refusal('tooManyDigits');
-    if (exponent === undefined) return { tokens: [...number], length };
+    if (exponent === undefined) return [...number];
 
     // Past decimal.js's own range, a tiny value would silently be 0.
-    const power = clamp(Number(exponent), -1e6, 1e6);
+    const power = clamp(Number(exponent.replace('−', '-')), -1e6, 1e6);
     const { value, fault } = inRange(readAmount(`${number}e${power}`));
-    return fault ? refusal(fault) : { tokens: [toPiece(value)], length };
+    return fault ? refusal(fault) : [toPiece(value)];
   };
 }

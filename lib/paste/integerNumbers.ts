@@ -1,30 +1,33 @@
-import { allows, RADIX_NAME, RADIXES, type Notation } from '@/lib/expression/notation';
-import { RADIX_PREFIX } from '@/lib/radix';
-import { cannotPaste, matchAt, type NumberScanner } from './scanner';
+import { allows, INTEGER, RADIX_NAME, RADIXES, type Radix } from '@/lib/expression/notation';
+import type { Refusal } from '@/lib/expression/refusals';
+import type { Tokens } from '@/lib/expression/tokens';
+import { convertDigits, RADIX_PREFIX } from '@/lib/radix';
+import { cannotPaste } from './cannotPaste';
 import { isGroupedBy } from './separators';
 
-const PREFIX = /0[xob](?=_?[\da-f])/iy;
-/** Digits, also across spaces and underscores, up to the next number's `0x` or `0o`. */
-const DIGIT_RUN = /_?[\da-f]+(?:(?:[ _]|,(?=\d))(?!0[xo])[\da-f]+)*/iy;
+/** Sticky. Digits, also across spaces and underscores, up to the next number's `0x` or `0o`. */
+export const INTEGER_NUMBER = /(?:0[xo]_?)?[\da-f]+(?:(?:[ _]|[,'](?=\d))(?!0[xo])[\da-f]+)*/iy;
 
-export function integerScanner(text: string, notation: Notation): NumberScanner {
-  const name = RADIX_NAME[notation.radix];
+/** Whether the spaces or commas in a number group it, as against parting several. */
+function isOneNumber(digits: string, radix: Radix): boolean {
+  const mark = /[ ,']/.exec(digits)?.[0];
+  if (!mark || radix === 10) return !mark || isGroupedBy(digits, mark);
+  const [first = 0, size = 0, ...rest] = digits.split(' ').map(({ length }) => length);
+  return !/[,']/.test(digits) && size > 1 && first <= size && rest.every((length) => length === size);
+}
 
-  return (position) => {
-    let prefix = matchAt(PREFIX, text, position)?.[0].toLowerCase() ?? '';
-    if (prefix === '0b' && notation.radix === 16) prefix = '';
-    const written = matchAt(DIGIT_RUN, text, position + prefix.length)?.[0];
-    if (!written) return null;
+/** A whole number's digits in the `selected` base. With a prefix, it is converted from its own. */
+export function readWholeNumber(written: string, selected: Radix): Tokens | Refusal {
+  const isBinary = /^0b_?[01][01_ ]*$/i.test(written);
+  if (isBinary && selected === 16) return cannotPaste(written, 'ambiguous', 'BIN or HEX');
+  const prefix = isBinary || /^0[xo]/i.test(written) ? written.slice(0, 2).toLowerCase() : '';
+  const radix = RADIXES.find((candidate) => prefix && RADIX_PREFIX[candidate] === prefix) ?? selected;
 
-    const radix = RADIXES.find((candidate) => prefix && RADIX_PREFIX[candidate] === prefix) ?? notation.radix;
-    if (radix !== notation.radix) return cannotPaste(prefix + written, 'notADigit', name);
-    if (written.includes(',') && !(radix === 10 && isGroupedBy(written, ','))) {
-      return cannotPaste(written, 'notWhole');
-    }
-
-    const tokens = [...written.replace(/[ _,]/g, '').toUpperCase()];
-    const foreign = tokens.find((digit) => !allows(notation, digit));
-    if (foreign) return cannotPaste(foreign, 'notADigit', name);
-    return { tokens, length: prefix.length + written.length };
-  };
+  const grouped = written.slice(prefix.length).toUpperCase();
+  const digits = grouped.replace(/[ _,']/g, '');
+  const foreign = [...digits].find((digit) => !allows(INTEGER[radix], digit));
+  if (foreign) return cannotPaste(foreign, 'notADigit', RADIX_NAME[radix]);
+  if (!isOneNumber(grouped, radix))
+    return cannotPaste(written, grouped.includes(' ') ? 'severalNumbers' : 'notWhole');
+  return [...(radix === selected ? digits : convertDigits(digits, radix, selected))];
 }

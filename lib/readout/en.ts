@@ -1,6 +1,8 @@
-import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
-import { UNITS, type UnitId } from '@/constants/units';
+import { CURRENCIES } from '@/constants/currencies';
+import type { Named } from '@/constants/names';
+import { UNITS } from '@/constants/units';
 import { groupDigits } from '@/lib/expression/figure';
+import { pluralOf } from '@/lib/names';
 import type { Language } from './language';
 
 const DIGITS = 'zero one two three four five six seven eight nine'.split(' ');
@@ -22,34 +24,7 @@ function spellWhole(digits: string): string {
   return words.join(' ').trim() || 'zero';
 }
 
-/** The names whose plural is not the singular and an s. */
-const PLURALS: Partial<Record<CurrencyCode | UnitId, string>> = {
-  BRL: 'Brazilian reais',
-  CNY: 'Chinese yuan',
-  DKK: 'Danish kroner',
-  IDR: 'Indonesian rupiah',
-  JPY: 'Japanese yen',
-  KRW: 'South Korean won',
-  MYR: 'Malaysian ringgit',
-  NOK: 'Norwegian kroner',
-  SEK: 'Swedish kronor',
-  THB: 'Thai baht',
-  VND: 'Vietnamese dong',
-  ZAR: 'South African rand',
-  in: 'inches',
-  ft: 'feet',
-  ft2: 'square feet',
-  mps: 'metres per second',
-  kmh: 'kilometres per hour',
-  mph: 'miles per hour',
-};
-
-/** Spoken by the names that people use, which have no plural. */
-const TAIWANESE: readonly UnitId[] = ['jin', 'liang', 'ping', 'fen', 'jia'];
-
-function counted(id: CurrencyCode | UnitId, name: string, one: boolean): string {
-  return `# ${one ? name : (PLURALS[id] ?? `${name}s`)}`;
-}
+const counted = (named: Named, one: boolean): string => `# ${one ? named.name : pluralOf(named)}`;
 
 export const english: Language = {
   label: 'English',
@@ -126,20 +101,18 @@ export const english: Language = {
     separators: 'misplaced separators',
     ambiguous: 'ambiguous number',
     otherBase: 'another base',
-    dateOrPhone: 'looks like a date or a phone number',
+    dateOrPhone: 'looks like a date, a time or a phone number',
+    range: 'looks like a range',
+    mixedMarks: 'mixed currencies or units',
+    unitInSum: 'a sum with a unit',
+    sharedMark: 'choose its currency or unit first',
+    otherMark: 'another currency or unit',
   },
   brackets: { '(': '# open', ')': '# open' },
   spellWhole,
   percent: '# percent',
   power: 'times ten to the power of #',
   radixes: { 2: 'binary', 8: 'octal', 10: 'decimal', 16: 'hexadecimal' },
-  currency: (code, one) => counted(code, code === 'EUR' ? 'euro' : CURRENCIES[code].name, one),
-  unit: (id, one) =>
-    TAIWANESE.includes(id)
-      ? `# ${id}`
-      : counted(
-          id,
-          UNITS[id].name.replace(/^[A-Z](?=[a-z])/, (capital) => capital.toLowerCase()),
-          one,
-        ),
+  currency: (code, one) => counted(CURRENCIES[code], one),
+  unit: (id, one) => counted(UNITS[id], one),
 };

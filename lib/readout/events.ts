@@ -48,7 +48,7 @@ function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notat
 
 /** What an edit did, as it is said with keys on. A result's words are the tab's own. */
 export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: Notation): string {
-  const { words, symbols, space, reasons } = style.language;
+  const { words, symbols, space, reasons, currency, unit } = style.language;
   switch (event.type) {
     case 'entered':
       return withPauses(
@@ -62,8 +62,15 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
         words.delete + space + tokenWords(style, event.token, event.isSign),
         event.timesAfter && symbols['×'],
       );
-    case 'inserted':
-      return withTimes(style, expressionWords(style, event.tokens, notation), event);
+    case 'inserted': {
+      const one = event.tokens.join('') === '1';
+      const phrase = event.currency
+        ? currency(event.currency, one)
+        : event.unit
+          ? unit(event.unit, one)
+          : '#';
+      return withTimes(style, fill(style, phrase, expressionWords(style, event.tokens, notation)), event);
+    }
     case 'signed':
       return event.negative ? words.negative : words.positive;
     case 'passed': {

@@ -1,5 +1,5 @@
-import type { CurrencyCode } from '@/constants/currencies';
-import type { UnitId } from '@/constants/units';
+import { CURRENCIES } from '@/constants/currencies';
+import { UNITS } from '@/constants/units';
 import { groupDigits } from '@/lib/expression/figure';
 import type { Language } from './language';
 
@@ -30,73 +30,6 @@ function spellWhole(digits: string, counting: boolean): string {
     .replace(/^零|零$/g, '');
   return spelled.replace(/^一十/, '十') || '零';
 }
-
-const CURRENCY_PHRASES: Record<CurrencyCode, string> = {
-  AUD: '澳幣#元',
-  BRL: '#巴西里爾',
-  CAD: '加幣#元',
-  CHF: '#瑞士法郎',
-  CNY: '人民幣#元',
-  DKK: '#丹麥克朗',
-  EUR: '#歐元',
-  GBP: '#英鎊',
-  HKD: '港幣#元',
-  IDR: '#印尼盾',
-  INR: '#印度盧比',
-  JPY: '#日圓',
-  KRW: '#韓元',
-  MXN: '#墨西哥披索',
-  MYR: '#馬來西亞令吉',
-  NOK: '#挪威克朗',
-  NZD: '紐幣#元',
-  PHP: '#菲律賓披索',
-  SEK: '#瑞典克朗',
-  SGD: '新加坡幣#元',
-  THB: '#泰銖',
-  TWD: '新台幣#元',
-  USD: '#美元',
-  VND: '#越南盾',
-  ZAR: '南非幣#元',
-};
-
-const UNIT_PHRASES: Record<UnitId, string> = {
-  mm: '#公釐',
-  cm: '#公分',
-  m: '#公尺',
-  km: '#公里',
-  in: '#英寸',
-  ft: '#英尺',
-  yd: '#碼',
-  mi: '#英里',
-  mps: '每秒#公尺',
-  kmh: '每小時#公里',
-  mph: '每小時#英里',
-  knot: '#節',
-  mg: '#毫克',
-  g: '#公克',
-  kg: '#公斤',
-  t: '#公噸',
-  oz: '#盎司',
-  lb: '#磅',
-  jin: '#台斤',
-  liang: '#台兩',
-  ml: '#毫升',
-  l: '#公升',
-  m3: '#立方公尺',
-  'floz-us': '#美制液量盎司',
-  'cup-us': '#美制杯',
-  'gal-us': '#美制加侖',
-  'gal-uk': '#英制加侖',
-  cm2: '#平方公分',
-  m2: '#平方公尺',
-  ha: '#公頃',
-  km2: '#平方公里',
-  ft2: '#平方英尺',
-  acre: '#英畝',
-  ping: '#坪',
-  fen: '#分',
-  jia: '#甲',
-};
 
 /** Mandarin as it is spoken in Taiwan. */
 export const chinese: Language = {
@@ -176,13 +109,18 @@ export const chinese: Language = {
     separators: '分隔符號的位置不對',
     ambiguous: '數字有兩種讀法',
     otherBase: '不是十進位',
-    dateOrPhone: '像是日期或電話號碼',
+    dateOrPhone: '像是日期、時間或電話號碼',
+    range: '像是一個範圍',
+    mixedMarks: '幣別或單位不一致',
+    unitInSum: '算式裡有單位',
+    sharedMark: '請先選擇幣別或單位',
+    otherMark: '幣別或單位不同',
   },
   brackets: { '(': '第#層', ')': '還有#層' },
   spellWhole,
   percent: '百分之#',
   power: '乘以十的#次方',
   radixes: { 2: '二進位', 8: '八進位', 10: '十進位', 16: '十六進位' },
-  currency: (code) => CURRENCY_PHRASES[code],
-  unit: (id) => UNIT_PHRASES[id],
+  currency: (code) => CURRENCIES[code].chinese,
+  unit: (id) => UNITS[id].chinese,
 };

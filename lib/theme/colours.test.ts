@@ -36,6 +36,7 @@ test('any palette is taken exactly, and leaves all other text readable', () => {
       expect([page, display.text, keys.number.fill, keys.operator.fill, accent]).toEqual(
         PALETTE_FIELDS.map((field) => custom[field]),
       );
+      expect(contrast(colours.solid.fill, colours.card)).toBeGreaterThanOrEqual(3);
       expect(unreadable(colours, contrast(custom.displayText, custom.background) >= 4.5)).toEqual([]);
     }),
   );

@@ -1,6 +1,6 @@
 import { DANGER, DARK, LIGHT, NAVY, SLATE, WARNING, type Surfaces } from '@/constants/tokens';
-import type { Palette, ThemeSetting } from './palette';
-import { BLACK, blend, inkOn, isLighter, readableOn, wash, WHITE, withOpacity } from './shades';
+import { paletteOf, type Palette, type ThemeSetting } from './palette';
+import { BLACK, blend, inkOn, isLighter, readableOn, standsOut, wash, WHITE, withOpacity } from './shades';
 
 export interface Swatch {
   fill: string;
@@ -69,15 +69,18 @@ function customDisplay({ background, displayText }: Palette): Colours['display']
 }
 
 /** All the colours of one tab, given its own accent. */
-export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string): Colours {
-  const palette = mode === 'custom' ? custom : undefined;
+export function buildColours(setting: ThemeSetting, tabAccent: string): Colours {
+  const { mode } = setting;
+  const palette = mode === 'custom' ? paletteOf(setting) : undefined;
   const surfaces = palette ? surfacesOn(palette.background) : mode === 'dark' ? DARK : LIGHT;
   const { page, card, text } = surfaces;
   const accent = palette?.accent ?? tabAccent;
   const glow = wash(page, accent, 0.07);
-  const tint = wash(card, accent, 0.14);
+  // What is chosen must show, even if the accent is the colour of the cards.
+  const marker = !palette || standsOut(accent, card) ? accent : readableOn(accent, page, card);
+  const tint = wash(card, marker, 0.14);
   const asText = (colour: string): string => readableOn(colour, page, card, glow, tint);
-  const solid = palette ? swatch(accent, inkOn(accent)) : swatch(readableOn(accent, WHITE), WHITE);
+  const solid = palette ? swatch(marker, inkOn(marker)) : swatch(readableOn(accent, WHITE), WHITE);
   const gradient = [NAVY, blend(NAVY, solid.fill, 0.65), solid.fill] as const;
   const plain = (fill: string): Swatch => swatch(fill, inkOn(fill) === BLACK ? LIGHT.text : DARK.text);
 
@@ -101,7 +104,7 @@ export function buildColours({ mode, custom }: ThemeSetting, tabAccent: string):
       number: plain(palette?.numberKey ?? card),
       operator: swatch(palette?.operatorKey ?? wash(page, accent, 0.14), accent, accent),
       clear: swatch(palette?.numberKey ?? wash(card, DANGER, 0.1), DANGER, DANGER),
-      equals: solid,
+      equals: palette ? swatch(accent, inkOn(accent)) : solid,
     },
   };
 }

@@ -1,4 +1,5 @@
-import { FIRST_PALETTE } from '@/constants/tokens';
+import { DARK, FIRST_DARK_PALETTE, FIRST_PALETTE, LIGHT } from '@/constants/tokens';
+import { inkOn, readableOn, WHITE } from './shades';
 
 export type Palette = typeof FIRST_PALETTE;
 export type PaletteField = keyof Palette;
@@ -8,7 +9,22 @@ export const THEME_MODES = ['light', 'dark', 'custom'] as const;
 
 export interface ThemeSetting {
   mode: (typeof THEME_MODES)[number];
-  custom: Palette;
+  /** The colours that the user has set. */
+  custom: Partial<Palette>;
+  /** The theme that the others come from. */
+  startsFrom: 'light' | 'dark';
+}
+
+export const hasColours = ({ custom }: ThemeSetting): boolean => Object.keys(custom).length > 0;
+
+/** All five colours of Custom. Until it is set, the display text follows the background. */
+export function paletteOf({ custom, startsFrom }: ThemeSetting): Palette {
+  const palette = { ...(startsFrom === 'dark' ? FIRST_DARK_PALETTE : FIRST_PALETTE), ...custom };
+  const { text } = inkOn(palette.background) === WHITE ? DARK : LIGHT;
+  return {
+    ...palette,
+    displayText: custom.displayText ?? readableOn(text, palette.background).toUpperCase(),
+  };
 }
 
 /** Reads 3 or 6 hex digits, with or without `#`, as `#RRGGBB`. Null for anything else. */

@@ -13,6 +13,9 @@ const STEPS = 20;
 export const isReadable = (text: string, ground: string): boolean =>
   colord(text).contrast(ground) >= READABLE;
 
+/** Whether a fill shows as a shape of its own, by WCAG's least contrast for controls. */
+export const standsOut = (fill: string, ground: string): boolean => colord(fill).contrast(ground) >= 3;
+
 export const isLighter = (colour: string, other: string): boolean =>
   colord(colour).contrast(BLACK) > colord(other).contrast(BLACK);
 

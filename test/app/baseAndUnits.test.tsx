@@ -56,5 +56,5 @@ test('Units picks, swaps, copies from the list and persists', async () => {
   await restart('/units');
   expect([text('units-expression'), text('units-result')]).toEqual(['3×4', '0.12']);
   await type('÷ 0', 'units');
-  expect(text('units-display')).toMatch(/Cannot divide by 0$/);
+  expect(text('units-display')).toMatch(/Cannot divide by 0\W$/);
 });

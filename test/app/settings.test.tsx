@@ -38,7 +38,7 @@ test('the colour picker’s code runs only once it is opened, and its colour app
   fireEvent(
     screen.UNSAFE_root.find((node) => node.props.onCompleteJS),
     'completeJS',
-    { hex: '#12ab34' },
+    { hex: '#12ab34', hsv: 'hsv(133, 89%, 67%)' },
   );
   await settle();
   expect((await stored('theme')).custom.accent).toBe('#12AB34');
@@ -57,11 +57,28 @@ test('a bad colour is refused by name, poor contrast is warned of, and Reset und
   await tap('setting-theme-custom');
   await enterColour('accent', 'reddish');
   expect(screen.getByText(/“reddish” is not a hex colour/)).toBeOnTheScreen();
-  await enterColour('background', '000', 'blur');
+  await enterColour('displayText', 'eee', 'blur');
   expect(text('palette-warning')).toContain('hard to read');
   await tap('palette-reset');
   expect(screen.queryAllByRole('alert')).toEqual([]);
-  expect(byId('palette-background')).toHaveDisplayValue('#F0F4F8');
+  expect(byId('palette-displayText')).toHaveDisplayValue('#0B1120');
+  await tap('toast-undo');
+  expect(byId('palette-displayText')).toHaveDisplayValue('#EEEEEE');
+});
+
+test('Custom starts from the theme in use, and its display text follows the background', async () => {
+  await tap('setting-theme-dark');
+  await tap('setting-theme-custom');
+  expect(byId('palette-background')).toHaveDisplayValue('#0B1120');
+  await enterColour('background', '000');
+  expect(byId('palette-displayText')).toHaveDisplayValue('#F0F4FF');
+  await enterColour('background', 'fff');
+  await tap('setting-theme-light');
+  await tap('setting-theme-custom');
+  expect(['displayText', 'numberKey'].map((field) => byId(`palette-${field}`).props.value)).toEqual([
+    '#0B1120',
+    '#1A2540',
+  ]);
 });
 
 test('Dark persists', async () => {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Toast from 'react-native-toast-message';
+import { FIRST_PALETTE } from '@/constants/tokens';
 import { RECORDS } from '@/state/startup';
 import FIXTURE from '@/test/fixtures/records-v1.json';
 import {
@@ -28,6 +29,8 @@ function opened(name) {
       data[1],
     ];
   if (name === 'voiceNotice') return { shownFor: ['zh'] };
+  if (name === 'theme') return { ...data, startsFrom: 'light' };
+  if (name === 'units') return { ...data, carried: false, pairs: {} };
   return 'input' in data ? { ...data, carried: false } : data;
 }
 const each = (valueOf) => Object.fromEntries(NAMES.map((name) => [name, valueOf(name)]));
@@ -146,6 +149,16 @@ test('failing writes show one toast, and the app carries on', async () => {
   await type('1');
   await restart();
   expect(texts('history-entry')[0]).toBe('6×7 = 42');
+});
+
+test('of a format 1 palette, only the colours that were changed count as set', async () => {
+  await AsyncStorage.setItem(
+    'saysum:theme',
+    wrap({ mode: 'custom', custom: { ...FIRST_PALETTE, background: '#000000' } }),
+  );
+  await launch();
+  expect(RECORDS.theme.getState().custom).toEqual({ background: '#000000' });
+  expect(byId('calculator-result')).toHaveStyle({ color: '#F0F4FF' });
 });
 
 test('a field that a record lacks takes its default, and costs no other', async () => {

@@ -1,0 +1,11 @@
+/** What a currency or a unit is called. Search, paste and speech all start from this. */
+export interface Named {
+  /** In English, as it stands within a sentence. */
+  name: string;
+  /** If that is not the name and an s. */
+  plural?: string;
+  /** As it is said in Taiwan, with `#` for the amount. */
+  chinese: string;
+  /** What else stands for it beside an amount: signs, short forms and everyday names. Others may share one. */
+  signs?: readonly string[];
+}

@@ -1,0 +1,174 @@
+import {
+  act,
+  byId,
+  fireEvent,
+  launch,
+  paste,
+  restart,
+  screen,
+  settle,
+  store,
+  tap,
+  text,
+  texts,
+  type,
+  undo,
+} from '@/test/support/app';
+import { engine, FIXED_SNAPSHOT, phone, rateSource } from '@/test/support/standIns';
+
+describe('Currency', () => {
+  const primary = () => screen.getAllByTestId(/^currency-row-/)[0].props.testID.slice(-3);
+  const line = () => `${primary()} ${text('currency-expression')}`;
+
+  beforeEach(async () => {
+    await store('rates', { ...FIXED_SNAPSHOT, rates: { ...FIXED_SNAPSHOT.rates, EUR: '0.92' } });
+    await launch('/currency');
+  });
+
+  test.each([
+    ['500', 'TWD 500'],
+    ['( 5', 'TWD (5'],
+    ['⌫', 'TWD '],
+    ['× 2', 'TWD 1,152.00×2'],
+  ])('after a restart and a tap on a carried amount, %s gives %s', async (keys, expected) => {
+    await type('36', 'currency');
+    await tap('currency-value-TWD');
+    await restart('/currency');
+    fireEvent(byId('currency-edit'), 'accessibilityTap');
+    await type(keys, 'currency');
+    expect(line()).toBe(expected);
+  });
+
+  test('a half cent survives the way to another currency and back', async () => {
+    await paste('€1.09 / 2', 'currency');
+    await tap('currency-value-TWD');
+    expect(line()).toBe('TWD 18.96');
+    await tap('currency-value-EUR');
+    expect([line(), text('currency-value-EUR')]).toEqual(['EUR 0.55', '0.55']);
+  });
+
+  test('an amount is not carried into a currency that has no rate', async () => {
+    await type('36', 'currency');
+    await tap('currency-flag-JPY');
+    await tap('picker-option-THB');
+    await tap('currency-value-THB');
+    expect([line(), text('toast')]).toEqual(['USD 36', expect.stringContaining('no rate')]);
+  });
+
+  test.each([
+    ['', 'NT$1,200', 'TWD 1,200'],
+    ['19.99', '$25', 'USD 25'],
+    ['', 'Price (GBP): 7', 'GBP 7'],
+    ['', '日幣500元', 'JPY 500'],
+    ['5 +', 'US $2', 'USD 5+2'],
+    ['', '¥500', 'USD ', '“¥” could be CNY or JPY'],
+    ['', '1,200元', 'USD ', '“元” could be'],
+    ['', '₺5', 'USD ', '“₺”'],
+    ['', '5m', 'USD ', '“m”'],
+    ['5 +', '€2', 'USD 5+', '“€” into a sum in USD'],
+    ['5', '+ €2', 'USD 5', '“€” into a sum in USD'],
+  ])('after %j, pasting %s gives %s', async (keys, copied, expected, ...reason) => {
+    await type(keys, 'currency');
+    await paste(copied, 'currency');
+    expect([line(), ...texts('toast')]).toEqual([expected, ...reason.map(expect.stringContaining)]);
+  });
+
+  test('a pasted currency is heard, and one undo takes it back', async () => {
+    await store('voice', { onKeys: true });
+    await restart('/currency');
+    await type('7', 'currency');
+    await paste('€20', 'currency');
+    expect(engine.said.at(-1).text).toBe('twenty euros');
+    await undo('currency');
+    expect(line()).toBe('USD 7');
+  });
+
+  test('when the provider drops a currency, the others update', async () => {
+    rateSource.behaviour = async () => ({
+      base: 'USD',
+      rates: { TWD: '30', EUR: '0.9' },
+      fetchedAt: new Date().toISOString(),
+    });
+    await type('1', 'currency');
+    await tap('currency-refresh');
+    expect([...texts(/^currency-value-/), text('currency-footer')]).toEqual([
+      '1.00',
+      '30.00',
+      'No rate',
+      expect.stringMatching(/^Rates updated/),
+    ]);
+  });
+});
+
+test('a returning connection replaces a request that hangs, whose end then counts for nothing', async () => {
+  let timeOut;
+  rateSource.behaviour = () => new Promise((_resolve, reject) => (timeOut = reject));
+  phone.connected = false;
+  await launch('/currency');
+  rateSource.behaviour = 'succeed';
+  await act(async () => phone.onNetwork({ isConnected: true }));
+  timeOut(new Error('timeout'));
+  await settle();
+  expect(text('currency-footer')).toMatch(/^Rates updated/);
+});
+
+test('Base keeps an unfinished sum through a change of base, groups a long value and copies it whole', async () => {
+  await launch('/base');
+  await tap('base-select-16');
+  await type('FF +', 'base');
+  await tap('base-select-10');
+  await type('10', 'base');
+  expect(text('base-value-10')).toBe('265');
+  await type('AC', 'base');
+  await paste('0xDEADBEEF', 'base');
+  await tap('base-copy-2');
+  expect([text('base-value-2'), phone.clipboard]).toEqual([
+    '1101 1110 1010 1101 1011 1110 1110 1111',
+    (0xdeadbeef).toString(2),
+  ]);
+});
+
+describe('Units', () => {
+  const pair = () =>
+    ['from', 'to'].map((side) => byId(`units-${side}`).props.accessibilityLabel.split(' ')[2]).join('→');
+
+  beforeEach(async () => {
+    await launch('/units');
+    await tap('units-category-area');
+  });
+
+  test('each category keeps its pair, and the result copies', async () => {
+    await tap('units-from');
+    await tap('picker-option-m2');
+    expect(pair()).toBe('m²→ping');
+    await type('5.2 × 3.8', 'units');
+    await tap('units-category-weight');
+    await restart('/units');
+    await tap('units-category-area');
+    await tap('units-copy');
+    expect([pair(), phone.clipboard]).toEqual(['m²→ping', '5.97740022415']);
+  });
+
+  test.each([
+    ['5.2 × 3.8', '3', '3'],
+    ['5.2 × 3.8', '+ 1', '5.2×3.8+1'],
+    ['5.2 ×', '3', '5.2×3'],
+  ])('%s, a change of category, then %s gives %s', async (before, after, expected) => {
+    await type(before, 'units');
+    await tap('units-category-weight');
+    await type(after, 'units');
+    expect(text('units-expression')).toBe(expected);
+  });
+
+  test.each([
+    ['', '25坪', 'ping→m² 25'],
+    ['', '80㎡', 'm²→ping 80'],
+    ['7', '10 lbs', 'lb→jin 10'],
+    ['', '2 gal', 'ping→m² '],
+    ['5 +', '10 kg', 'ping→m² 5+'],
+  ])('after %j, pasting %s gives %s', async (keys, copied, expected) => {
+    await type(keys, 'units');
+    await paste(copied, 'units');
+    expect(`${pair()} ${text('units-expression')}`).toBe(expected);
+  });
+});
