@@ -20,9 +20,10 @@ export function watchScreenReader(): () => void {
 
 export const isScreenReaderRunning = (): boolean => running;
 
-/** Says a text through the screen reader, if one runs, in place of what it was saying. */
-export function announce(text: string, _language: string): void {
-  if (running) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: false });
+/** Says any words through the screen reader, if one runs, in place of what it was saying. */
+export function announce(words: () => string, _language: string): void {
+  const text = running && words();
+  if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: false });
 }
 
 /** Moves the screen reader to a view. Returns how to call that off. */

@@ -15,10 +15,17 @@ export function watchScreenReader(): () => void {
 /** A browser does not tell. */
 export const isScreenReaderRunning = (): boolean => false;
 
-/** A new text node is announced even if it repeats the last. */
-export function announce(text: string, language: string): void {
-  if (region.lang !== language) region.lang = language;
-  region.replaceChildren(text);
+let pending: ReturnType<typeof setTimeout> | undefined;
+
+/** The display does not wait for it. A new text node is announced even if it repeats the last. */
+export function announce(words: () => string, language: string): void {
+  clearTimeout(pending);
+  pending = setTimeout(() => {
+    const text = words();
+    if (!text && !region.textContent) return;
+    region.lang = language;
+    region.replaceChildren(text);
+  });
 }
 
 export function moveFocus(view: View): () => void {

@@ -52,7 +52,7 @@ async function shownState(app) {
       await main.evaluate((screen) => ({
         text: screen.textContent,
         chosen: [...screen.querySelectorAll('[aria-checked="true"]')].map((node) => node.dataset.testid),
-        cursor: screen.querySelector('[data-testid="cursor"]')?.style.left,
+        cursor: screen.querySelector('[data-testid="cursor"]')?.style.cssText,
         page: getComputedStyle(screen).backgroundColor,
       })),
     );

@@ -8,3 +8,13 @@ export function memoizeLast<Args extends unknown[], Result>(
     return last.result;
   };
 }
+
+/** Remembers every call, for a function with few possible arguments. */
+export function memoizeEach<Key, Result>(compute: (key: Key) => Result): (key: Key) => Result {
+  const results = new Map<Key, Result>();
+  return (key) => {
+    const result = results.get(key) ?? compute(key);
+    results.set(key, result);
+    return result;
+  };
+}

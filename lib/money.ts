@@ -3,6 +3,7 @@ import { Decimal, inProportion, readAmount, toAmount, type Amount } from './expr
 import { inRange } from './expression/decimal';
 import type { Outcome } from './expression/evaluate';
 import { figurePlain, figureText, toFixedFigure, valuePlain, type Figure } from './expression/figure';
+import { memoizeEach } from './memoize';
 import type { RateSnapshot } from './rates';
 
 export interface Money {
@@ -12,6 +13,8 @@ export interface Money {
   /** Whether the amount would round to zero, so that `figure` is the smallest one that shows. */
   tiny: boolean;
 }
+
+const readRate = memoizeEach(readAmount);
 
 /** `amount` in another currency, or null if either has no rate. */
 export function exchange(
@@ -24,9 +27,7 @@ export function exchange(
   const fromRate = snapshot?.rates[from];
   const toRate = snapshot?.rates[to];
   if (!fromRate || !toRate) return null;
-  return amount.fault
-    ? amount
-    : inRange(inProportion(amount.value, readAmount(toRate), readAmount(fromRate)));
+  return amount.fault ? amount : inRange(inProportion(amount.value, readRate(toRate), readRate(fromRate)));
 }
 
 export function toMoney(amount: Amount, decimals: number): Money {

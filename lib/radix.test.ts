@@ -80,3 +80,12 @@ test('with a change of base after any operator, each number counts in the base t
     { numRuns: 200 },
   );
 });
+
+test('a long value is written as BigInt writes it, runs of zeros too', () => {
+  fc.assert(
+    fc.property(radix, integer, fc.bigInt(0n, 1100n), integer, (base, high, shift, low) => {
+      const value = high * BigInt(base) ** shift + low;
+      return writeInteger(value, base) === value.toString(base).toUpperCase().replace('-', '−');
+    }),
+  );
+});

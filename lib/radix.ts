@@ -1,3 +1,4 @@
+import { digitsOf } from './bigDigits';
 import { evaluate, type Outcome } from './expression/evaluate';
 import { groupDigits } from './expression/figure';
 import { toLine, type Line } from './expression/line';
@@ -26,7 +27,7 @@ const readInteger = (digits: string, radix: Radix): bigint => BigInt(RADIX_PREFI
 
 /** Upper case and ungrouped, with the display's minus sign. */
 export const writeInteger = (integer: bigint, radix: Radix): string =>
-  integer.toString(radix).toUpperCase().replace('-', '−');
+  (integer < 0n ? `−${digitsOf(-integer, radix)}` : digitsOf(integer, radix)).toUpperCase();
 
 /** The value of as much as is typed in full. An empty expression is 0. */
 export function calculateInteger(tokens: Tokens, radix: Radix): Outcome<IntegerResult> {

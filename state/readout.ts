@@ -22,9 +22,9 @@ export function warmUp(): void {
  * Gives a screen reader the `fact`, whatever the switches say, or else speaks what they ask for.
  * With nothing to say it stops speech, since what was being read may no longer be on the display.
  */
-function report(fact: Phrasing | false, spoken: Passage | false, delivery?: Delivery): void {
+function report(fact: Phrasing, spoken: Passage | false, delivery?: Delivery): void {
   const style = styleOf(voice.getState());
-  if (fact) announce(fact(style), style.language.tag);
+  announce(() => fact(style), style.language.tag);
   if (spoken && !isScreenReaderRunning()) say([spoken], delivery);
   else hush();
 }
@@ -41,8 +41,7 @@ export const readTotal = (total: Passage, inOtherMode: boolean): void =>
 /** Reads an edit as the switches ask. `result` words the tab's value after it. */
 export function readEdit(edit: Edit, notation: Notation, result: Phrasing): void {
   const { event } = edit;
-  const setting = voice.getState();
-  const { onKeys, onResults } = setting;
+  const { onKeys, onResults } = voice.getState();
   const words: Phrasing = (style) => eventWords(style, edit, notation);
   const asKey = onKeys && { words };
 
@@ -61,7 +60,7 @@ export function readEdit(edit: Edit, notation: Notation, result: Phrasing): void
       // Whoever stops a reading hears where, even with keys off.
       return report(words, reading.getState().heardTo === undefined ? asKey : { words });
     default:
-      return report(!isBareName(styleOf(setting), edit, notation) && words, asKey);
+      return report((style) => (isBareName(style, edit, notation) ? '' : words(style)), asKey);
   }
 }
 

@@ -39,7 +39,7 @@ export function say(
   const { language } = styleOf(setting);
   const mode = !inOtherMode ? setting.mode : setting.mode === 'char' ? 'fluent' : 'char';
   if (isScreenReaderRunning())
-    return announce(passages.map(({ words }) => words({ language, mode })).join(''), language.tag);
+    return announce(() => passages.map(({ words }) => words({ language, mode })).join(''), language.tag);
 
   const hasNumbers = passages.some(({ number }) => number);
   function reach(index: number): void {

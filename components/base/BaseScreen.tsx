@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { SpeakButton } from '@/components/display/DisplayButtons';
@@ -68,7 +68,7 @@ function Input(): ReactNode {
   );
 }
 
-export function BaseScreen(): ReactNode {
+export const BaseScreen = memo(function BaseScreen(): ReactNode {
   return (
     <KeypadScreen tab="base" editor={baseEditor} layout={BASE_KEYS} mayScroll>
       <BaseChoice />
@@ -76,4 +76,4 @@ export function BaseScreen(): ReactNode {
       <BaseRows />
     </KeypadScreen>
   );
-}
+});

@@ -6,16 +6,15 @@ import { Figures } from '@/components/display/Figures';
 import { LiveText } from '@/components/display/LiveText';
 import { Value } from '@/components/display/Value';
 import { FadingScroll } from '@/components/ui/FadingScroll';
+import { RUN_LENGTH, toRuns } from '@/lib/expression/layout';
 import type { Radix } from '@/lib/expression/notation';
-import { memoizeLast } from '@/lib/memoize';
 import { emWidth } from '@/lib/theme/textWidth';
 import { base, textInBase } from '@/state/base';
+import { derive } from '@/state/derive';
 
 const LEAST_SIZE = 13;
 /** A longer value would push the other rows far away if it wrapped, so it scrolls sideways. */
 const MOST_WRAPPED = 160;
-/** Characters in each text of a scrolling value. One view of them all would be too wide to draw. */
-const RUN_LENGTH = 256;
 
 const styles = StyleSheet.create({
   scroller: { flex: 1, alignSelf: 'stretch' },
@@ -33,17 +32,18 @@ const styles = StyleSheet.create({
 /** The value in one base. It shrinks, then wraps, then scrolls, and is never cut. */
 export function BaseValue({ radix, ground }: { radix: Radix; ground: string }): ReactNode {
   const { colours, sizes } = useTheme();
-  const textOf = useMemo(() => memoizeLast(textInBase.bind(null, radix)), [radix]);
-  const runs = useStore(base, (state) => {
-    const { length } = textOf(state);
-    return length > MOST_WRAPPED ? Math.ceil(length / RUN_LENGTH) : 0;
-  });
+  const value = useMemo(() => derive(base, (state) => textInBase(radix, state)), [radix]);
+  const runs = useMemo(
+    () => derive(value, (text) => (text.length > MOST_WRAPPED ? toRuns(text) : undefined)),
+    [value],
+  );
+  const runCount = useStore(runs, (current) => current?.length);
   const testID = `base-value-${radix}`;
   const leastSize = LEAST_SIZE * sizes.fontScale;
 
-  if (runs === 0) {
+  if (!runCount) {
     return (
-      <Value testID={testID} store={base} select={textOf} size={sizes.rowFigure} leastSize={leastSize} />
+      <Value testID={testID} store={value} select={String} size={sizes.rowFigure} leastSize={leastSize} />
     );
   }
   return (
@@ -55,13 +55,10 @@ export function BaseValue({ radix, ground }: { radix: Radix; ground: string }): 
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      {Array.from({ length: runs }, (_, index) => (
+      {Array.from({ length: runCount }, (_, index) => (
         <View key={index} style={styles.run}>
           <Figures bold size={leastSize} colour={colours.text}>
-            <LiveText
-              store={base}
-              select={(state) => textOf(state).slice(index * RUN_LENGTH, (index + 1) * RUN_LENGTH)}
-            />
+            <LiveText store={runs} select={(current) => current?.[index]?.text ?? ''} />
           </Figures>
         </View>
       ))}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Display } from '@/components/display/Display';
@@ -30,7 +30,7 @@ function ReadoutToggle(): ReactNode {
   );
 }
 
-export function CalculatorScreen(): ReactNode {
+export const CalculatorScreen = memo(function CalculatorScreen(): ReactNode {
   const { showsHistory, expressionGrowth } = useTheme().sizes;
   const tools = (
     <>
@@ -50,4 +50,4 @@ export function CalculatorScreen(): ReactNode {
       {showsHistory ? <HistoryStrip /> : null}
     </KeypadScreen>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { FadingScroll, type Scroller } from '@/components/ui/FadingScroll';
@@ -64,7 +64,8 @@ interface RowsProps extends Props {
 }
 
 function Rows({ width, focusDue, onFocusDue, onDone }: RowsProps): ReactNode {
-  const entries = useStore(history);
+  // The answer shows first, and its row straight after.
+  const entries = useDeferredValue(useStore(history));
   const [menuFor, setMenuFor] = useState<HistoryEntry>();
   const openMenu = useCallback(
     (entry: HistoryEntry) => {

@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { WhileInFront } from '@/components/frame/WhileInFront';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CONVERTER_KEYS } from '@/components/keypad/layouts';
 import { PageScroll } from '@/components/ui/FadingScroll';
@@ -28,11 +28,10 @@ function CurrencyPicker({ replaced, onClose }: { replaced: CurrencyCode; onClose
   );
 }
 
-function Conversion(): ReactNode {
+const Rows = memo(function Rows({ onPick }: { onPick(code: CurrencyCode): void }): ReactNode {
   const { colours, sizes } = useTheme();
   const primary = useStore(currency, (state) => state.primary);
   const secondaries = useStore(currency, (state) => state.secondaries);
-  const [picking, setPicking] = useState<CurrencyCode>();
   const [pulled, setPulled] = useState(false);
 
   async function pull(): Promise<void> {
@@ -42,30 +41,35 @@ function Conversion(): ReactNode {
   }
 
   return (
+    <PageScroll
+      testID="currency-rows"
+      contentContainerStyle={{ gap: sizes.gap }}
+      refreshControl={<RefreshControl refreshing={pulled} onRefresh={pull} tintColor={colours.accentText} />}
+    >
+      <PrimaryRow code={primary} onPick={onPick} />
+      {secondaries.map((code, row) => (
+        <SecondaryRow key={row} code={code} onPick={onPick} />
+      ))}
+      <RatesFooter />
+    </PageScroll>
+  );
+});
+
+function Conversion(): ReactNode {
+  const [picking, setPicking] = useState<CurrencyCode>();
+  return (
     <>
-      <PageScroll
-        testID="currency-rows"
-        contentContainerStyle={{ gap: sizes.gap }}
-        refreshControl={
-          <RefreshControl refreshing={pulled} onRefresh={pull} tintColor={colours.accentText} />
-        }
-      >
-        <PrimaryRow code={primary} onPick={setPicking} />
-        {secondaries.map((code, row) => (
-          <SecondaryRow key={row} code={code} onPick={setPicking} />
-        ))}
-        <RatesFooter />
-      </PageScroll>
+      <Rows onPick={setPicking} />{' '}
       {picking && <CurrencyPicker replaced={picking} onClose={() => setPicking(undefined)} />}
     </>
   );
 }
 
-export function CurrencyScreen(): ReactNode {
-  useFocusEffect(refreshStaleRates);
+export const CurrencyScreen = memo(function CurrencyScreen(): ReactNode {
   return (
     <KeypadScreen tab="currency" editor={currencyEditor} layout={CONVERTER_KEYS}>
+      <WhileInFront run={refreshStaleRates} />
       <Conversion />
     </KeypadScreen>
   );
-}
+});

@@ -10,13 +10,12 @@ import { SPACE } from '@/constants/tokens';
 import { positionAt, progressAt } from '@/lib/expression/layout';
 import type { LineEditor } from '@/state/lineEditor';
 import { EditMenu } from './EditMenu';
-import { LineText } from './LineText';
+import { LineText, rowHeightAt } from './LineText';
 import { useLineLayout } from './useLineLayout';
 
 const LEAST_SIZE = 18;
 /** On a large screen the line shrinks only to this share of its size. */
 const LEAST_SHARE = 0.6;
-const LINE_HEIGHT = 1.28;
 /** Inside the scroll view, so that its fades reach the card's sides. */
 const PADDING = SPACE.lg;
 
@@ -57,7 +56,7 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
   const text = useRef<View>(null);
 
   const leastSize = Math.floor(Math.min(Math.max(LEAST_SIZE * sizes.fontScale, font * LEAST_SHARE), font));
-  const rowHeight = Math.ceil(leastSize * LINE_HEIGHT);
+  const rowHeight = rowHeightAt(leastSize);
   const rows = growth === undefined ? 1 : Math.floor((height + growth) / rowHeight);
   const wraps = rows > 1;
   const layout = useLineLayout(editor, { width: width - 2 * PADDING, size: font, leastSize, wraps });
@@ -116,7 +115,7 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
             ref={text}
             layout={layout}
             reading={editor.reading}
-            rowHeight={rowHeight}
+
             colour={colours.display.text}
           />
         </Target>

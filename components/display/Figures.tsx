@@ -15,6 +15,7 @@ const styles = StyleSheet.create({
 
 interface Props {
   size: number;
+  lineHeight?: number;
   colour: string;
   bold?: boolean;
   testID?: string;
@@ -25,12 +26,12 @@ interface Props {
  * Text of known glyph widths, for numbers. The caller applies the system's font scale, as it must
  * know the size to fit it. Sizes vary too much to give each a style sheet.
  */
-export function Figures({ size, colour, bold, testID, children }: Props): ReactNode {
+export function Figures({ size, lineHeight, colour, bold, testID, children }: Props): ReactNode {
   return (
     <Text
       testID={testID}
       allowFontScaling={false}
-      style={[styles.figures, bold && styles.bold, { fontSize: size, color: colour }]}
+      style={[styles.figures, bold && styles.bold, { fontSize: size, lineHeight, color: colour }]}
     >
       {children}
     </Text>

@@ -1,74 +1,88 @@
 import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { charactersOf, cursorIn, type LineLayout } from '@/lib/expression/layout';
+import { useShallow } from 'zustand/shallow';
+import { charactersOf, cursorPlace, type LineLayout } from '@/lib/expression/layout';
+import type { Span } from '@/lib/expression/operands';
 import type { LineEditor } from '@/state/lineEditor';
 import type { Readable } from '@/state/record';
 import { Figures } from './Figures';
+import { LiveText } from './LiveText';
 import { Marked } from './Marked';
+
+const LINE_HEIGHT = 1.28;
+
+export const rowHeightAt = (size: number): number => Math.ceil(size * LINE_HEIGHT);
 
 const styles = StyleSheet.create({
   rows: { alignItems: 'flex-end' },
   line: { flexDirection: 'row' },
-  run: { justifyContent: 'center' },
-  cursor: { position: 'absolute', width: 2, marginLeft: -0.5, borderRadius: 1 },
+  cursor: { position: 'absolute', width: 2, marginRight: -1.5, marginTop: 2, borderRadius: 1 },
 });
 
-interface Props {
+interface PartProps {
   layout: Readable<LineLayout>;
-  reading: LineEditor['reading'];
-  rowHeight: number;
+  size: number;
   colour: string;
 }
 
-interface RunProps extends Props {
-  index: number;
-  size: number;
-}
-
-/** Lies over the text, so that it never shifts a digit. */
-function Cursor({ layout, index, size, colour }: RunProps): ReactNode {
-  const at = useStore(layout, (current) => cursorIn(current, index));
-  if (at === undefined) return null;
+/** Lies over the text, so that it never shifts a digit. Typing moves the text and leaves it be. */
+function Cursor({ layout, size, colour }: PartProps): ReactNode {
+  const place = useStore(layout, useShallow(cursorPlace));
+  if (!place) return null;
+  const height = rowHeightAt(size);
   return (
     <View
       testID="cursor"
-      style={[styles.cursor, { left: `${at * 100}%`, height: size * 1.1, backgroundColor: colour }]}
+      style={[
+        styles.cursor,
+        {
+          right: `${place.fromRight * 100}%`,
+          top: place.row * height,
+          height: height - 4,
+          backgroundColor: colour,
+        },
+      ]}
     />
   );
 }
 
-/** A bare string, so that a key redraws no view; or, while a number of it is read, that number marked. */
-function Characters({ layout, reading, index, colour }: RunProps): ReactNode {
-  const text = useStore(layout, ({ runs }) => runs[index]?.text ?? '');
-  const number = useStore(reading, (current) => current?.number);
+const TextRun = memo(function TextRun({
+  layout,
+  size,
+  colour,
+  index,
+  spoken,
+}: PartProps & { index: number; spoken?: Span }): ReactNode {
   const run = layout.getState().runs[index];
-  const span = number && run && charactersOf(layout.getState(), run, number);
-  return span ? <Marked testID="spoken-number" text={text} span={span} ink={colour} /> : text;
-}
-
-const TextRun = memo(function TextRun(props: RunProps): ReactNode {
-  const { size, rowHeight, colour } = props;
+  const span = spoken && run && charactersOf(layout.getState(), run, spoken);
   return (
-    <View style={[styles.run, { minHeight: rowHeight }]}>
-      <Figures size={size} colour={colour}>
-        <Characters {...props} />
-      </Figures>
-      <Cursor {...props} />
-    </View>
+    <Figures size={size} lineHeight={rowHeightAt(size)} colour={colour}>
+      {span ? (
+        <Marked testID="spoken-number" text={run.text} span={span} ink={colour} />
+      ) : (
+        <LiveText store={layout} select={({ runs }) => runs[index]?.text ?? ''} />
+      )}
+    </Figures>
   );
 });
 
+interface Props extends Omit<PartProps, 'size'> {
+  ref: Ref<View>;
+  reading: LineEditor['reading'];
+}
+
 /** A laid-out line. Its box is no larger than its text. */
-export function LineText({ ref, ...props }: Props & { ref: Ref<View> }): ReactNode {
-  const size = useStore(props.layout, (layout) => layout.size);
-  const wraps = useStore(props.layout, (layout) => layout.wraps);
-  const runCount = useStore(props.layout, (layout) => layout.runs.length);
+export function LineText({ ref, layout, reading, colour }: Props): ReactNode {
+  const size = useStore(layout, (current) => current.size);
+  const runCount = useStore(layout, (current) => current.runs.length);
+  const spoken = useStore(reading, (current) => current?.number);
   return (
-    <View ref={ref} collapsable={false} style={wraps ? styles.rows : styles.line}>
+    <View ref={ref} collapsable={false} style={layout.getState().wraps ? styles.rows : styles.line}>
       {Array.from({ length: runCount }, (_, index) => (
-        <TextRun key={index} index={index} size={size} {...props} />
+        <TextRun key={index} layout={layout} size={size} colour={colour} index={index} spoken={spoken} />
       ))}
+      <Cursor layout={layout} size={size} colour={colour} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Themed } from '@/components/theme/Themed';
@@ -8,10 +8,9 @@ import type { TabName } from '@/constants/tabs';
 import { RADIUS } from '@/constants/tokens';
 import { hush } from '@/state/speech';
 import { Header } from './Header';
+import { WhileInFront } from './WhileInFront';
 
-const Page = styled.View<{ $shown: boolean }>`
-  /* The web keeps a tab that was left, where the keyboard could still reach its controls. */
-  display: ${({ $shown }) => ($shown ? 'flex' : 'none')};
+const Page = styled.View`
   flex: 1;
   overflow: hidden;
   background-color: ${({ theme }) => theme.colours.page};
@@ -28,23 +27,32 @@ const CIRCLES = [
   { width: 190, height: 190, top: 150, left: -70 },
 ];
 
+/** The web keeps a tab that was left, where the keyboard could still reach its controls. */
+const PUT_AWAY = Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle });
+
+const hushOnLeaving = (): (() => void) => hush;
+
+const Backdrop = memo(function Backdrop({ tab }: { tab: TabName }): ReactNode {
+  return (
+    <>
+      {CIRCLES.map((place) => (
+        <Circle key={place.top} style={place} />
+      ))}
+      <Header tab={tab} />
+      <WhileInFront run={hushOnLeaving} />
+    </>
+  );
+});
+
 /** The frame of every tab: its theme, backdrop and header. */
 export function Screen({ tab, children }: { tab: TabName; children: ReactNode }): ReactNode {
   const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  useFocusEffect(useCallback(() => hush, []));
 
   return (
     <Themed tab={tab}>
-      <Page
-        role="main"
-        $shown={isFocused || Platform.OS !== 'web'}
-        style={{ paddingLeft: left, paddingRight: right }}
-      >
-        {CIRCLES.map((place) => (
-          <Circle key={place.top} style={place} />
-        ))}
-        <Header tab={tab} />
+      <Page role="main" style={[{ paddingLeft: left, paddingRight: right }, !isFocused && PUT_AWAY]}>
+        <Backdrop tab={tab} />
         {children}
       </Page>
     </Themed>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { Themed } from '@/components/theme/Themed';
+import { useTabColours } from '@/components/theme/Themed';
 import { Icon } from '@/components/ui/Icon';
 import { centred } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
@@ -34,8 +34,9 @@ const Target = styled(Tap)`
 `;
 
 /** iOS has no role for a tab: there it is a button in a tab bar. */
-function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNode {
-  const { colours, sizes } = useTheme();
+const Tab = memo(function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNode {
+  const { sizes } = useTheme();
+  const colours = useTabColours(selected ? name : 'calculator');
   const { title, href, icon } = TABS[name];
   const colour = selected ? colours.accentText : colours.muted;
   return (
@@ -51,29 +52,31 @@ function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNod
       </Body>
     </Target>
   );
-}
+});
+
+const AD = (
+  <AdSlot>
+    <AdPlaceholder />
+  </AdSlot>
+);
 
 /** The tabs, under the strip that holds the ad slot. */
 export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   const active =
     TAB_NAMES.find((name) => TABS[name].route === state.routes[state.index]?.name) ?? 'calculator';
   return (
-    <Themed tab={active}>
-      <Ground>
-        <AdSlot>
-          <AdPlaceholder />
-        </AdSlot>
-        <Bar role="navigation" style={{ paddingBottom: insets.bottom }}>
-          <TabList
-            collapsable={false}
-            {...(Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' })}
-          >
-            {TAB_NAMES.map((name) => (
-              <Tab key={name} name={name} selected={name === active} />
-            ))}
-          </TabList>
-        </Bar>
-      </Ground>
-    </Themed>
+    <Ground>
+      {AD}
+      <Bar role="navigation" style={{ paddingBottom: insets.bottom }}>
+        <TabList
+          collapsable={false}
+          {...(Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' })}
+        >
+          {TAB_NAMES.map((name) => (
+            <Tab key={name} name={name} selected={name === active} />
+          ))}
+        </TabList>
+      </Bar>
+    </Ground>
   );
 }

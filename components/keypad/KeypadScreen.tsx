@@ -1,7 +1,7 @@
-import { useFocusEffect } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { Screen } from '@/components/frame/Screen';
+import { WhileInFront } from '@/components/frame/WhileInFront';
 import { PageScroll } from '@/components/ui/FadingScroll';
 import { centred } from '@/components/ui/layout';
 import type { TabName } from '@/constants/tabs';
@@ -31,10 +31,10 @@ interface Props {
 export function KeypadScreen({ tab, editor, layout, children, mayScroll }: Props): ReactNode {
   const { cramped, gap } = useTheme().sizes;
   const input = useMemo(() => createKeypadInput(editor, layout), [editor, layout]);
-  useFocusEffect(input.listen);
 
   return (
     <Screen tab={tab}>
+      <WhileInFront run={input.listen} />
       <Column>
         {mayScroll && cramped ? (
           <PageScroll contentContainerStyle={{ gap }}>{children}</PageScroll>

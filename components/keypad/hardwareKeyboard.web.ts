@@ -68,6 +68,7 @@ export function listenToKeyboard(editor: LineEditor): () => void {
     const focused = document.activeElement;
     const isChosenFocus = focused !== null && focused !== document.body && !clicked.has(focused);
     if (event.key === 'Enter' && (isChosenFocus || event.shiftKey)) return;
+    if (isChosenFocus && focused.role === 'radio' && event.key.startsWith('Arrow')) return;
 
     const key = keyOf(event, editor.notation.getState().integer);
     if (!key && event.key !== 'Enter') {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -45,7 +45,7 @@ function GeneralSection(): ReactNode {
   );
 }
 
-export function SettingsScreen(): ReactNode {
+export const SettingsScreen = memo(function SettingsScreen(): ReactNode {
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <Screen tab="settings">
@@ -59,4 +59,4 @@ export function SettingsScreen(): ReactNode {
       </Screen>
     </KeyboardAvoidingView>
   );
-}
+});

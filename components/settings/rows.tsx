@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, Switch, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Card, divided, Fill, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Body, Caption } from '@/components/ui/text';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SLATE, SPACE } from '@/constants/tokens';
+import { WHITE } from '@/lib/theme/shades';
+import { giveHaptic } from '@/state/settings';
 
 const Heading = styled(Caption)`
   margin: 0 ${SPACE.xs}px ${SPACE.sm}px;
@@ -21,22 +23,6 @@ const Tile = styled.View`
   padding: ${SPACE.sm}px;
   border-radius: ${RADIUS.md}px;
   background-color: ${({ theme }) => theme.colours.tint};
-`;
-
-const Track = styled.View<{ $on: boolean }>`
-  width: 48px;
-  padding: 3px;
-  align-items: ${({ $on }) => ($on ? 'flex-end' : 'flex-start')};
-  border: 2px solid ${({ theme, $on }) => ($on ? theme.colours.accentText : theme.colours.muted)};
-  border-radius: ${RADIUS.pill}px;
-  background-color: ${({ theme, $on }) => ($on ? theme.colours.accentText : 'transparent')};
-`;
-
-const Thumb = styled.View<{ $on: boolean }>`
-  width: 18px;
-  height: 18px;
-  border-radius: ${RADIUS.pill}px;
-  background-color: ${({ theme, $on }) => ($on ? theme.colours.card : theme.colours.muted)};
 `;
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -94,8 +80,18 @@ interface SwitchProps extends Named {
   onChange(on: boolean): void;
 }
 
+/** There the row alone takes the focus and the click. */
+const ON_THE_WEB = Platform.select({
+  web: { disabled: true, activeThumbColor: WHITE, style: { height: 24, pointerEvents: 'none' } } as const,
+});
+
 /** The whole row is the switch, which gives the thumb and the screen reader one large target. */
 export function SwitchRow({ testID, on, onChange, ...named }: SwitchProps): ReactNode {
+  const { colours } = useTheme();
+  function flip(): void {
+    onChange(!on);
+    giveHaptic('touch');
+  }
   return (
     <ListRow
       testID={testID}
@@ -105,9 +101,15 @@ export function SwitchRow({ testID, on, onChange, ...named }: SwitchProps): Reac
       onPress={() => onChange(!on)}
     >
       <Name {...named} />
-      <Track $on={on}>
-        <Thumb $on={on} />
-      </Track>
+      <Switch
+        aria-hidden
+        value={on}
+        onValueChange={flip}
+        trackColor={{ true: colours.solid.fill, false: SLATE }}
+        ios_backgroundColor={SLATE}
+        thumbColor={WHITE}
+        {...ON_THE_WEB}
+      />
     </ListRow>
   );
 }

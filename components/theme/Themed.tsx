@@ -3,20 +3,19 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { useStore } from 'zustand';
-import { TAB_NAMES, TABS, type TabName } from '@/constants/tabs';
-import { memoizeLast } from '@/lib/memoize';
+import { TABS, type TabName } from '@/constants/tabs';
+import { memoizeEach, memoizeLast } from '@/lib/memoize';
 import { buildColours, type Colours } from '@/lib/theme/colours';
 import type { ThemeSetting } from '@/lib/theme/palette';
 import { buildSizes } from '@/lib/theme/sizes';
 import { theme } from '@/state/theme';
 
 /** A tab's colours serve its screen and the tab bar, and are worked out once for each setting. */
-const COLOURS = Object.fromEntries(
-  TAB_NAMES.map((tab) => [
-    tab,
-    memoizeLast((setting: ThemeSetting) => buildColours(setting, TABS[tab].accent)),
-  ]),
-) as Record<TabName, (setting: ThemeSetting) => Colours>;
+const coloursOf = memoizeEach((tab: TabName) =>
+  memoizeLast((setting: ThemeSetting) => buildColours(setting, TABS[tab].accent)),
+);
+
+export const useTabColours = (tab: TabName): Colours => useStore(theme, coloursOf(tab));
 
 interface Props {
   /** Whose accent to use. */
@@ -32,7 +31,7 @@ export function Themed({ tab, setting, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const value = useMemo(
     () => ({
-      colours: COLOURS[tab](chosen),
+      colours: coloursOf(tab)(chosen),
       sizes: buildSizes(width, height - top - bottom, fontScale),
     }),
     [chosen, tab, width, height, top, bottom, fontScale],

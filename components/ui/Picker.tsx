@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { search, type Option } from '@/lib/search';
 import { PageScroll } from './FadingScroll';
@@ -8,6 +8,8 @@ import { Card, Fill } from './layout';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 import { Body, Label } from './text';
+
+const FIRST_ROWS = 4;
 
 interface Props<T> {
   title: string;
@@ -22,6 +24,8 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
   const { colours } = useTheme();
   const [query, setQuery] = useState('');
   const found = search(options, query);
+  // The sheet starts to slide in with its top rows. The rest are drawn on the way.
+  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
 
   function choose(id: T): void {
     onChoose(id);
@@ -44,7 +48,7 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
           <Body $tone="muted">Nothing matches. Try a code or part of a name.</Body>
         ) : (
           <Card role="radiogroup" aria-label={title}>
-            {found.map(({ id, label, name, flag }, index) => (
+            {found.slice(0, drawn).map(({ id, label, name, flag }, index) => (
               <ListRow
                 key={id}
                 testID={`picker-option-${id}`}

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Modal, Platform, type GestureResponderEvent } from 'react-native';
+import { Modal, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { RADIUS, SCRIM, SPACE } from '@/constants/tokens';
@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { centred, Row } from './layout';
 import { noteTap, TapShield, useShieldOnClose } from './TapShield';
 import { Label } from './text';
+import { useEarlyEscape } from './useEarlyEscape';
 
 const Stage = styled.KeyboardAvoidingView`
   flex: 1;
@@ -60,14 +61,15 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
     if (!isFocused) onClose();
   }, [isFocused, onClose]);
   useShieldOnClose();
+  const onShow = useEarlyEscape(onClose);
 
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      // react-native-web ignores the keyboard until the animation ends.
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      animationType="slide"
+      onShow={onShow}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -90,7 +92,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
             if (scrimPressed.current) onClose();
           }}
         />
-        <TapShield />
+        <TapShield slidesUp />
       </Stage>
     </Modal>
   );

@@ -18,7 +18,7 @@ export function noteTap({ nativeEvent }: Partial<GestureResponderEvent>): void {
  * Covers the place of the tap that has just brought it up, for as long as a double tap lasts. What
  * that tap opened or uncovered is then safe from the second half.
  */
-export function TapShield(): ReactNode {
+export function TapShield({ slidesUp }: { slidesUp?: boolean }): ReactNode {
   const [tap, setTap] = useState(() =>
     lastTap && Date.now() - lastTap.time < DOUBLE_TAP_MS ? lastTap : undefined,
   );
@@ -29,12 +29,21 @@ export function TapShield(): ReactNode {
   }, [tap]);
   if (!tap) return null;
 
-  const { left, top } = tap;
+  const { left } = tap;
+  // As a sheet slides in, all of it above the place passes under the finger.
+  const top = slidesUp ? 0 : tap.top;
   return (
     <View
       testID="tap-shield"
       collapsable={false}
-      style={{ position: 'absolute', zIndex: 2, left, top, width: 2 * REACH, height: 2 * REACH }}
+      style={{
+        position: 'absolute',
+        zIndex: 2,
+        left,
+        top,
+        width: 2 * REACH,
+        height: tap.top - top + 2 * REACH,
+      }}
       onStartShouldSetResponder={() => true}
       onTouchStart={(event) => event.stopPropagation()}
     />

@@ -5,6 +5,6 @@ import { announce } from '@/device/screenReader';
 /** Tells a phone's screen reader of a message when it appears. On the web, its element's role does that. */
 export function useAnnouncement(text: string): void {
   useEffect(() => {
-    if (text && Platform.OS !== 'web') announce(text, 'en');
+    if (text && Platform.OS !== 'web') announce(() => text, 'en');
   }, [text]);
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
@@ -36,7 +36,7 @@ function CategoryChoice(): ReactNode {
   );
 }
 
-export function UnitsScreen(): ReactNode {
+export const UnitsScreen = memo(function UnitsScreen(): ReactNode {
   return (
     <KeypadScreen tab="units" editor={unitsEditor} layout={CONVERTER_KEYS} mayScroll>
       <CategoryChoice />
@@ -44,4 +44,4 @@ export function UnitsScreen(): ReactNode {
       <UnitList />
     </KeypadScreen>
   );
-}
+});

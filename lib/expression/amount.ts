@@ -58,13 +58,22 @@ export function add(left: Amount, right: Amount): Amount {
   return size <= sum.drift ? { value: new Decimal(0), drift: total(sum.drift, size) } : sum;
 }
 
+const areExact = (left: Amount, right: Amount): boolean => left.drift === EXACT && right.drift === EXACT;
+
 const productDrift = (left: Amount, right: Amount): number =>
-  total(magnitude(left.value) + right.drift, magnitude(right.value) + left.drift, left.drift + right.drift);
+  areExact(left, right)
+    ? EXACT
+    : total(
+        magnitude(left.value) + right.drift,
+        magnitude(right.value) + left.drift,
+        left.drift + right.drift,
+      );
 
 export const multiply = (left: Amount, right: Amount): Amount =>
   operate('mul', left, right, productDrift(left, right));
 
 export function divide(left: Amount, right: Amount): Amount {
+  if (areExact(left, right)) return operate('div', left, right, EXACT);
   const divisor = magnitude(right.value);
   const doubt = right.drift - divisor;
   const leastDivisor = divisor + Math.log10(Math.max(1 - 10 ** doubt, Number.EPSILON));

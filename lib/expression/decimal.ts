@@ -1,7 +1,7 @@
 import { MAX_EXPONENT } from '@/constants/limits';
 import { memoizeLast } from '@/lib/memoize';
 import { add, divide, multiply, negate, readAmount, type Amount } from './amount';
-import { evaluate, type Arithmetic, type Outcome } from './evaluate';
+import { evaluate, type Arithmetic, type Outcome, type Workings } from './evaluate';
 import { pieceAmount } from './pieces';
 import { isPiece, tokenize, withoutPendingTail, type Tokens } from './tokens';
 
@@ -15,6 +15,8 @@ const DECIMALS: Arithmetic<Amount> = {
   '÷': divide,
 };
 
+const workings: Workings<Amount> = [];
+
 /** An amount, or the fault of being out of range. */
 export function inRange(amount: Amount): Outcome<Amount> {
   if (amount.value.e > MAX_EXPONENT) return { fault: 'tooLarge' };
@@ -23,7 +25,7 @@ export function inRange(amount: Amount): Outcome<Amount> {
 
 /** The value of a decimal expression. An empty one is 0. */
 export function calculate(tokens: Tokens): Outcome<Amount> {
-  const { value, fault } = evaluate(tokens.length > 0 ? tokens : ['0'], DECIMALS);
+  const { value, fault } = evaluate(tokens.length > 0 ? tokens : ['0'], DECIMALS, workings);
   return fault ? { fault } : inRange(value);
 }
 

@@ -1,5 +1,5 @@
-import { parse } from './parse';
-import type { Operator, Tokens } from './tokens';
+import { parse, type Step } from './parse';
+import { isOperator, type Operator, type Tokens } from './tokens';
 
 export type Fault = 'malformed' | 'divideByZero' | 'tooLarge' | 'tooSmall';
 export type Outcome<T> = { value: T; fault?: undefined } | { value?: undefined; fault: Fault };
@@ -12,21 +12,39 @@ export interface Arithmetic<T> extends Record<Operator, (left: T, right: T) => T
   isZero(value: T): boolean;
 }
 
-export function evaluate<T>(tokens: Tokens, arithmetic: Arithmetic<T>): Outcome<T> {
+/** Each step of an evaluation, with the value that it gave. */
+export type Workings<T> = { step: Step; value: T }[];
+
+/** A key changes little of a long sum, so the steps that still open the `workings` of the last one are not done again. */
+export function evaluate<T>(
+  tokens: Tokens,
+  arithmetic: Arithmetic<T>,
+  workings: Workings<T> = [],
+): Outcome<T> {
   const steps = parse(tokens);
   if (!steps) return { fault: 'malformed' };
 
   const stack: T[] = [];
   const pop = (): T => stack.pop() as T;
+  let index = 0;
   for (const step of steps) {
-    if (typeof step === 'object') stack.push(arithmetic.read(step.operand));
-    else if (step === 'negate') stack.push(arithmetic.negate(pop()));
-    else if (step === 'percent') stack.push(arithmetic['÷'](pop(), arithmetic.read('100')));
-    else {
-      const right = pop();
-      if (step === '÷' && arithmetic.isZero(right)) return { fault: 'divideByZero' };
-      stack.push(arithmetic[step](pop(), right));
+    let done = workings[index];
+    if (done?.step === step) {
+      stack.length -= isOperator(step) ? 2 : step === 'negate' || step === '%' ? 1 : 0;
+    } else {
+      workings.length = index;
+      let value: T;
+      if (step === 'negate') value = arithmetic.negate(pop());
+      else if (step === '%') value = arithmetic['÷'](pop(), arithmetic.read('100'));
+      else if (isOperator(step)) {
+        const right = pop();
+        if (step === '÷' && arithmetic.isZero(right)) return { fault: 'divideByZero' };
+        value = arithmetic[step](pop(), right);
+      } else value = arithmetic.read(step);
+      done = workings[index] = { step, value };
     }
+    stack.push(done.value);
+    index++;
   }
   return { value: pop() };
 }

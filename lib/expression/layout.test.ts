@@ -1,6 +1,6 @@
 import { emWidth } from '@/lib/theme/textWidth';
 import { fc, shownLine } from '@/test/support/editing';
-import { cursorIn, layOut, positionAt } from './layout';
+import { cursorPlace, layOut, positionAt } from './layout';
 import { toLine } from './line';
 import { DECIMAL } from './notation';
 
@@ -43,9 +43,7 @@ test('a tap finds the nearest gap between tokens', () => {
 test('a tap beside a row leaves the cursor on that row', () => {
   const layout = laidOut('11111+22222+33333', 100);
   const rowsOfCursor = [-1, 2].flatMap((x) =>
-    [0.1, 0.5, 0.9].map((y) =>
-      [0, 1, 2].findIndex((row) => cursorIn({ ...layout, cursor: positionAt(layout, x, y) }, row) >= 0),
-    ),
+    [0.1, 0.5, 0.9].map((y) => cursorPlace({ ...layout, cursor: positionAt(layout, x, y) }).row),
   );
   expect(rowsOfCursor).toEqual([0, 1, 2, 0, 1, 2]);
 });

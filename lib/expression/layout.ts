@@ -7,7 +7,7 @@ import type { Span } from './operands';
 import { endsOperand, isNumberPart, isOperator, tokenize, touches, type Tokens } from './tokens';
 
 /** Labels in a run of an unwrapped line. An edit redraws only the runs that it changes, and no view grows too wide to draw. */
-const RUN_LENGTH = 128;
+export const RUN_LENGTH = 120;
 
 /** The room that a line is drawn in. */
 export interface LineBox {
@@ -48,6 +48,21 @@ function rowEnd(tokens: Tokens, start: number, limit: number): number {
   return besideNumber ?? limit;
 }
 
+/** Cuts labels, or a text's characters, into runs: wherever `endOfRun` says, or else evenly. */
+export function toRuns(
+  labels: string | readonly string[],
+  endOfRun = (start: number): number => start + RUN_LENGTH,
+): Run[] {
+  const runs: Run[] = [];
+  for (let start = 0; runs.length === 0 || start < labels.length;) {
+    const end = Math.min(endOfRun(start), labels.length);
+    const part = labels.slice(start, end);
+    runs.push({ text: typeof part === 'string' ? part : part.join(''), start, end });
+    start = end;
+  }
+  return runs;
+}
+
 export function layOut(line: Line, notation: Notation, box: LineBox): LineLayout {
   const tokens = tokenize(line.input);
   const labels = tokenLabels(tokens, notation);
@@ -58,54 +73,51 @@ export function layOut(line: Line, notation: Notation, box: LineBox): LineLayout
 
   const size = fitSize(ems, box.width, box.leastSize, box.size);
   const room = emsThatFit(box.width, size);
-  function endOfRun(start: number): number {
-    if (!box.wraps) return Math.min(start + RUN_LENGTH, labels.length);
+  function endOfRow(start: number): number {
     const reach = (offsets[start] ?? 0) + room;
     let end = start + 1;
     while ((offsets[end + 1] ?? NaN) <= reach) end++;
     return end >= labels.length ? labels.length : rowEnd(tokens, start, end);
   }
 
-  const runs: Run[] = [];
-  for (let start = 0; runs.length === 0 || start < labels.length;) {
-    const end = endOfRun(start);
-    runs.push({ text: labels.slice(start, end).join(''), start, end });
-    start = end;
-  }
+  const runs = toRuns(labels, box.wraps ? endOfRow : undefined);
   return { size, wraps: box.wraps, runs, labels, offsets, cursor: line.evaluated ? undefined : line.cursor };
 }
 
 const emsBetween = ({ offsets }: LineLayout, start: number, end: number): number =>
   (offsets[end] ?? 0) - (offsets[start] ?? 0);
 
-const shareOf = (layout: LineLayout, start: number, position: number, end: number): number =>
-  emsBetween(layout, start, position) / (emsBetween(layout, start, end) || 1);
+/** The rows that are drawn, each flush right. */
+const rowsOf = ({ wraps, runs, labels }: LineLayout): readonly Omit<Run, 'text'>[] =>
+  wraps ? runs : [{ start: 0, end: labels.length }];
 
-/** A position between two runs belongs to the first. */
-const holds = ({ start, end }: Run, position: number): boolean =>
-  (position > start || start === 0) && position <= end;
+const widthOf = (layout: LineLayout): number =>
+  Math.max(...rowsOf(layout).map(({ start, end }) => emsBetween(layout, start, end)));
 
-/** How far along a run the cursor stands, from 0 to 1, if it is in that run. */
-export function cursorIn(layout: LineLayout, index: number): number | undefined {
-  const { cursor, runs } = layout;
-  const run = runs[index];
-  return run && cursor !== undefined && holds(run, cursor)
-    ? shareOf(layout, run.start, cursor, run.end)
-    : undefined;
+/** A position between two rows belongs to the upper one. */
+const rowAt = (layout: LineLayout, position: number): number =>
+  rowsOf(layout).findIndex(({ end }) => position <= end);
+
+/** The cursor's row, and its distance from the right as a fraction of the text's width. */
+export function cursorPlace(layout: LineLayout): { row: number; fromRight: number } | undefined {
+  const { cursor } = layout;
+  if (cursor === undefined) return undefined;
+  const row = rowAt(layout, cursor);
+  const after = emsBetween(layout, cursor, rowsOf(layout)[row]?.end ?? cursor);
+  return { row, fromRight: after && after / widthOf(layout) };
 }
 
 /** How far down a wrapped line, or along another, a position is: from 0 to 1. */
 export function progressAt(layout: LineLayout, position: number = layout.labels.length): number {
-  const { wraps, runs, labels } = layout;
-  if (!wraps) return shareOf(layout, 0, position, labels.length);
-  return (runs.findIndex((run) => holds(run, position)) + 0.5) / runs.length;
+  if (layout.wraps) return (rowAt(layout, position) + 0.5) / layout.runs.length;
+  return emsBetween(layout, 0, position) / (widthOf(layout) || 1);
 }
 
 /** The cursor position nearest to a point, given as fractions of the text's width and height. */
 export function positionAt(layout: LineLayout, x: number, y: number): number {
-  const rows = layout.wraps ? layout.runs : [{ start: 0, end: layout.labels.length }];
+  const rows = rowsOf(layout);
   const { start = 0, end = 0 } = rows[clamp(Math.floor(y * rows.length), 0, rows.length - 1)] ?? {};
-  const fromRight = (1 - x) * Math.max(...rows.map((row) => emsBetween(layout, row.start, row.end)));
+  const fromRight = (1 - x) * widthOf(layout);
   const distance = (position: number): number => Math.abs(emsBetween(layout, position, end) - fromRight);
   // The very start of a later row would show the cursor on the row above.
   let position = start && start + 1;

@@ -10,7 +10,8 @@ import { isNumber, isOperator, isPiece, toItems, type Operator, type Tokens } fr
  * allows thousands of nested brackets, more than a call stack is sure to hold.
  */
 
-export type Step = Operator | 'negate' | 'percent' | { operand: string };
+/** An operator, `negate`, `%`, or a typed number or piece. */
+export type Step = string;
 
 type Waiting = Operator | 'negate' | '(';
 
@@ -42,11 +43,11 @@ export function parse(tokens: Tokens): Step[] | null {
       if (item === '(') waiting.push('(');
       else if (item === '−') waiting.push('negate');
       else if (isNumber(item) ? WELL_FORMED_NUMBER.test(item) : isPiece(item)) {
-        steps.push({ operand: item });
+        steps.push(item);
         wantsOperand = false;
       } else return null;
     } else if (isOperator(item)) operate(item);
-    else if (item === '%') steps.push('percent');
+    else if (item === '%') steps.push(item);
     else if (item === ')') {
       release(0);
       if (!waiting.pop()) return null;
