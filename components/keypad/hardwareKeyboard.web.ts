@@ -26,10 +26,12 @@ function keyOf(event: KeyboardEvent, isInteger: boolean): Key | undefined {
   return key && (isInteger ? key === '=' : /^[A-F]$/.test(key)) ? undefined : key;
 }
 
-const isSheetOpen = (): boolean => document.querySelector('[aria-modal="true"]') !== null;
+const SHEET = '[aria-modal="true"]';
 
 const isOthersBusiness = ({ target }: Event): boolean =>
-  target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement || isSheetOpen();
+  target instanceof HTMLInputElement ||
+  target instanceof HTMLTextAreaElement ||
+  document.querySelector(SHEET) !== null;
 
 /** Types into an editor from a browser's keyboard. Returns how to stop. */
 export function listenToKeyboard(editor: LineEditor): () => void {
@@ -47,7 +49,7 @@ export function listenToKeyboard(editor: LineEditor): () => void {
   function onPointerDown({ target }: PointerEvent): void {
     const control = target instanceof Element && target.closest('button, [tabindex]');
     if (control) clicked.add(control);
-    clickedSheet = isSheetOpen();
+    clickedSheet = target instanceof Element && target.closest(SHEET) !== null;
   }
 
   function onKeyDown(event: KeyboardEvent): void {

@@ -1,5 +1,3 @@
-import { clamp } from '@/lib/clamp';
-
 /**
  * Advance widths of Space Grotesk with tabular figures, in em; the two weights differ by less than
  * 0.03. Knowing them places the cursor and fits a number without waiting for a layout pass.
@@ -37,6 +35,13 @@ export function emWidth(text: string): number {
 export const emsThatFit = (width: number, size: number): number =>
   width > 0 ? width / (size * SLACK) : Infinity;
 
-/** The largest font size, within bounds, at which a text `ems` wide fits in `width` points. */
-export const fitSize = (ems: number, width: number, least: number, most: number): number =>
-  width > 0 ? clamp(Math.floor(width / (ems * SLACK)), least, most) : most;
+/** A large text shrinks in steps of this many points, so that most keys leave its size alone. */
+const STEP = 4;
+const STEPPED_FROM = 20;
+
+/** A font size, within bounds, at which a text `ems` wide fits in `width` points. */
+export function fitSize(ems: number, width: number, least: number, most: number): number {
+  const largest = Math.floor(width / (ems * SLACK));
+  if (width <= 0 || largest >= most) return most;
+  return Math.max(least, largest < STEPPED_FROM ? largest : largest - (largest % STEP));
+}
