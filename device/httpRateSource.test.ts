@@ -1,4 +1,5 @@
 import { createServer } from 'node:http';
+import axios from 'axios';
 import { rates, rateStatus, refreshRates } from '@/state/rates';
 import { httpRateSource } from './httpRateSource';
 import { rateSource } from './rateSource';
@@ -76,4 +77,14 @@ test('the saved rates survive a refused connection', async () => {
   await new Promise((closed) => server.close(closed));
   await refreshRates();
   expect([rates.getState(), rateStatus.getState().failed]).toEqual([SAVED, true]);
+});
+
+test('a request has 10 s, and can be called off', async () => {
+  respond = () => {};
+  const get = jest.spyOn(axios, 'get');
+  const request = new AbortController();
+  const fetching = httpRateSource(`http://127.0.0.1:${server.address().port}/`).fetchRates(request.signal);
+  request.abort();
+  await expect(fetching).rejects.toThrow('canceled');
+  expect(get.mock.lastCall[1].timeout).toBe(10_000);
 });

@@ -108,3 +108,31 @@ test('Enter picks a search’s only match, and Back closes a sheet with its tab'
   await page.goBack();
   await expect(app.id('picker-search')).toHaveCount(0);
 });
+
+test('arrows move within a radio group that was reached by keyboard, and the cursor otherwise', async ({
+  app,
+  page,
+}) => {
+  await app.tap('tab-base', 'base-select-16');
+  await page.keyboard.type('f');
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.type('1');
+  await app.id('base-select-2').press('ArrowRight');
+  await expect(app.id('base-select-8')).toBeFocused();
+  await expect(expression(app, 'base')).toHaveText('37');
+
+  await app.tap('tab-units', 'units-to');
+  await app.id('picker-option-mm').press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(app.id('units-to')).toContainText('cm');
+});
+
+test('Tab never reaches a tab that was left', async ({ app, page }) => {
+  await app.tap('tab-settings', 'tab-base');
+  for (let step = 0; step < 45; step++) {
+    await page.keyboard.press('Tab');
+    expect(await page.evaluate(() => document.activeElement.dataset.testid ?? '')).not.toMatch(
+      /^(calculator|setting)/,
+    );
+  }
+});

@@ -32,7 +32,10 @@ const VIEWS = [
   ['calculator-key-equals', 'calculator-copy'],
   ['history-clear'],
   ['sheet-close', 'menu'],
-  ['sheet-close', 'tab-currency', 'currency-key-1'],
+  ['sheet-close', 'history-more'],
+  ['history-delete'],
+  ['calculator-key-minus', 'calculator-key-5', 'calculator-key-percent', 'calculator-speak'],
+  ['tab-currency', 'currency-key-1'],
   ['currency-flag-TWD'],
   ['sheet-close', 'tab-base', 'base-key-1'],
   ['tab-units', 'units-key-clear'],
@@ -53,9 +56,9 @@ for (const [mode, height] of [
     await app.open('/', { ...CROWDED, theme: { mode, custom: HOSTILE } });
     for (const steps of VIEWS) {
       for (const id of steps)
-        await (id === 'menu' ? app.id('history-entry').first().press('Shift+Enter') : app.tap(id));
-      // A control that was just pressed is dimmed for a moment.
-      await page.waitForTimeout(300);
+        await (id === 'menu' ? app.id('calculator-edit').press('Shift+Enter') : app.tap(id));
+      // A control that was just pressed is dimmed for a moment, and a sheet slides in.
+      await page.waitForTimeout(500);
       const { violations } = await page.evaluate(() => window.axe.run());
       expect(
         violations.map(({ id, nodes }) => [steps.at(-1), id, nodes[0].html, nodes[0].failureSummary]),

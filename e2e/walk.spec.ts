@@ -3,32 +3,51 @@ import { expect, test } from './app';
 
 const ACTIONS = 5000;
 const RESTART_EVERY = 250;
-const PASTES = ['1,200', '3x4', '€1.234', '0xFF', '9e999', '1e-999', '((((', '１２＋'];
+const PASTES = [
+  '1,200',
+  '3x4',
+  '€1.234',
+  '0xFF',
+  '9e999',
+  '1e-999',
+  '((((',
+  '１２＋',
+  'NT$1.2萬',
+  '25坪',
+  '(45.00)',
+  '*2',
+];
 
 /** Runs in the page: uses one random control for each number, most often a key. */
 async function walk([choices, pastes]) {
   const rest = () => new Promise((resolve) => setTimeout(resolve));
   const usable = (root, selector) =>
-    [...root.querySelectorAll(selector)].filter((node) => node.offsetParent && !node.disabled);
+    [...root.querySelectorAll(selector)].filter((node) => node.checkVisibility() && !node.disabled);
 
   for (const choice of choices) {
     const pick = (list) => list[Math.floor(choice / 100) % list.length];
     const kind = choice % 100;
     const sheet = document.querySelector('[aria-modal]');
     const keys = sheet ? [] : usable(document, '[data-testid*="-key-"]');
-    const entries = usable(document, '[data-testid="history-entry"]');
+    const withMenus = usable(document, '[data-testid="history-entry"], [data-testid$="-edit"]');
 
-    if (keys.length > 0 && kind < 66) pick(keys).click();
+    if (keys.length > 0 && kind < 62) pick(keys).click();
     else if (keys.length > 0 && kind < 70) {
       document.body.dispatchEvent(
-        new KeyboardEvent('keydown', { key: pick(['ArrowLeft', '=']), bubbles: true }),
+        new KeyboardEvent('keydown', {
+          ...pick([
+            ...['ArrowLeft', 'ArrowUp', 'ArrowDown', '='].map((key) => ({ key })),
+            { key: 'z', ctrlKey: true },
+          ]),
+          bubbles: true,
+        }),
       );
     } else if (keys.length > 0 && kind < 73) {
       const clipboardData = new DataTransfer();
       clipboardData.setData('text/plain', pick(pastes));
       document.body.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
-    } else if (keys.length > 0 && entries.length > 0 && kind < 76) {
-      pick(entries).dispatchEvent(new MouseEvent('contextmenu', { bubbles: true, cancelable: true }));
+    } else if (keys.length > 0 && kind < 76) {
+      pick(withMenus).dispatchEvent(new MouseEvent('contextmenu', { bubbles: true, cancelable: true }));
     } else {
       const controls =
         ':is(button, [role="radio"], [role="switch"], [role="tab"]):not([data-testid*="-key-"])';

@@ -1,3 +1,5 @@
+import { TABS } from '@/constants/tabs';
+import { buildColours } from '@/lib/theme/colours';
 import {
   act,
   byId,
@@ -173,7 +175,8 @@ test('airplane mode shows at once, and ends without a request while the rates ar
 test('the footer takes a warning colour once the rates are a day old', async () => {
   await launchWithRates((24 * 60 - 5) * MINUTE);
   const colour = () => [byId('currency-footer').props.style].flat(9).find((style) => style?.color).color;
-  const usual = colour();
+  const { muted, warning } = buildColours({ mode: 'light' }, TABS.currency.accent);
+  expect(colour()).toBe(muted);
   await settle(10 * MINUTE);
-  expect(colour()).not.toBe(usual);
+  expect(colour()).toBe(warning);
 });
