@@ -66,6 +66,13 @@ describe('undo', () => {
     () => (play('⌫'), calculatorEditor.repeat('backspace'), calculatorEditor.repeat('backspace')),
   ];
 
+  test('never goes back past a line that was read from storage', async () => {
+    play('1 + 2');
+    await startAfresh({ calculator: { input: '7', cursor: 1 } });
+    play('+ U U');
+    expect(shown()[0]).toBe('7');
+  });
+
   test('retraces the earlier lines, with their cursors, after any edits', async () => {
     const step = fc.tuple(fc.constantFrom(...edits), fc.constantFrom('', '', '←', '↑', '→'));
     await fc.assert(

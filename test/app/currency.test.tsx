@@ -165,7 +165,10 @@ test.each([
 });
 
 test('airplane mode shows at once, and ends without a request while the rates are fresh', async () => {
+  // A device that does not know is not offline.
+  phone.connected = undefined;
   await launchWithRates(MINUTE);
+  expect(text('currency-footer')).not.toMatch(OFFLINE);
   await act(async () => phone.onNetwork({ isConnected: false }));
   expect(text('currency-footer')).toMatch(OFFLINE);
   await act(async () => phone.onNetwork({ isConnected: true }));

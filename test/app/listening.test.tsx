@@ -9,6 +9,7 @@ import {
   paste,
   restart,
   screen,
+  setAppState,
   settle,
   store,
   tap,
@@ -68,6 +69,13 @@ test('with readout off, a reading highlights each number, and its button or an a
   expect(queued()).toBe('one thousand two hundred fifty');
   await type('0');
   expect([text('calculator-expression'), queued()]).toEqual(['12,500+2×(15%)', '']);
+});
+
+test('a reading that the system cuts short leaves no highlight', async () => {
+  await launch();
+  await type('1 + 2 S');
+  await act(engine.stop);
+  expect(texts('spoken-number')).toEqual([]);
 });
 
 test('while keys are spoken, a held arrow steps once a second', async () => {
@@ -141,6 +149,15 @@ describe('a missing voice', () => {
       'seven equals seven',
       expect.stringContaining('no Chinese voice'),
     ]);
+  });
+
+  test('is found once the user has gone and added it', async () => {
+    engine.voices = ['en-US'];
+    await launchWithVoice({ language: 'zh' }, '/settings');
+    expect(texts('setting-voice-missing')).toHaveLength(1);
+    engine.voices = ['en-US', 'zh-TW'];
+    await setAppState('active');
+    expect(texts('setting-voice-missing')).toEqual([]);
   });
 
   test('gives way to numerals when both are missing, with a notice for each language', async () => {

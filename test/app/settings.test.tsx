@@ -60,6 +60,7 @@ test('a bad colour is refused by name, poor contrast is warned of, and Reset und
   await enterColour('displayText', 'eee', 'blur');
   expect(text('palette-warning')).toContain('hard to read');
   await tap('palette-reset');
+  await tap('palette-reset');
   expect(screen.queryAllByRole('alert')).toEqual([]);
   expect(byId('palette-displayText')).toHaveDisplayValue('#0B1120');
   await tap('toast-undo');

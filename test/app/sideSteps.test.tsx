@@ -6,7 +6,6 @@ import {
   paste,
   restart,
   screen,
-  settle,
   store,
   tap,
   text,
@@ -100,17 +99,24 @@ describe('Currency', () => {
   });
 });
 
-test('a returning connection replaces a request that hangs, whose end then counts for nothing', async () => {
-  let timeOut;
-  rateSource.behaviour = () => new Promise((_resolve, reject) => (timeOut = reject));
-  phone.connected = false;
-  await launch('/currency');
-  rateSource.behaviour = 'succeed';
-  await act(async () => phone.onNetwork({ isConnected: true }));
-  timeOut(new Error('timeout'));
-  await settle();
-  expect(text('currency-footer')).toMatch(/^Rates updated/);
-});
+test.each([
+  ['failure', () => Promise.reject(new Error('timeout'))],
+  ['reply', () => ({ ...FIXED_SNAPSHOT, rates: { TWD: '9' } })],
+])(
+  'a returning connection replaces a request that hangs, whose late %s counts for nothing',
+  async (_name, ending) => {
+    let end;
+    rateSource.behaviour = () => new Promise((resolve) => (end = resolve));
+    phone.connected = false;
+    await launch('/currency');
+    rateSource.behaviour = 'succeed';
+    await act(async () => phone.onNetwork({ isConnected: true }));
+    end(ending());
+    await type('1', 'currency');
+    expect(text('currency-value-TWD')).toBe('32.00');
+    expect(text('currency-footer')).toMatch(/^Rates updated/);
+  },
+);
 
 test('Base keeps an unfinished sum through a change of base, groups a long value and copies it whole', async () => {
   await launch('/base');

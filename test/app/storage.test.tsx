@@ -3,10 +3,12 @@ import Toast from 'react-native-toast-message';
 import { FIRST_PALETTE } from '@/constants/tokens';
 import { RECORDS } from '@/state/startup';
 import FIXTURE from '@/test/fixtures/records-v1.json';
+import FORMAT_2 from '@/test/fixtures/records-v2.json';
 import {
   launch,
   restart,
   byId,
+  fireEvent,
   screen,
   setAppState,
   settle,
@@ -229,4 +231,24 @@ test('leaving the app writes at once, with no timer left to run', async () => {
   touchKey(byId('calculator-key-equals'));
   await setAppState('background');
   expect((await stored('history'))[0].result).toBe('136');
+});
+
+test('colours and currencies chosen while storage could not be read join the stored ones', async () => {
+  AsyncStorage.getItem = () => Promise.reject(new Error('locked'));
+  await launch('/currency');
+  for (const id of ['currency-flag-TWD', 'picker-option-THB', 'tab-settings', 'setting-theme-custom'])
+    await tap(id);
+  AsyncStorage.getItem = getItem;
+  fireEvent.changeText(byId('palette-accent'), '123456');
+  fireEvent(byId('palette-accent'), 'blur');
+  await settle();
+  expect((await stored('theme')).custom).toEqual({ ...saved('theme').custom, accent: '#123456' });
+  expect((await stored('currency')).recent).toEqual(['THB', 'EUR', 'JPY']);
+});
+
+test('records of format 2 open as they are', async () => {
+  await AsyncStorage.multiSet(Object.entries(FORMAT_2).map(([key, record]) => [key, JSON.stringify(record)]));
+  await launch('/currency');
+  expect(inMemory()).toEqual(each((name) => FORMAT_2[`saysum:${name}`].data));
+  expect(text('currency-expression')).toBe('21.4286');
 });
