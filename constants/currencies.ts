@@ -177,7 +177,7 @@ const LIST = {
     flag: '🇹🇼',
     name: 'New Taiwan dollar',
     chinese: '新台幣#元',
-    signs: ['NT$', 'NT', 'NTD', '$', '元', '塊', '圓', 'dollar', 'dollars', '台幣'],
+    signs: ['NT$', 'NT', 'NT.', 'NTD', '$', '元', '塊', '圓', 'dollar', 'dollars', '台幣'],
     places: '台灣',
   },
   USD: {

@@ -28,6 +28,9 @@ export function announce(words: () => string, language: string): void {
   });
 }
 
+/** A live region is not cut off by a sheet that closes. */
+export const holdAnnouncements = (): (() => void) => () => {};
+
 export function moveFocus(view: View): () => void {
   view.focus();
   return () => {};

@@ -6,7 +6,7 @@ const MS_A_CHARACTER = 70;
 const UNDO_MS = 8000;
 
 export interface ToastOptions {
-  /** Gives it an Undo button. */
+  /** Gives it an Undo button, and puts it at the top, where no tap on a tab can hit that. */
   onUndo?(): void;
   /** Whether the readout tells screen readers the same, in its own language. */
   isRead?: boolean;
@@ -14,5 +14,11 @@ export interface ToastOptions {
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = options.onUndo ? UNDO_MS : LEAST_MS + message.length * MS_A_CHARACTER;
-  Toast.show({ type: 'info', text1: message, visibilityTime, props: options });
+  Toast.show({
+    type: 'info',
+    text1: message,
+    visibilityTime,
+    props: options,
+    position: options.onUndo && 'top',
+  });
 }

@@ -98,6 +98,8 @@ test('a double tap is one action on an entry, a menu item, a flag and a pickerâ€
   await app.doubleTap('picker-option-DKK');
   await expect(app.id('currency-expression')).toHaveText('5');
   await expect(app.id('currency-row-DKK')).toBeVisible();
+  await app.doubleTap('currency-value-TWD');
+  await expect(app.id('currency-expression')).toHaveText('160.00');
 });
 
 test('Enter activates an entry reached with Tab only until the user types again', async ({ app, page }) => {
@@ -107,6 +109,10 @@ test('Enter activates an entry reached with Tab only until the user types again'
     await page.keyboard.press('Tab');
   await page.keyboard.type('\n+1\n');
   await expect(app.id('calculator-result')).toHaveText('61');
+  await page.keyboard.type('+');
+  await app.id('history-entry').last().click();
+  await page.keyboard.type(' + 1');
+  await expect(expression(app)).toHaveText('61+56+1');
 });
 
 test.describe('with a German locale', () => {

@@ -69,7 +69,8 @@ async function shownState(app) {
       .filter({ has: app.page.getByRole('heading', { level: 1, name: tab }) });
     tabs.push(
       await main.evaluate((screen) => ({
-        text: screen.textContent,
+        // Icons are left out, as a fade's arrow comes a moment after its text.
+        text: screen.textContent.replace(/\p{Co}/gu, ''),
         chosen: [...screen.querySelectorAll('[aria-checked="true"]')].map((node) => node.dataset.testid),
         cursor: screen.querySelector('[data-testid="cursor"]')?.style.cssText,
         page: getComputedStyle(screen).backgroundColor,

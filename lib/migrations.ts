@@ -27,7 +27,9 @@ export const addHistoryDrifts: Migration = (data) =>
     return {
       ...entry,
       expression,
-      drift: storedDrift(again?.value.eq(entry.result) ? again : readUnmarked(entry.result)),
+      drift: storedDrift(
+        again?.value.eq(entry.result) || again?.value.isZero() ? again : readUnmarked(entry.result),
+      ),
     };
   });
 

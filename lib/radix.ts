@@ -1,13 +1,12 @@
 import { digitsOf } from './bigDigits';
 import { evaluate, type Outcome } from './expression/evaluate';
 import { groupDigits } from './expression/figure';
-import { toLine, type Line } from './expression/line';
+import { carriedLine, toLine, type Line } from './expression/line';
 import type { Radix } from './expression/notation';
 import { numberSpan } from './expression/operands';
 import {
-  countBrackets,
-  endsOperand,
   isDigit,
+  isFinished,
   isNumber,
   toItems,
   tokenize,
@@ -54,9 +53,12 @@ export const convertDigits = (digits: string, from: Radix, to: Radix): string =>
 /** The line's value in another base. An unfinished line keeps its shape, with each number converted. */
 export function convertLine(line: Line, from: Radix, to: Radix): Line {
   const tokens = tokenize(line.input);
-  const isFinished = endsOperand(tokens.at(-1)) && countBrackets(tokens).open === 0;
-  const value = isFinished && calculateInteger(tokens, from).value;
-  if (value) return toLine([...writeInteger(value.integer, to)]);
+  const value = isFinished(tokens) && calculateInteger(tokens, from).value;
+  // A digit may go on a lone number, but not on the end of a sum's result.
+  if (value)
+    return (tokens.every(isDigit) && !line.carried ? toLine : carriedLine)([
+      ...writeInteger(value.integer, to),
+    ]);
 
   const convert = (part: Tokens): string =>
     toItems(part)

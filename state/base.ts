@@ -20,7 +20,9 @@ type BaseState = v.InferOutput<typeof baseSchema>;
 export const base = createRecord<BaseState>('base', {
   schema: baseSchema,
   defaults: { base: 10, ...EMPTY_LINE },
-  merge: (_stored, current) => current,
+  // Digits stay in the base that they were typed in.
+  merge: (stored, current) =>
+    current.input ? current : { ...current, ...convertLine(stored, stored.base, current.base) },
 });
 
 const integerOf = memoizeLast((input: string, radix: Radix) => calculateInteger(tokenize(input), radix));

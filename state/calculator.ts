@@ -3,7 +3,7 @@ import { DOUBLE_TAP_MS } from '@/constants/tokens';
 import { outcomeOf } from '@/lib/expression/decimal';
 import { insert, load } from '@/lib/expression/editor';
 import { valuePlain, valueText } from '@/lib/expression/figure';
-import { EMPTY_LINE, type Line } from '@/lib/expression/line';
+import { EMPTY_LINE, keptLine, type Line } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/faults';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { toPiece } from '@/lib/expression/pieces';
@@ -24,7 +24,7 @@ export const calculator = createRecord<Line>('calculator', {
   ),
   defaults: EMPTY_LINE,
   migrations: [addLineDrifts],
-  merge: (_stored, current) => current,
+  merge: keptLine,
 });
 
 /** The result line. A malformed expression has no preview. */

@@ -4,13 +4,12 @@ import { RECENT_CURRENCIES } from '@/constants/limits';
 import { withCurrency, withRecent } from '@/lib/currencyRows';
 import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
-import { carriedLine, EMPTY_LINE } from '@/lib/expression/line';
+import { carriedLine, EMPTY_LINE, keptLine } from '@/lib/expression/line';
 import { toPiece } from '@/lib/expression/pieces';
-import { isRefusal, refusal } from '@/lib/expression/refusals';
+import { refusal } from '@/lib/expression/refusals';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { addLineDrifts } from '@/lib/migrations';
 import { exchange, moneyPlain, toMoney, type Money } from '@/lib/money';
-import { meaningToAdopt } from '@/lib/paste/paste';
 import type { RateSnapshot } from '@/lib/rates';
 import { moneyWords } from '@/lib/readout/conversions';
 import { withPauses } from '@/lib/readout/style';
@@ -40,8 +39,13 @@ export const currency = createRecord<CurrencyState>('currency', {
   schema: currencySchema,
   defaults: { primary: 'USD', secondaries: ['TWD', 'JPY'], recent: [], ...EMPTY_LINE },
   migrations: [addLineDrifts],
-  // An amount stays in the currency that it was typed in.
-  merge: (stored, current) => ({ ...current, recent: current.recent.reduceRight(withRecent, stored.recent) }),
+  merge(stored, current, changed) {
+    const rows = changed.secondaries ? current : stored;
+    // An amount stays in the currency that it was typed in.
+    const { primary } = current.input || changed.primary ? current : stored;
+    const recent = current.recent.reduceRight(withRecent, stored.recent);
+    return { ...withCurrency(rows, rows.primary, primary), ...keptLine(stored, current), recent };
+  },
 });
 
 /** The typed amount in a currency. Null if there is no rate. */
@@ -70,10 +74,7 @@ export const currencyEditor = createLineEditor({
         [state.primary, ...state.secondaries].map((code) => moneyWords(style, code, moneyIn(code, state))),
       ),
     ),
-  adopt(mark, replaces) {
-    const meaning = meaningToAdopt(mark, mark.currencies, currency.getState().primary, replaces, String);
-    return isRefusal(meaning) ? meaning : { currency: meaning.id };
-  },
+  counted: ({ primary }) => ({ currency: primary }),
   counting: (state, { currency: code }) => code && withCurrency(state, state.primary, code),
   plain: (state) => plainIn(state.secondaries[0], state),
 });

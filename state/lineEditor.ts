@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { readClipboard } from '@/device/clipboard';
 import { showToast } from '@/device/toast';
 import type { Amount } from '@/lib/expression/amount';
@@ -9,7 +10,7 @@ import type { Counted, Edit, EditEvent, Key, Line } from '@/lib/expression/line'
 import { DECIMAL, type Notation } from '@/lib/expression/notation';
 import { refusal, refusalText, type Refusal } from '@/lib/expression/refusals';
 import { isNumberPart } from '@/lib/expression/tokens';
-import { paste, type Adopter } from '@/lib/paste/paste';
+import { paste } from '@/lib/paste/paste';
 import type { Passage } from '@/lib/readout/readBack';
 import type { Phrasing } from '@/lib/readout/style';
 import { createTrail } from '@/lib/undo';
@@ -34,8 +35,8 @@ interface Tab<T extends Line> {
   passages?(state: T): Passage[];
   /** The result as it is copied. */
   plain(state: T): string | undefined;
-  /** For a converter: what a pasted mark makes the line count, and the fields that say so. */
-  adopt?: Adopter;
+  /** For a converter: what its line counts, and the fields that make it count what was pasted. */
+  counted?(state: T): Counted;
   counting?(state: T, counted: Counted): Partial<T> | undefined;
   onResult?(state: T, value: Amount): void;
 }
@@ -143,10 +144,11 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
     refuse: (event) => editor.edit((line) => refuse(line, event)),
     undo() {
       const earlier = record.getState() === committed ? trail.back() : undefined;
-      if (earlier) commit(earlier, { type: 'undone' });
-      else editor.refuse(refusal('nothingToUndo'));
+      if (!earlier) return editor.refuse(refusal('nothingToUndo'));
+      const counted = tab.counted?.(earlier);
+      commit(earlier, { type: 'undone', ...(!shallow(counted, tab.counted?.(committed)) && counted) });
     },
-    paste: (text) => editor.edit((line, rules) => paste(line, text, rules, tab.adopt)),
+    paste: (text) => editor.edit((line, rules) => paste(line, text, rules, tab.counted?.(record.getState()))),
     async pasteClipboard() {
       const text = await readClipboard();
       if (text) editor.paste(text);

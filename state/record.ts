@@ -64,8 +64,9 @@ export function createRecord<T>(name: RecordName, options: Options<T>): StoredRe
     const before = store.getState();
     if (next === before) return;
     if (unread) {
-      const changed: Partial<T> = (unread.changed ??= {});
+      const changed: Partial<T> = { ...unread.changed };
       for (const field in next) if (next[field] !== before?.[field]) changed[field] = next[field];
+      if (Object.keys(changed).length > 0) unread.changed = changed;
     }
     setState(next, true);
     saver.schedule();

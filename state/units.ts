@@ -11,14 +11,12 @@ import {
 import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { figurePlain, figureText, type Figure } from '@/lib/expression/figure';
-import { carriedLine, EMPTY_LINE } from '@/lib/expression/line';
+import { carriedLine, EMPTY_LINE, keptLine } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/faults';
-import { isRefusal } from '@/lib/expression/refusals';
 import { isLine, lineEntries } from '@/lib/expression/schema';
-import { endsOperand, tokenize } from '@/lib/expression/tokens';
+import { isFinished, tokenize } from '@/lib/expression/tokens';
 import { memoizeLast } from '@/lib/memoize';
 import { addLineDrifts } from '@/lib/migrations';
-import { meaningToAdopt } from '@/lib/paste/paste';
 import { measureWords } from '@/lib/readout/conversions';
 import { convertUnit, withCategory, withUnit } from '@/lib/units';
 import { createLineEditor } from './lineEditor';
@@ -51,6 +49,7 @@ export const units = createRecord<UnitState>('units', {
   migrations: [addLineDrifts],
   merge: (stored, current) => ({
     ...current,
+    ...keptLine(stored, current),
     pairs: { ...withCategory(stored, current.category).pairs, ...current.pairs },
   }),
 });
@@ -73,27 +72,18 @@ export const unitsEditor = createLineEditor({
   record: units,
   result: (state) => (style) => measureWords(style, state.toUnit, resultOf(state)),
   plain: (state) => plainInUnit(state.toUnit, state),
-  adopt(mark, replaces) {
-    const meaning = meaningToAdopt(
-      mark,
-      mark.units,
-      units.getState().fromUnit,
-      replaces,
-      (id) => UNITS[id].label,
-    );
-    return isRefusal(meaning) ? meaning : { unit: meaning.id };
-  },
+  counted: ({ fromUnit }) => ({ unit: fromUnit }),
   counting(state, { unit }) {
     const choice = unit && withCategory(state, UNITS[unit].category);
     return choice && { ...choice, ...withUnit(choice, 'fromUnit', unit) };
   },
 });
 
-/** The next number is most likely a new measure, unless the line is waiting for it. */
+/** The next number is most likely a new measure, unless the line is unfinished. */
 export function chooseCategory(category: Category): void {
   const state = units.getState();
   const tokens = tokenize(state.input);
-  const line = !state.evaluated && endsOperand(tokens.at(-1)) && carriedLine(tokens);
+  const line = !state.evaluated && isFinished(tokens) && carriedLine(tokens);
   unitsEditor.convert({ ...withCategory(state, category), ...line });
 }
 

@@ -62,7 +62,7 @@ function Input(): ReactNode {
         editor={baseEditor}
         height={Math.round(sizes.row * 1.5)}
         font={Math.round(sizes.row * 0.5 * sizes.fontScale)}
-      />{' '}
+      />
       <Note />
     </InputCard>
   );

@@ -38,14 +38,19 @@ export const CalculatorScreen = memo(function CalculatorScreen(): ReactNode {
       <Fill />
       {!showsHistory && <HistoryButton />}
       <DisplayButton testID="calculator-undo" {...EDIT_ACTIONS.undo} onPress={editor.undo} />
-      <DisplayButton testID="calculator-paste" {...EDIT_ACTIONS.paste} onPress={editor.pasteClipboard} />
+      <DisplayButton
+        single
+        testID="calculator-paste"
+        {...EDIT_ACTIONS.paste}
+        onPress={editor.pasteClipboard}
+      />
       <DisplayButton testID="calculator-copy" {...EDIT_ACTIONS.copy} onPress={editor.copy} />
     </>
   );
   return (
     <KeypadScreen tab="calculator" editor={editor} layout={CALCULATOR_KEYS}>
       <Display tab="calculator" editor={editor} tools={tools} growth={expressionGrowth}>
-        <Result />
+        {(font) => <Result font={font} />}
       </Display>
       {showsHistory ? <HistoryStrip /> : null}
     </KeypadScreen>

@@ -12,6 +12,9 @@ import { expressionText, resultOf, type HistoryEntry } from '@/lib/history';
 import { emWidth, fitSize } from '@/lib/theme/textWidth';
 import { reuseResult } from '@/state/calculator';
 
+/** Two lines fit a row, at any font size. */
+const LINE_HEIGHT = 20;
+
 const Line = styled(Row)<{ $first?: boolean }>`
   ${divided}
   height: ${TOUCH}px;
@@ -29,6 +32,7 @@ const Target = styled(Tap)`
 
 const Expression = styled(Label)`
   max-width: 100%;
+  line-height: ${LINE_HEIGHT}px;
 `;
 
 interface Props {
@@ -69,6 +73,7 @@ export const HistoryRow = memo(function HistoryRow({
         </Expression>
         <Figures
           bold
+          lineHeight={LINE_HEIGHT}
           size={fitSize(emWidth(ending), width - TOUCH, 10, 15 * sizes.fontScale)}
           colour={colours.text}
         >

@@ -118,7 +118,7 @@ export function HistoryStrip({ onDone }: Props): ReactNode {
   useEffect(
     () =>
       history.subscribe(([newest], [before]) => {
-        if (newest?.id !== before?.id) list.current?.reveal(0);
+        if (newest?.id !== before?.id) list.current?.toStart();
       }),
     [],
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Value } from '@/components/display/Value';
@@ -15,8 +15,8 @@ const Target = styled(Tap)`
 `;
 
 /** An answer is large and bold. A preview is neither. */
-function Answer(): ReactNode {
-  const { colours, sizes } = useTheme();
+const Answer = memo(function Answer({ font }: { font: number }): ReactNode {
+  const { colours } = useTheme();
   const isFinal = useStore(calculator, (line) => line.evaluated);
   return (
     <Value
@@ -24,17 +24,15 @@ function Answer(): ReactNode {
       store={calculator}
       select={resultText}
       bold={isFinal}
-      size={Math.round(sizes.display.result.font * (isFinal ? 1 : PREVIEW_SHARE))}
+      size={Math.round(font * (isFinal ? 1 : PREVIEW_SHARE))}
       colour={colours.display.text}
       spokenDigit={useStore(reading, ({ digit }) => digit)}
     />
   );
-}
-
-const ANSWER = <Answer />;
+});
 
 /** The result, which a tap reads aloud. */
-export function Result(): ReactNode {
+export function Result({ font }: { font: number }): ReactNode {
   const isBlank = useStore(calculator, (line) => resultText(line) === '');
   return (
     <Target
@@ -44,7 +42,7 @@ export function Result(): ReactNode {
       onPress={() => readResult(false)}
       longPress={{ label: 'Read in the other mode', run: () => readResult(true) }}
     >
-      {ANSWER}
+      <Answer font={font} />
     </Target>
   );
 }

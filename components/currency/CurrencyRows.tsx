@@ -56,7 +56,7 @@ const copyProps = (code: CurrencyCode): Parameters<typeof IconButton>[0] => ({
 
 export function PrimaryRow(props: Props): ReactNode {
   const { code } = props;
-  const { colours, sizes } = useTheme();
+  const { colours } = useTheme();
   const select = useMoneyText(code);
   return (
     <Display
@@ -71,13 +71,15 @@ export function PrimaryRow(props: Props): ReactNode {
         </>
       }
     >
-      <Value
-        testID={`currency-value-${code}`}
-        store={currency}
-        select={select}
-        size={sizes.display.result.font}
-        colour={colours.display.text}
-      />
+      {(font) => (
+        <Value
+          testID={`currency-value-${code}`}
+          store={currency}
+          select={select}
+          size={font}
+          colour={colours.display.text}
+        />
+      )}
     </Display>
   );
 }
@@ -92,7 +94,7 @@ export function SecondaryRow(props: Props): ReactNode {
         <Label $size={22}>{CURRENCIES[code].flag}</Label>
         <Icon name="chevron-down" colour={colours.muted} size={12} />
       </Flag>
-      <Amount accessibilityHint="Types in this currency" onPress={() => makePrimary(code)}>
+      <Amount single accessibilityHint="Types in this currency" onPress={() => makePrimary(code)}>
         <Label $bold>{code}</Label>
         <Value
           testID={`currency-value-${code}`}

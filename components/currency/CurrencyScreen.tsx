@@ -59,7 +59,7 @@ function Conversion(): ReactNode {
   const [picking, setPicking] = useState<CurrencyCode>();
   return (
     <>
-      <Rows onPick={setPicking} />{' '}
+      <Rows onPick={setPicking} />
       {picking && <CurrencyPicker replaced={picking} onClose={() => setPicking(undefined)} />}
     </>
   );

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
-import { Animated } from 'react-native';
+import { Animated, useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Row } from '@/components/ui/layout';
 import { Body, Label } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { percentNote } from '@/lib/expression/percentNote';
+import { fitSize } from '@/lib/theme/textWidth';
 import type { LineEditor } from '@/state/lineEditor';
 import { SpeakButton } from './DisplayButtons';
 import { DisplayCard, Outline } from './DisplayCard';
 import { ExpressionLine } from './ExpressionLine';
 import { useFailureCue } from './useFailureCue';
+
+const INSET = 14;
 
 const Tools = styled(Row)`
   height: ${({ theme }) => theme.sizes.display.tools}px;
@@ -18,8 +21,7 @@ const Tools = styled(Row)`
 `;
 
 const ResultRow = styled(Row)`
-  height: ${({ theme }) => theme.sizes.display.result.height}px;
-  margin: 0 14px ${SPACE.xs}px;
+  margin: 0 ${INSET}px ${SPACE.xs}px;
 `;
 
 /** A unit's name after a number. */
@@ -31,23 +33,27 @@ export const Suffix = styled(Label).attrs(({ theme }) => ({
 `;
 
 const ExpressionSuffix = styled(Suffix)`
-  margin-right: 14px;
+  margin-right: ${INSET}px;
 `;
 
-/** Its row cannot grow, so neither does its font. */
-const Note = styled(Body).attrs({ allowFontScaling: false })`
-  max-width: 160px;
-  line-height: 13px;
-`;
+const NOTE_HEIGHT = 15;
+/** A little over the font's mean, in em. */
+const CHARACTER_WIDTH = 0.56;
 
-function PercentNote({ tab, editor }: { tab: string; editor: LineEditor }): ReactNode {
-  const { colours } = useTheme();
-  const note = useStore(editor.record, ({ input }) => percentNote(input));
-  if (!note) return null;
+/** It takes its line from the result's row, so that nothing else moves. */
+function Note({ tab, text }: { tab: string; text: string }): ReactNode {
+  const { colours, sizes } = useTheme();
+  const width = useWindowDimensions().width - 2 * (sizes.gutter + INSET);
   return (
-    <Note testID={`${tab}-note`} $size={12} $colour={colours.display.text}>
-      {note}
-    </Note>
+    <Body
+      testID={`${tab}-note`}
+      allowFontScaling={false}
+      $size={fitSize(text.length * CHARACTER_WIDTH, width, 9, 12)}
+      $colour={colours.display.text}
+      style={{ marginHorizontal: INSET, lineHeight: NOTE_HEIGHT, textAlign: 'right' }}
+    >
+      {text}
+    </Body>
   );
 }
 
@@ -61,14 +67,17 @@ interface Props {
   growth?: number;
   /** A label after the expression. */
   suffix?: string;
-  /** The result. */
-  children: ReactNode;
+  /** The result, at the font size that its row holds. */
+  children(font: number): ReactNode;
 }
 
 /** The card with an expression, its result and their controls. It shakes when `=` fails. */
 export function Display({ tab, editor, testID, tools, growth, suffix, children }: Props): ReactNode {
   const { colours, sizes } = useTheme();
   const { shift, outlined } = useFailureCue(editor.failures);
+  const note = useStore(editor.record, ({ input }) => percentNote(input));
+  const { result } = sizes.display;
+  const height = result.height - (note ? NOTE_HEIGHT : 0);
   return (
     <Animated.View testID={`${tab}-display`} style={{ transform: [{ translateX: shift }] }}>
       <DisplayCard testID={testID}>
@@ -80,9 +89,9 @@ export function Display({ tab, editor, testID, tools, growth, suffix, children }
           <ExpressionLine tab={tab} editor={editor} growth={growth} {...sizes.display.expression} />
           {suffix !== undefined && <ExpressionSuffix>{suffix}</ExpressionSuffix>}
         </Row>
-        <ResultRow $gap={SPACE.xs}>
-          <PercentNote tab={tab} editor={editor} />
-          {children}
+        {note !== '' && <Note tab={tab} text={note} />}
+        <ResultRow $gap={SPACE.xs} style={{ height }}>
+          {children(Math.floor((result.font * height) / result.height))}
         </ResultRow>
       </DisplayCard>
       {outlined && <Outline testID="failure-cue" $width={4} $colour={colours.danger} />}

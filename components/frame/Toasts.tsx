@@ -7,7 +7,7 @@ import { Tap } from '@/components/ui/Tap';
 import { useShieldOnClose } from '@/components/ui/TapShield';
 import { Label } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { MAX_WIDTH, RADIUS, SPACE, TOUCH } from '@/constants/tokens';
+import { MAX_WIDTH, RADIUS, SPACE } from '@/constants/tokens';
 import type { ToastOptions } from '@/device/toast';
 
 const Bubble = styled(Row)<{ $takesTaps: boolean }>`
@@ -28,11 +28,13 @@ const Words = styled(Label).attrs(({ theme }) => ({
 `;
 
 function UndoButton({ onUndo }: { onUndo(): void }): ReactNode {
+  const { tools } = useTheme().sizes.display;
   useShieldOnClose();
   return (
     <Tap
       testID="toast-undo"
-      style={{ minHeight: TOUCH, justifyContent: 'center' }}
+      hitSlop={1}
+      style={{ minHeight: tools - 2, justifyContent: 'center' }}
       onPress={() => {
         Toast.hide();
         onUndo();

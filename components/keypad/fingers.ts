@@ -15,7 +15,7 @@ const SWIPE = 24;
 
 const HOLD_AFTER_MS = 450;
 /** What a held key presses, and how many ms apart. */
-const HOLDS: Partial<Record<PadKey, { key: Key; every: number }>> = {
+export const HOLDS: Partial<Record<PadKey, { key: Key; every: number }>> = {
   backspace: { key: 'backspace', every: 70 },
   left: { key: 'previousNumber', every: 350 },
   right: { key: 'nextNumber', every: 350 },

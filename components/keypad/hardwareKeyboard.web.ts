@@ -36,7 +36,7 @@ const isOthersBusiness = ({ target }: Event): boolean =>
 /** Types into an editor from a browser's keyboard. Returns how to stop. */
 export function listenToKeyboard(editor: LineEditor): () => void {
   // Controls that hold the focus only because they were used: the tab's own button, and those
-  // clicked since the last Tab. On them, Enter still means `=`.
+  // clicked since the last Tab. On them, Enter still means `=`, and Space nothing.
   let clicked = new WeakSet<Element>([document.activeElement ?? document.body]);
 
   // A sheet that is closed by a click hands the focus on, which the user did not choose either.
@@ -69,11 +69,12 @@ export function listenToKeyboard(editor: LineEditor): () => void {
 
     const focused = document.activeElement;
     const isChosenFocus = focused !== null && focused !== document.body && !clicked.has(focused);
-    if (event.key === 'Enter' && (isChosenFocus || event.shiftKey)) return;
+    const activates = event.key === 'Enter' || event.key === ' ';
+    if (activates && (isChosenFocus || event.shiftKey)) return;
     if (isChosenFocus && focused.role === 'radio' && event.key.startsWith('Arrow')) return;
 
     const key = keyOf(event, editor.notation.getState().integer);
-    if (!key && event.key !== 'Enter') {
+    if (!key && !activates) {
       // Dropped in silence, the comma of 1,5 or the caret of 2^3 would leave another number.
       if (/^[^\s=]$/.test(event.key)) editor.refuse(refusal('notAKey', event.key));
       return;

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import type { NativeTouchEvent, View, ViewProps } from 'react-native';
 import type { PadKey } from '@/lib/expression/line';
 import type { LineEditor } from '@/state/lineEditor';
-import { createFingers, type Fingers } from './fingers';
+import { createFingers, HOLDS, type Fingers } from './fingers';
 import { keyAt, type Layout } from './layouts';
 
 type Bindings = ViewProps & { ref?: Ref<View> };
@@ -78,6 +78,10 @@ export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInp
         fingers.dropAllBut([]);
         fingers.down(touch.identifier, touch, key);
       },
+      ...((key === 'left' || key === 'right') && {
+        accessibilityActions: [{ name: 'longpress', label: 'Step by number' }],
+        onAccessibilityAction: () => editor.press(HOLDS[key]?.key ?? key),
+      }),
       // VoiceOver activates through this, and TalkBack and keyboards through a click.
       onAccessibilityTap: () => fingers.activate(key),
       onClick({ nativeEvent }: { nativeEvent: object }) {

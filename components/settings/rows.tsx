@@ -103,6 +103,9 @@ export function SwitchRow({ testID, on, onChange, ...named }: SwitchProps): Reac
       <Name {...named} />
       <Switch
         aria-hidden
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
+        style={{ alignSelf: 'center' }}
         value={on}
         onValueChange={flip}
         trackColor={{ true: colours.solid.fill, false: SLATE }}

@@ -7,6 +7,7 @@ import { Fade, type Edge } from './Fade';
 export interface Scroller {
   /** Keeps a place in view, with `margin` on each side. `progress` runs from 0 to 1 along the content. */
   reveal(progress: number, margin?: number): void;
+  toStart(): void;
 }
 
 interface Props extends ScrollViewProps {
@@ -60,17 +61,26 @@ export function FadingScroll({
     scrolled(wanted);
   }
 
+  function followSoon(): void {
+    if (target.current && lengths.current.content > lengths.current.view) requestAnimationFrame(follow);
+  }
+
   function resized(part: 'view' | 'content', width: number, height: number): void {
     // A hidden tab measures 0.
     if (width === 0) return;
     lengths.current[part] = horizontal ? width : height;
     follow();
+    // Android may scroll before it has mounted the new size.
+    followSoon();
   }
 
   useImperativeHandle(ref, () => ({
     reveal(progress, margin = 0) {
       target.current = { progress, margin };
-      if (lengths.current.content > lengths.current.view) requestAnimationFrame(follow);
+      followSoon();
+    },
+    toStart() {
+      if (lengths.current.offset > 0) scrollView.current?.scrollTo({ x: 0, y: 0, animated: false });
     },
   }));
 

@@ -4,6 +4,7 @@ import { Modal, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { RADIUS, SCRIM, SPACE } from '@/constants/tokens';
+import { holdAnnouncements } from '@/device/screenReader';
 import { IconButton } from './IconButton';
 import { centred, Row } from './layout';
 import { noteTap, TapShield, useShieldOnClose } from './TapShield';
@@ -61,6 +62,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
     if (!isFocused) onClose();
   }, [isFocused, onClose]);
   useShieldOnClose();
+  useEffect(() => holdAnnouncements(), []);
   const onShow = useEarlyEscape(onClose);
 
   return (

@@ -10,7 +10,7 @@ import {
 import { PRESSED_OPACITY } from '@/constants/tokens';
 import { giveHaptic } from '@/state/settings';
 import { tapExtras, type LongPressAction } from './tapExtras';
-import { noteTap } from './TapShield';
+import { noteTap, shieldLastTap } from './TapShield';
 
 export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress' | 'style'> {
   onPress(event: GestureResponderEvent): void;
@@ -18,6 +18,8 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress'
   longPress?: LongPressAction;
   /** For a control that edits the expression, as the edit gives its own haptic. */
   edits?: boolean;
+  /** For a control that a double tap should work only once. */
+  single?: boolean;
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,7 +27,15 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'onLongPress'
 const PRESSED = { opacity: PRESSED_OPACITY };
 
 /** Every control but a key: it has a role, shows that it is pressed, and gives a haptic. */
-export function Tap({ onPress, longPress, edits, role = 'button', style, ...rest }: TapProps): ReactNode {
+export function Tap({
+  onPress,
+  longPress,
+  edits,
+  single,
+  role = 'button',
+  style,
+  ...rest
+}: TapProps): ReactNode {
   const felt = longPress && {
     label: longPress.label,
     run() {
@@ -43,6 +53,7 @@ export function Tap({ onPress, longPress, edits, role = 'button', style, ...rest
       onPress={(event) => {
         noteTap(event);
         onPress(event);
+        if (single) shieldLastTap();
         if (!edits) giveHaptic('touch');
       }}
     />

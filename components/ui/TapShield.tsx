@@ -52,9 +52,11 @@ export function TapShield({ slidesUp }: { slidesUp?: boolean }): ReactNode {
 
 const uncoverings = createStore(() => 0);
 
+export const shieldLastTap = (): void => uncoverings.setState((count) => count + 1);
+
 /** For what lies over the screen: once it goes, the screen is shielded. */
 export function useShieldOnClose(): void {
-  useEffect(() => () => uncoverings.setState((count) => count + 1), []);
+  useEffect(() => shieldLastTap, []);
 }
 
 export function ScreenShield(): ReactNode {

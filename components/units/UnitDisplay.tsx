@@ -51,7 +51,7 @@ function UnitChoice({ side }: { side: keyof UnitPair }): ReactNode {
 }
 
 export function UnitDisplay(): ReactNode {
-  const { colours, sizes } = useTheme();
+  const { colours } = useTheme();
   const from = useStore(units, (state) => state.fromUnit);
   const to = useStore(units, (state) => state.toUnit);
   const hasValue = useStore(units, (state) => !resultOf(state).fault);
@@ -68,20 +68,24 @@ export function UnitDisplay(): ReactNode {
       }
       suffix={UNITS[from].label}
     >
-      <Value
-        testID="units-result"
-        store={units}
-        select={(state) => outcomeText(resultOf(state), figureText)}
-        size={sizes.display.result.font}
-        colour={colours.display.text}
-      />
-      {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
-      <DisplayButton
-        testID="units-copy"
-        {...EDIT_ACTIONS.copy}
-        style={{ marginLeft: -6, marginRight: -10 }}
-        onPress={unitsEditor.copy}
-      />
+      {(font) => (
+        <>
+          <Value
+            testID="units-result"
+            store={units}
+            select={(state) => outcomeText(resultOf(state), figureText)}
+            size={font}
+            colour={colours.display.text}
+          />
+          {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
+          <DisplayButton
+            testID="units-copy"
+            {...EDIT_ACTIONS.copy}
+            style={{ marginLeft: -6, marginRight: -10 }}
+            onPress={unitsEditor.copy}
+          />
+        </>
+      )}
     </Display>
   );
 }

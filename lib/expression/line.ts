@@ -2,6 +2,7 @@ import type { CurrencyCode } from '@/constants/currencies';
 import type { UnitId } from '@/constants/units';
 import type { Amount } from './amount';
 import type { Fault } from './evaluate';
+import type { Radix } from './notation';
 import type { Refusal } from './refusals';
 import type { Operator, Token, Tokens } from './tokens';
 
@@ -27,6 +28,12 @@ export const EMPTY_LINE = toLine([]);
 
 export const carriedLine = (tokens: Tokens): Line => ({ ...toLine(tokens), carried: true });
 
+/** The line of a record that was read late: the stored one, unless the user has typed another. */
+export function keptLine(stored: Line, current: Line): Line {
+  const { input, cursor, evaluated, carried } = current.input ? current : stored;
+  return { input, cursor, evaluated, carried };
+}
+
 type Digit = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'A' | 'B' | 'C' | 'D' | 'E' | 'F';
 export type PadKey =
   Digit | Operator | '.' | '(' | ')' | '%' | '±' | '=' | 'clear' | 'backspace' | 'left' | 'right';
@@ -38,10 +45,11 @@ export interface Seams {
   timesAfter: boolean;
 }
 
-/** The currency or unit that a paste has changed a converter to. */
+/** What a converter's line counts. In an event, only what has changed. */
 export interface Counted {
   currency?: CurrencyCode;
   unit?: UnitId;
+  radix?: Radix;
 }
 
 /** What an edit did. Haptics, speech, toasts, undo and history all follow from this. */
@@ -56,7 +64,7 @@ export type EditEvent =
   | { type: 'stuck'; at: 'start' | 'end' }
   | { type: 'reopened' }
   | { type: 'cleared' }
-  | { type: 'undone' }
+  | ({ type: 'undone' } & Counted)
   /** The base, a currency or a unit changed. */
   | { type: 'converted' }
   | { type: 'nothingToEvaluate' }

@@ -5,7 +5,7 @@ import { isOneOperand, operandStart } from './operands';
 import { endsOperand, tokenize } from './tokens';
 
 /** A longer operand is left out of the note, which has little room. */
-const LONGEST_QUOTE = 18;
+const LONGEST_QUOTE = 10;
 
 /** Many people expect `680−15%` to take 15% off. For a line that ends so, says what it does and what would. */
 export function percentNote(input: string): string {
@@ -26,5 +26,5 @@ export function percentNote(input: string): string {
   if (!isOneOperand(before)) return fact;
   const operand = tokensText(before);
   const form = `${operand.length > LONGEST_QUOTE ? '…' : operand}×${valueText(factor)}%`;
-  return `${fact}.\nFor ${shown} ${operator === '+' ? 'more' : 'off'}, use ${form}`;
+  return `${fact}. For ${shown} ${operator === '+' ? 'more' : 'off'}, use ${form}`;
 }

@@ -48,6 +48,10 @@ export function countBrackets(tokens: Tokens): { open: number; stray: number } {
   return { open, stray };
 }
 
+/** Whether no operator waits for its operand, and no bracket is open. */
+export const isFinished = (tokens: Tokens): boolean =>
+  endsOperand(tokens.at(-1)) && countBrackets(tokens).open === 0;
+
 export const withBracketsClosed = (tokens: Tokens): Tokens => [
   ...tokens,
   ...')'.repeat(countBrackets(tokens).open),

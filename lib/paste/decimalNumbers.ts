@@ -1,4 +1,4 @@
-import { CURRENCIES } from '@/constants/currencies';
+import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
 import { clamp } from '@/lib/clamp';
 import { readAmount } from '@/lib/expression/amount';
 import { inRange } from '@/lib/expression/decimal';
@@ -31,15 +31,16 @@ const hasDecimalComma = (written: string): boolean => /,\d+$/.test(written) && !
  * Reads the numbers of one text. A lone mark before three digits is a fraction if it is a dot, and
  * thousands if it is a comma, unless the text or its currency shows that the writer does otherwise.
  */
-export function decimalReader(text: string, mark?: Mark): NumberReader {
+export function decimalReader(text: string, mark?: Mark, currency?: CurrencyCode): NumberReader {
   const prices = mark?.currencies.map((code) => CURRENCIES[code].prices) ?? [];
   const isUnknownCurrency = mark?.currencies.length === 0 && mark.units.length === 0;
   const isCommaCurrency = prices.includes('comma') || isUnknownCurrency;
+  const isWhole = mark ? prices.includes('whole') : currency && CURRENCIES[currency].prices === 'whole';
   const showsDecimalComma = (text.match(ANY_DIGITS) ?? []).some(hasDecimalComma);
   const mayBeEither: Record<string, boolean> = {
     // Only English puts the euro sign straight before the digits.
     ',': showsDecimalComma || (isCommaCurrency && !/€\d/.test(text)),
-    '.': showsDecimalComma || isCommaCurrency || prices.includes('whole') || /,[-–]|\d\.\d+\.\d/.test(text),
+    '.': showsDecimalComma || isCommaCurrency || isWhole || /,[-–]|\d\.\d+\.\d/.test(text),
   };
 
   function plainDigits(digits: string, dotsGroup: boolean): string | Refusal {
@@ -55,9 +56,12 @@ export function decimalReader(text: string, mark?: Mark): NumberReader {
 
   return ({ text: written, isMarked }) => {
     if (/^0[xbo]/i.test(written)) return cannotPaste(written, 'otherBase');
+    // The dot of NTD.500 may end the abbreviation.
+    if (written.startsWith('.') && /[a-z]\.\d/i.test(text))
+      return cannotPaste(text, 'ambiguous', 'whole or a fraction');
     const [mantissa = '', exponent] = written.split(/e/i);
     // In a price that has no fraction, a dot can only group.
-    const dotsGroup = (isMarked && prices.includes('whole')) || /[,:][-–]$/.test(written);
+    const dotsGroup = (isMarked && isWhole) || /[,:][-–]$/.test(written);
 
     let refused: Refusal | undefined;
     const ungrouped = mantissa.replace(/[.,:/][-–]$|\.$/, '').replace(ANY_DIGITS, (digits) => {

@@ -4,6 +4,8 @@ import type { Lexed } from './lexemes';
 
 /** Whole numbers that are joined, with no spaces, by one and the same mark. */
 const CHAIN = /(?<!\d)\d+([-–/.])\d+(?:\1\d+)+/g;
+/** With spaces, only a year of these centuries makes a date. */
+const SPACED_DATE = /^(?=.*\b(?:19|20)\d\d\b)\d+( ?[-–/.] )\d+\1\d+$/;
 const TIME = /\d:\d\d/;
 const PHONE = /^\+\d(?:[ ()-]{0,2}\d){9,}$|^0\d{8,}$/;
 
@@ -24,6 +26,7 @@ function isDate([first = '', second = '', third = '', ...more]: string[]): boole
 /** Whether a text holds a date, a time or a phone number, any of which could pass for a sum. */
 export function hasDateOrPhone(text: string): boolean {
   if (TIME.test(text) || PHONE.test(text)) return true;
+  if (SPACED_DATE.test(text)) return isDate(text.split(/\D+/));
   return [...text.matchAll(CHAIN)].some(({ 0: chain, 1: mark = '', index }) => {
     const neighbours = text.charAt(index - 1) + text.charAt(index + chain.length);
     if (/[+−*x×/÷.,%]/i.test(neighbours)) return false;
@@ -34,17 +37,21 @@ export function hasDateOrPhone(text: string): boolean {
 /** Nobody pads a term with zeros. A part of a date or a phone number may be. */
 export const hasPaddedNumber = ({ lexemes }: Lexed): boolean => lexemes.some(({ text }) => /^0\d/.test(text));
 
-/** Whether a difference is really a range: a price or a dash, and then a larger number. */
-export function isRange({ shape, lexemes, marks, text }: Lexed, tokens: Tokens): boolean {
-  if (
-    !/^n−n$|^n%−n%$/.test(shape) ||
-    lexemes[1]?.text === '−' ||
-    (marks.length === 0 && !/\S–\S|[^\s\d.,–-]/.test(text))
-  )
-    return false;
+/** Whether a difference is really a range: it rises, and has a dash, a mark or a scale, or is `10-20%`. */
+export function isRange({ shape, lexemes, text }: Lexed, tokens: Tokens): boolean {
+  const isShaped = /^n−n$|^n%−n%$/.test(shape) || (shape === 'n−n%' && /^\d\S+$/.test(text));
+  if (!isShaped || lexemes.some((lexeme) => lexeme.text === '−') || !/[^\s\d.,-]/.test(text)) return false;
   const [low = '', high = ''] = tokens
     .join('')
     .replace(/[[\]%]/g, '')
     .split('−');
   return new Decimal(low).lt(high);
+}
+
+/** What else a sum could mean, where accounts or shops write its symbols for something else. */
+export function otherMeaning({ shape, lexemes: [first], marks, text }: Lexed): string | undefined {
+  if (shape.includes('(n)')) return 'an account’s negative';
+  if (marks.length === 0) return undefined;
+  if (shape === 'n−') return 'a round price or a negative one';
+  return shape === 'n÷n' && !first?.isMarked && /\d$/.test(text) ? 'a price for several' : undefined;
 }

@@ -1,3 +1,4 @@
+import type { CurrencyCode } from '@/constants/currencies';
 import type { Notation } from '@/lib/expression/notation';
 import { isRefusal, refusal, tooLong, type Refusal } from '@/lib/expression/refusals';
 import type { Tokens } from '@/lib/expression/tokens';
@@ -5,7 +6,7 @@ import { cannotPaste } from './cannotPaste';
 import { decimalReader } from './decimalNumbers';
 import { readWholeNumber } from './integerNumbers';
 import { lex, type Lexed, type NumberReader } from './lexemes';
-import { hasDateOrPhone, hasPaddedNumber, isRange } from './lookalikes';
+import { hasDateOrPhone, hasPaddedNumber, isRange, otherMeaning } from './lookalikes';
 import { agreed, type Mark } from './marks';
 import { readSum } from './sums';
 import { tidy } from './tidy';
@@ -27,29 +28,33 @@ const ONE_AMOUNT = /^[+−]?n%?$/;
 const isAccountNegative = ({ shape, lexemes: [first] }: Lexed): boolean =>
   /^\(n%?\)$/.test(shape) || (shape === 'n−' && /[.,]\d\d$/.test(first?.text ?? ''));
 
-function toPasted(lexed: Lexed, notation: Notation): Pasted | Refusal {
+function toPasted(lexed: Lexed, notation: Notation, currency?: CurrencyCode): Pasted | Refusal {
   const mark = agreed(lexed.marks);
   if (!mark && lexed.marks.length > 0) return cannotPaste(lexed.text, 'mixedMarks');
   const readNumber: NumberReader = notation.integer
     ? ({ text }) => readWholeNumber(text, notation.radix)
-    : decimalReader(lexed.text, mark);
+    : decimalReader(lexed.text, mark, currency);
   const tokens = readSum(lexed, readNumber);
   return isRefusal(tokens) ? tokens : { tokens, mark };
 }
 
 /** Undefined if the text is not one amount. */
-function readOneAmount(text: string, notation: Notation): Pasted | Refusal | undefined {
+function readOneAmount(
+  text: string,
+  notation: Notation,
+  currency?: CurrencyCode,
+): Pasted | Refusal | undefined {
   const { bare, labelMarks } = trim(text);
   const lexed = lex(bare, notation, '(n%)'.length);
   if (isRefusal(lexed)) return undefined;
   const marks = [...lexed.marks, ...labelMarks];
-  if (ONE_AMOUNT.test(lexed.shape)) return toPasted({ ...lexed, marks }, notation);
+  if (ONE_AMOUNT.test(lexed.shape)) return toPasted({ ...lexed, marks }, notation, currency);
   if (notation.radix !== 10 || !isAccountNegative(lexed)) return undefined;
   const unsigned = lexed.lexemes.filter(({ kind }) => kind === 'n' || kind === '%');
-  return toPasted({ ...lexed, marks, lexemes: [{ kind: '−', text: '−' }, ...unsigned] }, notation);
+  return toPasted({ ...lexed, marks, lexemes: [{ kind: '−', text: '−' }, ...unsigned] }, notation, currency);
 }
 
-function readPlainSum(text: string, notation: Notation): Pasted | Refusal {
+function readPlainSum(text: string, notation: Notation, currency?: CurrencyCode): Pasted | Refusal {
   // Base takes the full stop of a sentence after a sum too.
   const lexed = lex(notation.integer ? text.replace(/[.。,;]$/, '') : text, notation, notation.maxLength);
   if (isRefusal(lexed)) return lexed;
@@ -57,20 +62,21 @@ function readPlainSum(text: string, notation: Notation): Pasted | Refusal {
   if (notation.radix === 10 && hasPaddedNumber(lexed)) return cannotPaste(text, 'dateOrPhone');
   if (SEVERAL_CELLS.test(text)) return refusal('severalLines');
 
-  const pasted = toPasted(lexed, notation);
+  const pasted = toPasted(lexed, notation, currency);
   if (isRefusal(pasted)) return pasted;
   if (!notation.integer && isRange(lexed, pasted.tokens)) return cannotPaste(text, 'range');
-  if (!notation.integer && lexed.shape.includes('(n)'))
-    return cannotPaste(text, 'ambiguous', 'an account’s negative');
+  const other = !notation.integer && otherMeaning(lexed);
+  if (other) return cannotPaste(text, 'ambiguous', other);
   // 5 m × 3 m is not in metres.
   return pasted.mark?.units.length ? cannotPaste(text, 'unitInSum') : pasted;
 }
 
-/** Reads text, as people copy it, as one amount or a plain sum. Anything else is refused by name. */
-export function readPasted(copied: string, notation: Notation): Pasted | Refusal {
+/** Reads text, as people copy it, as one amount or a plain sum. Anything else is refused by name.
+ * `currency` is the one that a bare number will be taken in. */
+export function readPasted(copied: string, notation: Notation, currency?: CurrencyCode): Pasted | Refusal {
   if (copied.length > notation.maxLength * MOST_CHARACTERS_A_TOKEN) return tooLong(notation);
   const text = tidy(copied);
   if (notation.radix === 10 && hasDateOrPhone(text.replace(/[.,]$/, '')))
     return cannotPaste(text, 'dateOrPhone');
-  return readOneAmount(text, notation) ?? readPlainSum(text, notation);
+  return readOneAmount(text, notation, currency) ?? readPlainSum(text, notation, currency);
 }

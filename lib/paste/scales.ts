@@ -21,6 +21,7 @@ function valueOf(text: string, above?: number): DecimalJs | undefined {
   const split = text.indexOf(sign);
   const head = valueOf(text.slice(0, split));
   const tail = split === text.length - 1 ? new Decimal(0) : valueOf(text.slice(split + 1), power);
+  if (!head?.isInteger() && !tail?.isZero()) return undefined;
   return tail?.lt(`1e${power}`) ? head?.times(`1e${power}`).plus(tail) : undefined;
 }
 

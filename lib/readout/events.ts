@@ -1,14 +1,41 @@
-import type { Edit, EditEvent, Line, Seams } from '@/lib/expression/line';
+import type { Counted, Edit, EditEvent, Line, Seams } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
 import { numberSpan, numberSpans } from '@/lib/expression/operands';
-import { countBrackets, isDigit, isOperator, isSign, tokenize, touches } from '@/lib/expression/tokens';
+import {
+  countBrackets,
+  isDigit,
+  isOperator,
+  isSign,
+  tokenize,
+  touches,
+  type Tokens,
+} from '@/lib/expression/tokens';
 import { expressionWords, tokenWords } from './expressions';
+import { digitWord } from './numbers';
 import { fill, join, withPauses, type SpeechStyle } from './style';
 
 /** What went in, with each automatic `×` that it brought. */
 function withTimes(style: SpeechStyle, words: string, { timesBefore, timesAfter }: Partial<Seams>): string {
   const times = style.language.symbols['×'];
   return join(style, timesBefore && times, words, timesAfter && times);
+}
+
+/** An expression, with the currency, unit or base that it has changed to. */
+function countedWords(
+  style: SpeechStyle,
+  tokens: Tokens,
+  notation: Notation,
+  { currency, unit, radix }: Counted,
+): string {
+  const { language } = style;
+  const one = tokens.join('') === '1';
+  const phrase = currency ? language.currency(currency, one) : unit ? language.unit(unit, one) : undefined;
+  const words = expressionWords(style, tokens, notation);
+  return withPauses(
+    style,
+    radix && language.radixes[radix],
+    phrase ? fill(style, phrase, words || digitWord(style, '0')) : words,
+  );
 }
 
 /** What follows a key's name: the number that an operator ended, or how a bracket stands. */
@@ -48,7 +75,7 @@ function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notat
 
 /** What an edit did, as it is said with keys on. A result's words are the tab's own. */
 export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: Notation): string {
-  const { words, symbols, space, reasons, currency, unit } = style.language;
+  const { words, symbols, space, reasons } = style.language;
   switch (event.type) {
     case 'entered':
       return withPauses(
@@ -62,15 +89,8 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
         words.delete + space + tokenWords(style, event.token, event.isSign),
         event.timesAfter && symbols['×'],
       );
-    case 'inserted': {
-      const one = event.tokens.join('') === '1';
-      const phrase = event.currency
-        ? currency(event.currency, one)
-        : event.unit
-          ? unit(event.unit, one)
-          : '#';
-      return withTimes(style, fill(style, phrase, expressionWords(style, event.tokens, notation)), event);
-    }
+    case 'inserted':
+      return withTimes(style, countedWords(style, event.tokens, notation, event), event);
     case 'signed':
       return event.negative ? words.negative : words.positive;
     case 'passed': {
@@ -90,7 +110,7 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
     case 'undone': {
       const stands = join(
         style,
-        expressionWords(style, tokenize(line.input), notation),
+        countedWords(style, tokenize(line.input), notation, event),
         line.evaluated && symbols['='],
       );
       return withPauses(style, words.undo, stands || words.empty);

@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import {
   act,
   byId,
+  fireEvent,
   holdKey,
   launch,
   launchWithVoice,
@@ -200,6 +201,7 @@ test('a screen reader gets each fact once, in the readout’s language, and focu
   await type('1 + 1 = AC × 25 ± ⌫ U ← → + 1 =');
   await tap(screen.getAllByTestId('history-more')[0]);
   await tap('history-delete');
+  expect(announce.mock.lastCall[0]).toBe('負二十四');
   await settle(1000);
   expect(announce.mock.calls).toEqual(
     '二|無效，前面要有數字|負|刪除五|復原，負二十五|五|五|加，剛才是負二十五|負二十四|已刪除這筆紀錄'
@@ -208,4 +210,7 @@ test('a screen reader gets each fact once, in the readout’s language, and focu
   );
   const [focused, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
   expect([focused.props.testID, event]).toEqual(['history-entry', 'focus']);
+  await type('7 + 8');
+  fireEvent(byId('calculator-key-left'), 'accessibilityAction');
+  expect(announce.mock.lastCall[0]).toBe('七');
 });

@@ -79,7 +79,13 @@ describe('Currency', () => {
     await paste('€20', 'currency');
     expect(engine.said.at(-1).text).toBe('twenty euros');
     await undo('currency');
-    expect(line()).toBe('USD 7');
+    expect([line(), engine.said.at(-1).text]).toEqual(['USD 7', 'undo, seven US dollars']);
+  });
+
+  test('a bare 150.000 is not taken for 150 dong', async () => {
+    await paste('₫5', 'currency');
+    await paste('150.000', 'currency');
+    expect([line(), text('toast')]).toEqual(['VND 5', expect.stringContaining('ambiguous')]);
   });
 
   test('when the provider drops a currency, the others update', async () => {
@@ -125,7 +131,12 @@ test('Base keeps an unfinished sum through a change of base, groups a long value
   await tap('base-select-10');
   await type('10', 'base');
   expect(text('base-value-10')).toBe('265');
-  await type('AC', 'base');
+  await tap('base-select-8');
+  await tap('base-select-10');
+  await type('+ 1', 'base');
+  await tap('base-select-16');
+  await type('7', 'base');
+  expect(text('base-expression')).toBe('7');
   await paste('0xDEADBEEF', 'base');
   await tap('base-copy-2');
   expect([text('base-value-2'), phone.clipboard]).toEqual([
@@ -158,6 +169,7 @@ describe('Units', () => {
   test.each([
     ['5.2 × 3.8', '3', '3'],
     ['5.2 × 3.8', '+ 1', '5.2×3.8+1'],
+    ['5 × ( 2 + 3', '0', '5×(2+30'],
     ['5.2 ×', '3', '5.2×3'],
   ])('%s, a change of category, then %s gives %s', async (before, after, expected) => {
     await type(before, 'units');
@@ -170,6 +182,7 @@ describe('Units', () => {
     ['', '25坪', 'ping→m² 25'],
     ['', '80㎡', 'm²→ping 80'],
     ['7', '10 lbs', 'lb→jin 10'],
+    ['', 'Height (cm): 180', 'cm→ft 180'],
     ['', '2 gal', 'ping→m² '],
     ['5 +', '10 kg', 'ping→m² 5+'],
   ])('after %j, pasting %s gives %s', async (keys, copied, expected) => {

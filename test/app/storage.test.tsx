@@ -252,3 +252,14 @@ test('records of format 2 open as they are', async () => {
   expect(inMemory()).toEqual(each((name) => FORMAT_2[`saysum:${name}`].data));
   expect(text('currency-expression')).toBe('21.4286');
 });
+
+test('after a failed read, a tap keeps the stored sum, and a digit keeps the stored currencies', async () => {
+  AsyncStorage.getItem = () => Promise.reject(new Error('locked'));
+  await launch();
+  AsyncStorage.getItem = getItem;
+  fireEvent(byId('calculator-edit'), 'accessibilityTap');
+  await tap('tab-currency');
+  await type('5', 'currency');
+  expect((await stored('calculator')).input).toBe('100+[36]');
+  expect(await stored('currency')).toMatchObject({ primary: 'USD', input: '5', secondaries: ['EUR', 'TWD'] });
+});

@@ -24,6 +24,14 @@ export const store = (name, data) =>
   AsyncStorage.setItem(`saysum:${name}`, JSON.stringify({ version: 1, data }));
 export const stored = async (name) => JSON.parse(await AsyncStorage.getItem(`saysum:${name}`))?.data;
 
+/** A phone draws a string only inside a `Text`, which the test renderer does not check. */
+const looseStrings = (node) =>
+  typeof node === 'string'
+    ? [node]
+    : node?.type === 'Text'
+      ? []
+      : (node?.children ?? []).flatMap(looseStrings);
+
 /** Starts the whole app from its routes, with nothing but storage kept from before. */
 export async function launch(path = '/', overrides = {}) {
   const { getItem } = AsyncStorage;
@@ -37,6 +45,7 @@ export async function launch(path = '/', overrides = {}) {
   renderRouter({ appDir: './app', overrides }, { initialUrl: path });
   await settle();
   await settle(AFTER_START_MS);
+  expect(looseStrings(screen.toJSON())).toEqual([]);
 }
 
 export async function launchWithVoice(voice, path) {
