@@ -133,7 +133,7 @@ export function HistoryStrip({ onDone }: Props): ReactNode {
         <>
           <Rail onFocusDue={setFocusDue} />
           {/* The first row's hairline lies under the card's border. */}
-          <FadingScroll ref={list} style={{ flex: 1, marginTop: -1 }} onLayout={onLayout}>
+          <FadingScroll pointsAside ref={list} style={{ flex: 1, marginTop: -1 }} onLayout={onLayout}>
             <Rows width={width} focusDue={focusDue} onFocusDue={setFocusDue} onDone={onDone} />
           </FadingScroll>
         </>

@@ -7,6 +7,7 @@ import { calculator, readResult, resultText } from '@/state/calculator';
 import { reading } from '@/state/speech';
 
 const PREVIEW_SHARE = 0.75;
+const LEAST_PREVIEW = 16;
 
 const Target = styled(Tap)`
   flex: 1;
@@ -24,7 +25,7 @@ const Answer = memo(function Answer({ font }: { font: number }): ReactNode {
       store={calculator}
       select={resultText}
       bold={isFinal}
-      size={Math.round(font * (isFinal ? 1 : PREVIEW_SHARE))}
+      size={isFinal ? font : Math.min(font, Math.max(LEAST_PREVIEW, Math.round(font * PREVIEW_SHARE)))}
       colour={colours.display.text}
       spokenDigit={useStore(reading, ({ digit }) => digit)}
     />
