@@ -9,11 +9,10 @@ import { FAULT_TEXT } from '@/lib/expression/faults';
 import type { Counted, Edit, EditEvent, Key, Line } from '@/lib/expression/line';
 import { DECIMAL, type Notation } from '@/lib/expression/notation';
 import { refusal, refusalText, type Refusal } from '@/lib/expression/refusals';
-import { isNumberPart } from '@/lib/expression/tokens';
+import { createTrail } from '@/lib/expression/undo';
 import { paste } from '@/lib/paste/paste';
 import type { Passage } from '@/lib/readout/readBack';
 import type { Phrasing } from '@/lib/readout/style';
-import { createTrail } from '@/lib/undo';
 import { copy } from './clipboard';
 import { derive } from './derive';
 import { readEdit } from './readout';
@@ -77,35 +76,16 @@ function signal(event: EditEvent): void {
   if (reason) showToast(reason, { isRead: true });
 }
 
-/** Whether more than the cursor differs, so that there is something to undo. */
-function isChanged<T extends Line>(before: T, next: T): boolean {
-  for (const field in next)
-    if (field !== 'cursor' && field !== 'carried' && next[field] !== before[field]) return true;
-  return false;
-}
-
 export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
   const { record } = tab;
   const notation = derive(record, (state) => tab.notation?.(state) ?? DECIMAL);
   const trail = createTrail<T>();
   let lastStep = 0;
-  let committed = record.getState();
-
-  function remember(before: T, next: T, event: EditEvent, isHeld: boolean): void {
-    if (!isChanged(before, next)) {
-      if (event.type === 'passed' || event.type === 'placed') trail.endStep();
-    } else if (event.type === 'entered' && isNumberPart(event.token)) trail.note(before, 'number');
-    else if (event.type === 'removed' || event.type === 'reopened') trail.note(before, 'backspace', !isHeld);
-    else if (event.type !== 'undone') trail.note(before);
-  }
 
   /** Makes a change and gives its feedback. Every change of the tab's record comes through here. */
   function commit(next: T, event: EditEvent, isHeld = false): void {
-    const before = record.getState();
-    // A record that was read from storage has no past.
-    if (before !== committed) trail.clear();
-    remember(before, next, event, isHeld);
-    record.set((committed = next));
+    trail.note(record.getState(), next, event, isHeld);
+    record.set(next);
     if (event.type === 'result' && !event.repeated) tab.onResult?.(next, event.value);
     if (event.type === 'error') editor.failures.setState((count) => count + 1);
     signal(event);
@@ -143,10 +123,11 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
     moveTo: (position) => editor.edit((line) => moveTo(line, position)),
     refuse: (event) => editor.edit((line) => refuse(line, event)),
     undo() {
-      const earlier = record.getState() === committed ? trail.back() : undefined;
+      const now = record.getState();
+      const earlier = trail.back(now);
       if (!earlier) return editor.refuse(refusal('nothingToUndo'));
       const counted = tab.counted?.(earlier);
-      commit(earlier, { type: 'undone', ...(!shallow(counted, tab.counted?.(committed)) && counted) });
+      commit(earlier, { type: 'undone', ...(!shallow(counted, tab.counted?.(now)) && counted) });
     },
     paste: (text) => editor.edit((line, rules) => paste(line, text, rules, tab.counted?.(record.getState()))),
     async pasteClipboard() {

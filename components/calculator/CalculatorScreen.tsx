@@ -52,7 +52,7 @@ export const CalculatorScreen = memo(function CalculatorScreen(): ReactNode {
       <Display tab="calculator" editor={editor} tools={tools} growth={expressionGrowth}>
         {(font) => <Result font={font} />}
       </Display>
-      {showsHistory ? <HistoryStrip /> : null}
+      {showsHistory && <HistoryStrip />}
     </KeypadScreen>
   );
 });

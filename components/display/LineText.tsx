@@ -52,16 +52,15 @@ const TextRun = memo(function TextRun({
   size,
   colour,
   index,
-  spoken,
-}: PartProps & { index: number; spoken?: Span }): ReactNode {
-  const run = layout.getState().runs[index];
-  const span = spoken && run && charactersOf(layout.getState(), run, spoken);
+  marked,
+}: PartProps & { index: number; marked?: Span }): ReactNode {
+  const textOf = ({ runs }: LineLayout): string => runs[index]?.text ?? '';
   return (
     <Figures size={size} lineHeight={rowHeightAt(size)} colour={colour}>
-      {span ? (
-        <Marked testID="spoken-number" text={run.text} span={span} ink={colour} />
+      {marked ? (
+        <Marked testID="spoken-number" text={textOf(layout.getState())} span={marked} ink={colour} />
       ) : (
-        <LiveText store={layout} select={({ runs }) => runs[index]?.text ?? ''} />
+        <LiveText store={layout} select={textOf} />
       )}
     </Figures>
   );
@@ -74,13 +73,21 @@ interface Props extends Omit<PartProps, 'size'> {
 
 /** A laid-out line. Its box is no larger than its text. */
 export function LineText({ ref, layout, reading, colour }: Props): ReactNode {
-  const size = useStore(layout, (current) => current.size);
-  const runCount = useStore(layout, (current) => current.runs.length);
-  const spoken = useStore(reading, (current) => current?.number);
+  const size = useStore(layout, (state) => state.size);
+  const runCount = useStore(layout, (state) => state.runs.length);
+  const spoken = useStore(reading, (state) => state?.number);
+  const current = layout.getState();
   return (
-    <View ref={ref} collapsable={false} style={layout.getState().wraps ? styles.rows : styles.line}>
-      {Array.from({ length: runCount }, (_, index) => (
-        <TextRun key={index} layout={layout} size={size} colour={colour} index={index} spoken={spoken} />
+    <View ref={ref} collapsable={false} style={current.wraps ? styles.rows : styles.line}>
+      {current.runs.slice(0, runCount).map((run, index) => (
+        <TextRun
+          key={index}
+          layout={layout}
+          size={size}
+          colour={colour}
+          index={index}
+          marked={spoken && charactersOf(current, run, spoken)}
+        />
       ))}
       <Cursor layout={layout} size={size} colour={colour} />
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import type { PadKey } from '@/lib/expression/line';
+import { LANGUAGES } from '@/lib/readout/languages';
 import type { LineEditor } from '@/state/lineEditor';
 import { styleOf, voice } from '@/state/voice';
 import { faceOf } from './faces';
@@ -37,7 +38,7 @@ export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
   const { tag, symbols, keyNames } = useStore(voice, (setting) => styleOf(setting).language);
   const names: Partial<Record<PadKey, string>> = { ...symbols, ...keyNames };
   return (
-    <Pad {...{ lang: tag }} testID={`${tab}-keypad`} {...input.pad}>
+    <Pad {...(tag !== LANGUAGES.en.tag && { lang: tag })} testID={`${tab}-keypad`} {...input.pad}>
       {layout.map((row) => (
         <KeyRow key={row[0]} $tall={layout.length <= 4}>
           {[...new Set(row)].map((key) => {

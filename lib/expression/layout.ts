@@ -7,7 +7,7 @@ import type { Span } from './operands';
 import { endsOperand, isNumberPart, isOperator, tokenize, touches, type Tokens } from './tokens';
 
 /** Labels in a run of an unwrapped line. An edit redraws only the runs that it changes, and no view grows too wide to draw. */
-export const RUN_LENGTH = 120;
+export const RUN_LENGTH = 200;
 
 /** The room that a line is drawn in. */
 export interface LineBox {
