@@ -53,7 +53,11 @@ export function say(
   speaker.speak({
     language,
     rate: setting.rate,
-    parts: (voiced) => passages.map(({ words }) => words({ language: voiced, mode })),
+    parts: passages.map(
+      ({ words }) =>
+        (voiced) =>
+          words({ language: voiced, mode }),
+    ),
     onPart: owner && reach,
     onWord(index, rest, voiced) {
       if (mode === 'char' && passages[index]?.endsWithResult)

@@ -15,8 +15,8 @@ const isAndroid = Platform.OS === 'android';
 const voices = (...tags) => tags.map((language) => ({ language, identifier: `${language}-local` }));
 const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
 const after = (ms, value) => new Promise((resolve) => setTimeout(resolve, ms, value));
-const english = (text, rate = 1) => ({ parts: () => [text], language: LANGUAGES.en, rate });
-const CHINESE = { parts: ({ digits }) => [digits[5]], language: LANGUAGES.zh, rate: 1 };
+const english = (text, rate = 1) => ({ parts: [() => text], language: LANGUAGES.en, rate });
+const CHINESE = { parts: [({ digits }) => digits[5]], language: LANGUAGES.zh, rate: 1 };
 const ENGLISH = isAndroid ? 'en' : 'en-US';
 
 let log, speaker;
@@ -156,7 +156,7 @@ test('a hundred parts are all said, in order, with few in the engine at once', a
   await startWith(async () => voices('en-US'));
   const parts = Array.from({ length: 100 }, (_, index) => `part ${index}`);
   const onEnd = jest.fn();
-  speaker.speak({ ...english(), parts: () => parts, onEnd });
+  speaker.speak({ ...english(), parts: parts.map((part) => () => part), onEnd });
   await wait(10);
   expect(Speech.speak).toHaveBeenCalledTimes(32);
   for (const [, { onDone }] of Speech.speak.mock.calls) onDone();

@@ -37,24 +37,27 @@ export function createDeviceSpeaker(): Speaker {
     if (!isWanted()) return;
 
     const [language, options] = chooseVoice(request.language);
-    recite(request.parts(language), {
-      ...options,
-      rate: request.rate,
-      isWanted,
-      onPart: (index) => request.onPart?.(index),
-      onWord: (index, rest) => request.onWord?.(index, rest, language),
-      onEnd() {
-        newest++;
-        request.onEnd?.();
+    recite(
+      request.parts.map((words) => () => words(language)),
+      {
+        ...options,
+        rate: request.rate,
+        isWanted,
+        onPart: (index) => request.onPart?.(index),
+        onWord: (index, rest) => request.onWord?.(index, rest, language),
+        onEnd() {
+          newest++;
+          request.onEnd?.();
+        },
+        onError(error) {
+          logFailure('speak', error);
+          failedUntil.set(language, Date.now() + RETRY_AFTER_MS);
+          if (language === NUMERALS) speaker.stop();
+          else speaker.speak(request);
+          request.onFailure?.(language === NUMERALS);
+        },
       },
-      onError(error) {
-        logFailure('speak', error);
-        failedUntil.set(language, Date.now() + RETRY_AFTER_MS);
-        if (language === NUMERALS) speaker.stop();
-        else speaker.speak(request);
-        request.onFailure?.(language === NUMERALS);
-      },
-    });
+    );
   }
 
   const speaker: Speaker = {

@@ -6,7 +6,7 @@ import { utter } from './utter';
 
 /** Android refuses a text of about 4,000 characters. */
 const MAX_TEXT_LENGTH = 3900;
-/** The most utterances in the engine at once, since a stop waits behind those that it is still taking in. */
+/** The most parts in the engine at once, since a stop waits behind those that it is still taking in. */
 const MOST_QUEUED = 32;
 /** An Android engine that has been shut down reports nothing at all. */
 const START_WAIT_MS = 8000;
@@ -22,15 +22,8 @@ interface Recital extends VoiceOptions {
 }
 
 /** Says parts in order, in one voice, and follows the engine through them. */
-export function recite(parts: readonly string[], recital: Recital): void {
+export function recite(parts: readonly (() => string)[], recital: Recital): void {
   const { isWanted, onPart, onWord, onEnd, onError, ...voice } = recital;
-  const utterances = parts.flatMap((part, index) =>
-    splitAtPauses(part, MAX_TEXT_LENGTH).map((text, at, all) => ({
-      index,
-      text,
-      rest: all.slice(at).join(''),
-    })),
-  );
   let started = false;
 
   const whileWanted =
@@ -41,30 +34,35 @@ export function recite(parts: readonly string[], recital: Recital): void {
     };
   const fail = whileWanted(onError);
 
-  function send(position: number): void {
-    const utterance = utterances[position];
-    if (!utterance || !isWanted()) return;
-    const { index, text, rest } = utterance;
-    const next = utterances[position + 1];
+  /** A part is put into words only now, so the first does not wait for the rest. */
+  function send(index: number): void {
+    const part = parts[index];
+    if (!part || !isWanted()) return;
+    const texts = splitAtPauses(part(), MAX_TEXT_LENGTH);
+    function finish(): void {
+      if (index === parts.length - 1) return onEnd();
+      onPart(index + 1);
+      send(index + MOST_QUEUED);
+    }
     try {
-      utter(text, {
-        ...voice,
-        onStart: whileWanted<void>(() => onPart(index)),
-        onBoundary: whileWanted(({ charIndex }) => onWord(index, rest.slice(charIndex))),
-        onDone: whileWanted<void>(() => {
-          if (!next) return onEnd();
-          onPart(next.index);
-          send(position + MOST_QUEUED);
+      texts.forEach((text, at) =>
+        utter(text, {
+          ...voice,
+          onStart: whileWanted<void>(() => onPart(index)),
+          onBoundary: whileWanted(({ charIndex }) =>
+            onWord(index, texts.slice(at).join('').slice(charIndex)),
+          ),
+          onDone: whileWanted<void>(() => at === texts.length - 1 && finish()),
+          onStopped: whileWanted<void>(onEnd),
+          onError: fail,
         }),
-        onStopped: whileWanted<void>(onEnd),
-        onError: fail,
-      });
+      );
     } catch (error) {
       fail(error);
     }
   }
 
-  for (let position = 0; position < MOST_QUEUED; position++) send(position);
+  for (let index = 0; index < MOST_QUEUED; index++) send(index);
 
   if (Platform.OS !== 'android') return;
   setTimeout(() => {

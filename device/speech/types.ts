@@ -5,7 +5,7 @@ export interface SpeechRequest {
   /** 1 is normal speed. */
   rate: number;
   /** The utterances, in order. They are asked for in another language if the first has no voice. */
-  parts(language: Language): readonly string[];
+  parts: readonly ((language: Language) => string)[];
   /** The engine has finished every part before `index`. */
   onPart?(index: number): void;
   /** The engine has reached the first word of `rest`, which ends part `index`. Not every engine tells. */
