@@ -100,6 +100,14 @@ test('Enter evaluates after a start on Settings, and a character that is no key 
   await expect(expression(app)).toHaveText('2=');
 });
 
+test('on Base, a typed 0x is no multiplication by zero', async ({ app, page }) => {
+  await app.tap('tab-base', 'base-select-16');
+  await page.keyboard.type('0x1f+10x2+0X1');
+  await expect(expression(app, 'base')).toHaveText('1F+10×2+1');
+  await expect(app.id('base-value-10')).toHaveText('64');
+  await expect(app.id('toast')).toHaveText('“0x” is not a key here');
+});
+
 test('Enter picks a search’s only match, and Back closes a sheet with its tab', async ({ app, page }) => {
   await app.tap('tab-currency', 'currency-flag-TWD');
   await app.id('picker-search').fill('eur');

@@ -1,4 +1,4 @@
-import type { Key } from '@/lib/expression/line';
+import type { Key, Line } from '@/lib/expression/line';
 import { refusal } from '@/lib/expression/refusals';
 import type { LineEditor } from '@/state/lineEditor';
 
@@ -25,6 +25,10 @@ function keyOf(event: KeyboardEvent, isInteger: boolean): Key | undefined {
   const key = NAMED_KEYS[typed] ?? (/^[\d.+−×÷()%=A-F]$/.test(typed) ? (typed as Key) : undefined);
   return key && (isInteger ? key === '=' : /^[A-F]$/.test(key)) ? undefined : key;
 }
+
+/** Whether a typed character is the x of `0x1F`, which as a multiplication would give 0. */
+const endsHexPrefix = (typed: string, { input, cursor }: Line): boolean =>
+  /\b0x$/i.test(input.slice(0, cursor) + typed.normalize('NFKC'));
 
 const SHEET = '[aria-modal="true"]';
 
@@ -73,7 +77,10 @@ export function listenToKeyboard(editor: LineEditor): () => void {
     if (activates && (isChosenFocus || event.shiftKey)) return;
     if (isChosenFocus && focused.role === 'radio' && event.key.startsWith('Arrow')) return;
 
-    const key = keyOf(event, editor.notation.getState().integer);
+    const { integer } = editor.notation.getState();
+    if (integer && endsHexPrefix(event.key, editor.record.getState()))
+      return editor.refuse(refusal('notAKey', '0x'));
+    const key = keyOf(event, integer);
     if (!key && !activates) {
       // Dropped in silence, the comma of 1,5 or the caret of 2^3 would leave another number.
       if (/^[^\s=]$/.test(event.key)) editor.refuse(refusal('notAKey', event.key));

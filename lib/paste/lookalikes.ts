@@ -1,4 +1,5 @@
 import { Decimal } from '@/lib/expression/amount';
+import type { Radix } from '@/lib/expression/notation';
 import type { Tokens } from '@/lib/expression/tokens';
 import type { Lexed } from './lexemes';
 
@@ -24,8 +25,10 @@ function isDate([first = '', second = '', third = '', ...more]: string[]): boole
 }
 
 /** Whether a text holds a date, a time or a phone number, any of which could pass for a sum. */
-export function hasDateOrPhone(text: string): boolean {
-  if (TIME.test(text) || PHONE.test(text)) return true;
+export function hasDateOrPhone(text: string, radix: Radix): boolean {
+  // Most short binary sums have a date's shape, and octal and hex numbers are often zero-padded.
+  if (radix === 2) return false;
+  if (TIME.test(text) || (radix === 10 && PHONE.test(text))) return true;
   if (SPACED_DATE.test(text)) return isDate(text.split(/\D+/));
   return [...text.matchAll(CHAIN)].some(({ 0: chain, 1: mark = '', index }) => {
     const neighbours = text.charAt(index - 1) + text.charAt(index + chain.length);

@@ -177,6 +177,8 @@ test.each([
   [2, '0b1111 0000', '11110000'],
   [8, '-0o17', '−17'],
   [10, '1,000', '1000'],
+  [2, '1010-10-1', '1010−10−1'],
+  [16, '0000000012', '0000000012'],
 ])('in base %d, %s is %s', (radix, text, input) => {
   expect(pasted(text, INTEGER[radix]).line.input).toBe(input);
 });
@@ -186,6 +188,9 @@ test.each([
   [10, '10 20 30', 'more than one number'],
   [16, 'ff 1 abc', 'more than one number'],
   [10, '12/25/2024', 'date'],
+  [16, '2027/1/7', 'date'],
+  [16, '202-555-0123', 'phone'],
+  [8, '2027-01-07', 'date'],
   [8, '19', '“9” is not a digit in OCT'],
   [10, '1.5', 'not a whole number'],
   [10, '1,5', 'not a whole number'],

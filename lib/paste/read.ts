@@ -71,12 +71,13 @@ function readPlainSum(text: string, notation: Notation, currency?: CurrencyCode)
   return pasted.mark?.units.length ? cannotPaste(text, 'unitInSum') : pasted;
 }
 
-/** Reads text, as people copy it, as one amount or a plain sum. Anything else is refused by name.
- * `currency` is the one that a bare number will be taken in. */
+/**
+ * Reads text, as people copy it, as one amount or a plain sum. Anything else is refused by name.
+ * `currency` is the one that a bare number will be taken in.
+ */
 export function readPasted(copied: string, notation: Notation, currency?: CurrencyCode): Pasted | Refusal {
   if (copied.length > notation.maxLength * MOST_CHARACTERS_A_TOKEN) return tooLong(notation);
   const text = tidy(copied);
-  if (notation.radix === 10 && hasDateOrPhone(text.replace(/[.,]$/, '')))
-    return cannotPaste(text, 'dateOrPhone');
+  if (hasDateOrPhone(text.replace(/[.,]$/, ''), notation.radix)) return cannotPaste(text, 'dateOrPhone');
   return readOneAmount(text, notation, currency) ?? readPlainSum(text, notation, currency);
 }
