@@ -35,7 +35,7 @@ const PillTarget = styled(Tap)`
 
 const Outline = styled.View<{ $filled?: boolean }>`
   height: 32px;
-  padding: 0 10px;
+  padding: 0 6px 0 ${SPACE.sm}px;
   flex-direction: row;
   align-items: center;
   justify-content: space-between;
@@ -58,7 +58,7 @@ export function DisplayPill({ text, icon = 'chevron-down', filled, ...rest }: Pi
   return (
     <PillTarget {...rest}>
       <Outline $filled={filled}>
-        <Label $size={14} $bold $colour={colour} numberOfLines={1} style={{ flexShrink: 1 }}>
+        <Label $size={13} $bold $colour={colour} numberOfLines={1} style={{ flexShrink: 1 }}>
           {text}
         </Label>
         <Icon name={icon} colour={colour} size={14} />

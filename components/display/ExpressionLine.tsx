@@ -111,13 +111,7 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
           onAccessibilityTap={() => editor.moveTo(Infinity)}
           longPress={{ label: 'Paste, copy or undo', run: () => setHasMenu(true) }}
         >
-          <LineText
-            ref={text}
-            layout={layout}
-            reading={editor.reading}
-
-            colour={colours.display.text}
-          />
+          <LineText ref={text} layout={layout} reading={editor.reading} colour={colours.display.text} />
         </Target>
       </FadingScroll>
       {hasMenu && <EditMenu editor={editor} onClose={() => setHasMenu(false)} />}
