@@ -26,6 +26,13 @@ export function numberSpans(tokens: Tokens): Span[] {
   return spans;
 }
 
+/** The position after any `%` signs that stand at this one. */
+export function pastPercents(tokens: Tokens, position: number): number {
+  let end = position;
+  while (tokens[end] === '%') end++;
+  return end;
+}
+
 /** Where the operand starts that a position is in or just after; failing that, the one to come. */
 export function operandStart(tokens: Tokens, position: number): number {
   let start = position;

@@ -14,7 +14,7 @@ const LONGEST_MARK = 24;
 /** Signs of currencies that the app lacks. */
 const OTHER_SIGN = /[\u20A0-\u20BF]/;
 /** Chinese counts any money in these, as in 美金100元. */
-const COUNTER = /^[元圓塊块]$/;
+export const COUNTER = /^[元圓塊块]$/;
 
 const meanings = memoizeLast(() => {
   const known = new Map<string, { currencies: CurrencyCode[]; units: UnitId[] }>();

@@ -1,4 +1,4 @@
-import { markAt, type Mark } from './marks';
+import { COUNTER, markAt, type Mark } from './marks';
 
 /** Words, then a colon. A scale among them, as in `單位萬元:`, would change the amount, so that is no label. */
 const LABEL = /^(?![^:]*(?:[千萬万億亿%]|thousand|illion|\bcents))[^\d:=+−-][^\d:]*:\s*/i;
@@ -15,12 +15,12 @@ function withoutPunctuation(text: string): string {
   return /^\d+!/.test(text) ? text : text.slice(0, end);
 }
 
-/** The currencies that a label names, as in `Price in euros:`. A lone letter or character names none. */
+/** The currencies that a label names, as in `Price in euros:`. A lone letter or a counter names none. */
 function currenciesIn(label: string): Mark[] {
   const marks: Mark[] = [];
   for (let at = 0; at < label.length;) {
     const mark = /[a-z]/i.test(label.charAt(at - 1)) ? undefined : markAt(label, at);
-    if (mark?.currencies.length && !/^[a-z元圓塊块]$/i.test(mark.text)) marks.push(mark);
+    if (mark?.currencies.length && !/^[a-z]$/i.test(mark.text) && !COUNTER.test(mark.text)) marks.push(mark);
     at += mark?.text.length ?? 1;
   }
   return marks;

@@ -1,6 +1,6 @@
 import type { Counted, Edit, EditEvent, Line, Seams } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
-import { numberSpan, numberSpans } from '@/lib/expression/operands';
+import { numberSpan, numberSpans, pastPercents } from '@/lib/expression/operands';
 import {
   countBrackets,
   isDigit,
@@ -69,7 +69,7 @@ function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notat
     .filter(([first]) => first < cursor)
     .at(-1) ?? [0, 0];
   while (isOperator(tokens[start - 1]) || tokens[start - 1] === '(') start--;
-  while (tokens[end] === '%') end++;
+  end = pastPercents(tokens, end);
   return expressionWords(style, tokens.slice(start, Math.max(end, cursor)), notation, tokens[start - 1]);
 }
 

@@ -7,8 +7,8 @@ import {
   isDigit,
   isNumber,
   isPiece,
-  startsOperand,
   toItems,
+  touches,
   type Token,
   type Tokens,
 } from '@/lib/expression/tokens';
@@ -45,7 +45,7 @@ export function expressionWords(
     const token = isNumber(item) ? '0' : item;
     const followsOperand = endsOperand(previous);
     if (followsOperand && (token === '+' || token === '−')) clauses.push((phrases = []));
-    if (followsOperand && startsOperand(token)) phrases.push(symbols['×']);
+    if (touches(previous, token)) phrases.push(symbols['×']);
 
     if (isNumber(item)) {
       phrases.push(

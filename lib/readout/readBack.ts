@@ -2,7 +2,7 @@ import type { Amount } from '@/lib/expression/amount';
 import { outcomeOf, subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { DECIMAL } from '@/lib/expression/notation';
-import { numberSpans, type Span } from '@/lib/expression/operands';
+import { numberSpans, pastPercents, type Span } from '@/lib/expression/operands';
 import { tokenize } from '@/lib/expression/tokens';
 import { expressionWords, valueWords } from './expressions';
 import { join, spaceOf, type Phrasing, type SpeechStyle } from './style';
@@ -48,11 +48,7 @@ export function readBack(input: string, outcome: Outcome<Amount> = outcomeOf(inp
     read = end;
   }
 
-  for (const number of numberSpans(tokens)) {
-    let [, end] = number;
-    while (tokens[end] === '%') end++;
-    readTo(end, number);
-  }
+  for (const number of numberSpans(tokens)) readTo(pastPercents(tokens, number[1]), number);
   if (read < tokens.length) readTo(tokens.length);
 
   const total = totalPassage(input, outcome);
