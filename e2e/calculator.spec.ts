@@ -54,7 +54,7 @@ test('every worked example of paste', async ({ app, page }) => {
 test('a pasted megabyte is refused and loses nothing', async ({ app }) => {
   await app.type('12');
   await app.paste('9'.repeat(1_000_000));
-  await expect(app.id('toast')).toContainText('500 characters');
+  await expect(app.id('toast')).toContainText('1,000 characters');
   await expectLines(app, '12', '12');
 });
 

@@ -75,21 +75,21 @@ test('a number takes 34 digits and no more', () => {
   expect(refusalText(event)).toBe('A number holds at most 34 digits');
 });
 
-test('an expression takes 500 characters, of which a reused result is one', () => {
-  const line = toLine([...'1+'.repeat(249), '[0.3333333333333333333333333333333333]']);
+test('an expression takes 1,000 characters, of which a reused result is one', () => {
+  const line = toLine([...'1+'.repeat(499), '[0.3333333333333333333333333333333333]']);
   const full = typed('+', DECIMAL, line).line;
-  expect(full.cursor).toBe(500);
+  expect(full.cursor).toBe(1000);
   expect(typed('1', DECIMAL, full)).toEqual({
     line: full,
-    event: { type: 'refused', reason: 'tooLong', details: ['500'] },
+    event: { type: 'refused', reason: 'tooLong', details: ['1,000'] },
   });
   expect(typed('×', DECIMAL, full).line.input.endsWith(']×')).toBe(true);
 });
 
 test('= closes its brackets even past the limit, and the line can then shrink', () => {
-  const { line } = typed(`${'('.repeat(499)}7=`);
+  const { line } = typed(`${'('.repeat(999)}7=`);
   expect(shownResult(line)).toBe('7');
-  expect(typed('⌫ ⌫', DECIMAL, line).line.cursor).toBe(998);
+  expect(typed('⌫ ⌫', DECIMAL, line).line.cursor).toBe(1998);
 });
 
 describe.each([

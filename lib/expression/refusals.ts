@@ -1,4 +1,5 @@
 import { PRECISION } from '@/constants/limits';
+import { UNREADABLE_TEXT } from '@/lib/paste/reasons';
 import { FAULT_TEXT } from './faults';
 import { groupDigits } from './figure';
 import type { Notation } from './notation';
@@ -6,6 +7,7 @@ import type { Notation } from './notation';
 /** What the screen says for each reason. Each `#` takes one of the refusal's details. */
 const REFUSAL_TEXT = {
   ...FAULT_TEXT,
+  ...UNREADABLE_TEXT,
   secondPoint: 'This number already has a decimal point',
   needsNumber: '“#” needs a number before it',
   nothingToClose: 'There is no open bracket to close',
@@ -17,19 +19,7 @@ const REFUSAL_TEXT = {
   tooManyDigits: `A number holds at most ${PRECISION} digits`,
   noRate: 'There is no rate to convert this amount to #',
   noClipboard: 'The clipboard is empty, or access to it was not allowed',
-  noNumber: 'There is no number to paste',
   wouldTouch: 'Cannot paste next to a number: press an operator first',
-  notANumber: 'Cannot paste: “#” is not a number or an operator',
-  notWhole: 'Cannot paste: “#” is not a whole number',
-  severalNumbers: 'Cannot paste: “#” is more than one number',
-  severalLines: 'Cannot paste: the text holds several lines or cells',
-  separators: 'Cannot paste: “#” has misplaced separators',
-  ambiguous: 'Cannot paste: “#” is ambiguous, as it could be #',
-  otherBase: 'Cannot paste: “#” belongs on the Base tab',
-  dateOrPhone: 'Cannot paste: “#” looks like a date, a time or a phone number',
-  range: 'Cannot paste: “#” looks like a range',
-  mixedMarks: 'Cannot paste: “#” mixes currencies or units',
-  unitInSum: 'Cannot paste: “#” is a sum with a unit',
   sharedMark: 'Cannot paste: “#” could be #. Choose which first',
   otherMark: 'Cannot paste “#” into a sum in #',
 };

@@ -3,6 +3,7 @@ import type { Named } from '@/constants/names';
 import { UNITS } from '@/constants/units';
 import { groupDigits } from '@/lib/expression/figure';
 import { pluralOf } from '@/lib/names';
+import { UNREADABLE_IN_ENGLISH } from '@/lib/paste/reasons';
 import type { Language } from './language';
 
 const DIGITS = 'zero one two three four five six seven eight nine'.split(' ');
@@ -77,6 +78,7 @@ export const english: Language = {
     right: 'cursor right',
   },
   reasons: {
+    ...UNREADABLE_IN_ENGLISH,
     divideByZero: 'cannot divide by zero',
     malformed: 'incomplete expression',
     tooLarge: 'number too large',
@@ -92,19 +94,7 @@ export const english: Language = {
     tooManyDigits: 'too many digits',
     noRate: 'no rate',
     noClipboard: 'nothing to paste',
-    noNumber: 'no number to paste',
     wouldTouch: 'needs an operator first',
-    notANumber: 'not a number',
-    notWhole: 'not a whole number',
-    severalNumbers: 'more than one number',
-    severalLines: 'several lines',
-    separators: 'misplaced separators',
-    ambiguous: 'ambiguous number',
-    otherBase: 'another base',
-    dateOrPhone: 'looks like a date, a time or a phone number',
-    range: 'looks like a range',
-    mixedMarks: 'mixed currencies or units',
-    unitInSum: 'a sum with a unit',
     sharedMark: 'choose its currency or unit first',
     otherMark: 'another currency or unit',
   },

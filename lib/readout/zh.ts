@@ -1,6 +1,7 @@
 import { CURRENCIES } from '@/constants/currencies';
 import { UNITS } from '@/constants/units';
 import { groupDigits } from '@/lib/expression/figure';
+import { UNREADABLE_IN_CHINESE } from '@/lib/paste/reasons';
 import type { Language } from './language';
 
 const DIGITS = [...'零一二三四五六七八九'];
@@ -85,6 +86,7 @@ export const chinese: Language = {
     right: '游標向右',
   },
   reasons: {
+    ...UNREADABLE_IN_CHINESE,
     divideByZero: '不能除以零',
     malformed: '算式不完整',
     tooLarge: '數字太大',
@@ -100,19 +102,7 @@ export const chinese: Language = {
     tooManyDigits: '位數太多',
     noRate: '沒有匯率',
     noClipboard: '沒有可貼上的內容',
-    noNumber: '沒有可貼上的數字',
     wouldTouch: '請先按運算符號',
-    notANumber: '不是數字',
-    notWhole: '不是整數',
-    severalNumbers: '不只一個數字',
-    severalLines: '不只一行',
-    separators: '分隔符號的位置不對',
-    ambiguous: '數字有兩種讀法',
-    otherBase: '不是十進位',
-    dateOrPhone: '像是日期、時間或電話號碼',
-    range: '像是一個範圍',
-    mixedMarks: '幣別或單位不一致',
-    unitInSum: '算式裡有單位',
     sharedMark: '請先選擇幣別或單位',
     otherMark: '幣別或單位不同',
   },

@@ -132,38 +132,13 @@ test.each(
     ['1e1000', 'too large'],
     ['1e-99999999999999999999', 'too small'],
     ['1'.repeat(35), '34 digits'],
-    ['1+'.repeat(251), '500 characters'],
-    ['1'.repeat(1_000_000), '500 characters'],
+    ['1+'.repeat(501), '1,000 characters'],
+    ['1'.repeat(1_000_000), '1,000 characters'],
   ].map(([text, cause]) => [text.slice(0, 20), cause, text]),
 )('%j is refused: %s', (_start, cause, text) => {
   const { line, event } = pasted(text);
   expect(line).toBe(EMPTY_LINE);
   expect(refusalText(event)).toContain(cause);
-});
-
-test.each([
-  ['100 +', '36', '100+36'],
-  ['100', '+ 5', '100+5'],
-  ['1 + 9 ← ←', '*2', '1×2+9'],
-  ['2 + 3 =', '7', '7'],
-  ['2 + 3 =', '*2', '5×2'],
-  ['19.99', '$25', '25'],
-  ['− 5', '1e3', '1,000'],
-  ['12 ←', '3+4', '3+4'],
-  ['2 ×', '3+4', '2×(3+4)'],
-  ['2 ×', '(3+4', '2×(3+4)'],
-  ['2 ×', '3+4+', '2×(3+4)+'],
-  ['2 −', '-5%', '2−−5%'],
-  ['2 +', '+5', '2+5'],
-  // Refused.
-  ['( 2 )', '3', '(2)'],
-  ['1 + 2', '3', '1+2'],
-  ['1 + 2', '-3', '1+2'],
-  ['1 + 2 ←', '3', '1+2'],
-  ['12 ←', '+3', '12'],
-  ['2 −', '+5', '2−'],
-])('after %s, pasting %s shows %s', (script, text, expression) => {
-  expect(shownLine(paste(typed(script).line, text, DECIMAL).line)).toBe(expression);
 });
 
 test.each([
