@@ -9,7 +9,7 @@ const TESTS = ['**/*.test.*', 'test/**', 'e2e/**'];
 
 /** Of a browser's and Node's globals, those that React Native has too and that the app may use. */
 const ON_A_PHONE =
-  /^(console|AbortController|AbortSignal|(set|clear)(Timeout|Interval)|(request|cancel)AnimationFrame)$/;
+  /^(console|performance|AbortController|AbortSignal|(set|clear)(Timeout|Interval)|(request|cancel)AnimationFrame)$/;
 const missingGlobals = ['globalThis', ...Object.keys({ ...globals.browser, ...globals.node })]
   .filter((name) => !ON_A_PHONE.test(name))
   .map((name) => ({ name, message: 'A phone may lack this. Use it in a .web file.' }));

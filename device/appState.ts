@@ -1,7 +1,14 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
-/** Reports each time the app comes to the front or leaves it. Returns how to stop. */
-export function watchForeground(report: (inFront: boolean) => void): () => void {
-  const subscription = AppState.addEventListener('change', (state) => report(state === 'active'));
+/** Reports each change of the app's state. Returns how to stop. */
+export function watchAppState(report: (state: AppStateStatus) => void): () => void {
+  const subscription = AppState.addEventListener('change', report);
   return () => subscription.remove();
 }
+
+/** Reports when the user leaves the app, and comes back. A system prompt, iOS's `inactive`, is not leaving. */
+export const watchAbsence = (onLeave: () => void, onReturn: () => void): (() => void) =>
+  watchAppState((state) => {
+    if (state === 'background') onLeave();
+    if (state === 'active') onReturn();
+  });

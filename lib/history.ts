@@ -1,5 +1,5 @@
 import { HISTORY_SIZE } from '@/constants/limits';
-import { Decimal, EXACT, storedDrift, type Amount } from './expression/amount';
+import { Decimal, EXACT, storedDrift, withDrift, type Amount } from './expression/amount';
 import { tokensText } from './expression/labels';
 import { isPiece, tokenize } from './expression/tokens';
 
@@ -17,10 +17,8 @@ export type History = readonly HistoryEntry[];
 
 export const expressionText = ({ expression }: HistoryEntry): string => tokensText(tokenize(expression));
 
-export const resultOf = ({ result, drift = EXACT }: HistoryEntry): Amount => ({
-  value: new Decimal(result),
-  drift,
-});
+export const resultOf = ({ result, drift = EXACT }: HistoryEntry): Amount =>
+  withDrift(new Decimal(result), drift);
 
 /** A number is the same whether it was typed or reused, and so is a `×`. */
 const isSameSum = (one: HistoryEntry, other: HistoryEntry): boolean =>
@@ -44,13 +42,6 @@ export function withCalculation(history: History, expression: string, result: Am
     [entry],
     history.filter((older) => !isSameSum(older, entry)),
   );
-}
-
-/** Puts a deleted entry back, above those that were `older` than it, unless its sum has been done again. */
-export function withRestored(history: History, entry: HistoryEntry, older: History): History {
-  if (history.some((other) => isSameSum(other, entry))) return history;
-  const newer = history.filter(({ id }) => !older.some((other) => other.id === id));
-  return mergeHistory([...newer, entry], history);
 }
 
 /** The newer entries, then the older ones, each once and no more than history holds. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { FIRST_PALETTE } from '@/constants/tokens';
 import { DECIMAL_PATTERN, readUnmarked, storedDrift } from './expression/amount';
 import { calculate } from './expression/decimal';
-import { toPiece } from './expression/pieces';
+import { toPiece, withAllDigits } from './expression/pieces';
 import { decimalSchema, expressionSchema } from './expression/schema';
 import { tokenize } from './expression/tokens';
 import type { Migration } from './recordFormat';
@@ -32,6 +32,32 @@ export const addHistoryDrifts: Migration = (data) =>
       ),
     };
   });
+
+/** A 0 could have a drift, and one so large that it could not be read back. */
+const withExactZeros = (input: string): string => input.replace(/\[0~[^\]@]*/g, '[0');
+
+/** A line had two flags. `carried` needs no successor, as a whole line is selected when it is read. */
+export const addPhase: Migration = (data) => {
+  const flagged = v.looseObject({ input: v.optional(v.string(), ''), evaluated: v.optional(v.boolean()) });
+  const { evaluated, ...line } = v.parse(flagged, data);
+  const input = withExactZeros(line.input);
+  return {
+    ...line,
+    input: tokenize(input).length > 1 ? withAllDigits(input) : input,
+    phase: evaluated ? 'evaluated' : 'editing',
+  };
+};
+
+export const makeZerosExact: Migration = (data) =>
+  v.parse(v.array(v.unknown()), data).map((entry) =>
+    v.is(v.object({ expression: v.string(), result: v.string() }), entry)
+      ? {
+          ...entry,
+          expression: withExactZeros(entry.expression),
+          ...(entry.result === '0' && { drift: undefined }),
+        }
+      : entry,
+  );
 
 /** Version 1 showed one notice for any language. Nearly every device has an English voice. */
 export const addNoticeLanguages: Migration = (data) => ({

@@ -1,7 +1,7 @@
 import { digitsOf } from './bigDigits';
 import { evaluate, type Outcome } from './expression/evaluate';
 import { groupDigits } from './expression/figure';
-import { carriedLine, toLine, type Line } from './expression/line';
+import { toLine, type Line } from './expression/line';
 import type { Radix } from './expression/notation';
 import { numberSpan } from './expression/operands';
 import {
@@ -54,11 +54,7 @@ export const convertDigits = (digits: string, from: Radix, to: Radix): string =>
 export function convertLine(line: Line, from: Radix, to: Radix): Line {
   const tokens = tokenize(line.input);
   const value = isFinished(tokens) && calculateInteger(tokens, from).value;
-  // A digit may go on a lone number, but not on the end of a sum's result.
-  if (value)
-    return (tokens.every(isDigit) && !line.carried ? toLine : carriedLine)([
-      ...writeInteger(value.integer, to),
-    ]);
+  if (value) return toLine([...writeInteger(value.integer, to)]);
 
   const convert = (part: Tokens): string =>
     toItems(part)

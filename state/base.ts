@@ -5,10 +5,12 @@ import { INTEGER, RADIXES, type Radix } from '@/lib/expression/notation';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { tokenize } from '@/lib/expression/tokens';
 import { memoizeLast } from '@/lib/memoize';
+import { addPhase } from '@/lib/migrations';
 import { calculateInteger, convertLine, groupInteger, writeInteger } from '@/lib/radix';
 import { integerWords } from '@/lib/readout/conversions';
 import { createLineEditor } from './lineEditor';
-import { createRecord } from './record';
+import { createLineRecord } from './lineRecord';
+import { ERRAND_MS } from './visits';
 
 const baseSchema = v.pipe(
   v.object({ base: v.picklist(RADIXES), ...lineEntries }),
@@ -17,12 +19,11 @@ const baseSchema = v.pipe(
 
 type BaseState = v.InferOutput<typeof baseSchema>;
 
-export const base = createRecord<BaseState>('base', {
+export const base = createLineRecord<BaseState>('base', {
   schema: baseSchema,
   defaults: { base: 10, ...EMPTY_LINE },
-  // Digits stay in the base that they were typed in.
-  merge: (stored, current) =>
-    current.input ? current : { ...current, ...convertLine(stored, stored.base, current.base) },
+  migrations: [addPhase],
+  counts: ['base'],
 });
 
 const integerOf = memoizeLast((input: string, radix: Radix) => calculateInteger(tokenize(input), radix));
@@ -48,6 +49,7 @@ export function plainInBase(radix: Radix, state: BaseState): string | undefined 
 
 export const baseEditor = createLineEditor({
   record: base,
+  errandMs: ERRAND_MS,
   notation: (state) => INTEGER[state.base],
   result: (state) => (style) => integerWords(style, state.base, integerOf(state.input, state.base)),
   plain: (state) => plainInBase(state.base, state),

@@ -52,6 +52,15 @@ test('an automatic × and a reused number do not make a sum another', () => {
   expect(history.getState().map(({ result }) => result)).toEqual(['72', '36']);
 });
 
+test('a 0 that rounding made is still in history after any number of products and a restart', async () => {
+  play('1 ÷ 3 × 3 − 1 = ×');
+  calculatorEditor.paste('1e999');
+  play(`= ${'× H1 = '.repeat(15)}`);
+  const saved = history.getState();
+  await restart();
+  expect(history.getState()).toEqual(saved);
+});
+
 describe('undo', () => {
   const typing = (script) => () => play(script);
   const edits = [
@@ -65,6 +74,11 @@ describe('undo', () => {
     () => reuseResult({ id: 'a', result: '-36' }),
     () => (play('⌫'), calculatorEditor.repeat('backspace'), calculatorEditor.repeat('backspace')),
   ];
+
+  test.each(['← →', '→'])('an arrow ends a step: %s', (arrows) => {
+    play(`12 ${arrows} 34 U`);
+    expect(shown()[0]).toBe('12');
+  });
 
   test('never goes back past a line that was read from storage', async () => {
     play('1 + 2');
@@ -80,11 +94,11 @@ describe('undo', () => {
         await startAfresh();
         const earlier = [];
         for (const [edit, arrow] of steps) {
-          if (!calculator.getState().evaluated) play(arrow);
+          if (calculator.getState().phase === 'editing') play(arrow);
           const before = calculator.getState();
           edit();
           const after = calculator.getState();
-          if (after.input !== before.input || after.evaluated !== before.evaluated) earlier.unshift(before);
+          if (after.input !== before.input || after.phase !== before.phase) earlier.unshift(before);
         }
         for (const line of earlier) {
           calculatorEditor.undo();

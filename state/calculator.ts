@@ -3,28 +3,28 @@ import { DOUBLE_TAP_MS } from '@/constants/tokens';
 import { outcomeOf } from '@/lib/expression/decimal';
 import { insert, load } from '@/lib/expression/editor';
 import { valuePlain, valueText } from '@/lib/expression/figure';
-import { EMPTY_LINE, keptLine, type Line } from '@/lib/expression/line';
+import { EMPTY_LINE, type Line } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/faults';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { toPiece } from '@/lib/expression/pieces';
 import { resultOf, type HistoryEntry } from '@/lib/history';
 import { memoizeLast } from '@/lib/memoize';
-import { addLineDrifts } from '@/lib/migrations';
+import { addLineDrifts, addPhase } from '@/lib/migrations';
 import { readBack, totalPassage } from '@/lib/readout/readBack';
 import { createLineEditor } from './lineEditor';
-import { saveCalculation } from './history';
+import { forgetDeletions, saveCalculation, undoDeletion } from './history';
 import { readTotal } from './readout';
-import { createRecord } from './record';
+import { createLineRecord } from './lineRecord';
 import { say } from './speech';
+import { ERRAND_MS } from './visits';
 
-export const calculator = createRecord<Line>('calculator', {
+export const calculator = createLineRecord<Line>('calculator', {
   schema: v.pipe(
     v.object(lineEntries),
     v.check((line) => isLine(line)),
   ),
   defaults: EMPTY_LINE,
-  migrations: [addLineDrifts],
-  merge: keptLine,
+  migrations: [addLineDrifts, addPhase],
 });
 
 /** The result line. A malformed expression has no preview. */
@@ -41,21 +41,25 @@ export const calculatorEditor = createLineEditor({
     const { value } = outcomeOf(input);
     return value && valuePlain(value);
   },
-  onResult: ({ input }, value) => saveCalculation(input, value),
+  errandMs: ERRAND_MS,
+  onEdit({ line, event }, isChange) {
+    if (isChange) forgetDeletions();
+    if (event.type === 'result' && !event.repeated) saveCalculation(line.input, event.value);
+  },
+  undoBeside: undoDeletion,
 });
 
 /** The last tap on an entry, and the line that it left. */
-let lastReuse: { id: string; time: number; line: Line } | undefined;
+let lastReuse: { time: number; line: Line } | undefined;
+
+/** Whether a tap on the history is the second half of one on an entry. The rows may have moved under it. */
+export const isSecondTap = (): boolean =>
+  lastReuse?.line === calculator.getState() && performance.now() - lastReuse.time < DOUBLE_TAP_MS;
 
 export function reuseResult(entry: HistoryEntry): void {
-  const time = Date.now();
-  const isSecondTap =
-    lastReuse?.id === entry.id &&
-    lastReuse.line === calculator.getState() &&
-    time - lastReuse.time < DOUBLE_TAP_MS;
-  if (!isSecondTap)
+  if (!isSecondTap())
     calculatorEditor.edit((line, notation) => insert(line, [toPiece(resultOf(entry))], notation));
-  lastReuse = { id: entry.id, time, line: calculator.getState() };
+  lastReuse = { time: performance.now(), line: calculator.getState() };
 }
 
 export function reuseExpression({ expression }: HistoryEntry): void {

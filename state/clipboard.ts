@@ -1,8 +1,8 @@
 import { writeClipboard } from '@/device/clipboard';
-import { showToast } from '@/device/toast';
+import { showMessage } from './messages';
 
 /** `text` is undefined when the display shows no value. */
 export async function copy(text: string | undefined): Promise<void> {
-  if (text === undefined) showToast('There is no result to copy');
-  else showToast((await writeClipboard(text)) ? 'Copied' : 'Could not copy');
+  if (text === undefined) showMessage('There is no result to copy');
+  else showMessage((await writeClipboard(text)) ? 'Copied' : 'Could not copy');
 }

@@ -4,18 +4,18 @@ import { RECENT_CURRENCIES } from '@/constants/limits';
 import { withCurrency, withRecent } from '@/lib/currencyRows';
 import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
-import { carriedLine, EMPTY_LINE, keptLine } from '@/lib/expression/line';
+import { EMPTY_LINE, toLine } from '@/lib/expression/line';
 import { toPiece } from '@/lib/expression/pieces';
 import { refusal } from '@/lib/expression/refusals';
 import { isLine, lineEntries } from '@/lib/expression/schema';
-import { addLineDrifts } from '@/lib/migrations';
+import { addLineDrifts, addPhase } from '@/lib/migrations';
 import { exchange, moneyPlain, toMoney, type Money } from '@/lib/money';
 import type { RateSnapshot } from '@/lib/rates';
 import { moneyWords } from '@/lib/readout/conversions';
 import { withPauses } from '@/lib/readout/style';
 import { createLineEditor } from './lineEditor';
 import { rates } from './rates';
-import { createRecord } from './record';
+import { createLineRecord } from './lineRecord';
 import { settings } from './settings';
 
 const codeSchema = v.picklist(CURRENCY_CODES);
@@ -35,17 +35,11 @@ const currencySchema = v.pipe(
 
 export type CurrencyState = v.InferOutput<typeof currencySchema>;
 
-export const currency = createRecord<CurrencyState>('currency', {
+export const currency = createLineRecord<CurrencyState>('currency', {
   schema: currencySchema,
   defaults: { primary: 'USD', secondaries: ['TWD', 'JPY'], recent: [], ...EMPTY_LINE },
-  migrations: [addLineDrifts],
-  merge(stored, current, changed) {
-    const rows = changed.secondaries ? current : stored;
-    // An amount stays in the currency that it was typed in.
-    const { primary } = current.input || changed.primary ? current : stored;
-    const recent = current.recent.reduceRight(withRecent, stored.recent);
-    return { ...withCurrency(rows, rows.primary, primary), ...keptLine(stored, current), recent };
-  },
+  migrations: [addLineDrifts, addPhase],
+  counts: ['primary', 'secondaries'],
 });
 
 /** The typed amount in a currency. Null if there is no rate. */
@@ -97,5 +91,5 @@ export function makePrimary(code: CurrencyCode): void {
   if (!money || money.fault) return currencyEditor.refuse(refusal(money?.fault ?? 'noRate', code));
   const { amount, tiny } = money.value;
   const places = tiny ? undefined : settings.getState().currencyDecimals;
-  currencyEditor.convert({ ...rows, ...carriedLine([toPiece(amount, places)]) });
+  currencyEditor.convert({ ...rows, ...toLine([toPiece(amount, places)]) });
 }

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { showToast } from '@/device/toast';
 import type { Amount } from '@/lib/expression/amount';
 import { decimalSchema, expressionSchema } from '@/lib/expression/schema';
-import { mergeHistory, withCalculation, withRestored, type History, type HistoryEntry } from '@/lib/history';
-import { addHistoryDrifts } from '@/lib/migrations';
+import { mergeHistory, withCalculation, type History, type HistoryEntry } from '@/lib/history';
+import { addHistoryDrifts, makeZerosExact } from '@/lib/migrations';
 import { tell } from './readout';
 import { createRecord } from './record';
+import { showMessage } from './messages';
 
 const entrySchema = v.object({
   id: v.string(),
@@ -21,7 +21,7 @@ export const history = createRecord<History>('history', {
     v.transform((entries) => mergeHistory(entries, [])),
   ),
   defaults: [],
-  migrations: [addHistoryDrifts],
+  migrations: [addHistoryDrifts, makeZerosExact],
   // A damaged entry costs only itself.
   salvage: (data) =>
     Array.isArray(data)
@@ -37,18 +37,27 @@ export function saveCalculation(expression: string, result: Amount): void {
   history.set(withCalculation(history.getState(), expression, result));
 }
 
+/** The deletions that can still be undone, oldest first. Each holds only while history is as it left it. */
+let deletions: { before: History; after: History }[] = [];
+
+export const forgetDeletions = (): void => void (deletions = []);
+
+/** Brings back the entry that has just been deleted. Tells whether there was one. */
+export function undoDeletion(): boolean {
+  const last = deletions.pop();
+  if (last?.after !== history.getState()) return false;
+  history.set(last.before);
+  tell(({ language }) => language.words.entryRestored);
+  return true;
+}
+
 export function deleteCalculation(entry: HistoryEntry): void {
   const before = history.getState();
-  const older = before.slice(before.findIndex(({ id }) => id === entry.id));
-  history.set(before.filter(({ id }) => id !== entry.id));
+  const after = before.filter(({ id }) => id !== entry.id);
+  history.set(after);
+  deletions.push({ before, after });
   tell(({ language }) => language.words.entryDeleted);
-  showToast('Entry deleted', {
-    isRead: true,
-    onUndo() {
-      history.set(withRestored(history.getState(), entry, older));
-      tell(({ language }) => language.words.entryRestored);
-    },
-  });
+  showMessage('Entry deleted', { isRead: true, onUndo: undoDeletion });
 }
 
 export function clearHistory(): void {

@@ -1,9 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { readClipboard } from '@/device/clipboard';
-import { showToast } from '@/device/toast';
-import type { Amount } from '@/lib/expression/amount';
-import { isArrow, moveTo } from '@/lib/expression/cursor';
+import { isArrow, moveTo, select } from '@/lib/expression/cursor';
 import { press, refuse } from '@/lib/expression/editor';
 import { FAULT_TEXT } from '@/lib/expression/faults';
 import type { Counted, Edit, EditEvent, Key, Line } from '@/lib/expression/line';
@@ -20,6 +18,8 @@ import type { Readable, StoredRecord } from './record';
 import { giveHaptic } from './settings';
 import { reading, say, type Reading } from './speech';
 import { voice } from './voice';
+import { outdateMessage, showMessage } from './messages';
+import { followVisits } from './visits';
 
 /** Time to say a number, before a held arrow steps to the next. */
 const SPOKEN_STEP_MS = 1000;
@@ -37,7 +37,12 @@ interface Tab<T extends Line> {
   /** For a converter: what its line counts, and the fields that make it count what was pasted. */
   counted?(state: T): Counted;
   counting?(state: T, counted: Counted): Partial<T> | undefined;
-  onResult?(state: T, value: Amount): void;
+  /** How long the user may be away before the line is old work. */
+  errandMs?: number;
+  /** Follows each edit. `isChange` means that it did more than move the cursor. */
+  onEdit?(edit: Edit, isChange: boolean): void;
+  /** Undoes a later change than the line's last, if there is one, and tells whether it did. */
+  undoBeside?(): boolean;
 }
 
 /** A tab's expression, and all that a user can do to it. */
@@ -59,6 +64,8 @@ export interface LineEditor {
   pasteClipboard(): Promise<void>;
   copy(): void;
   speak(inOtherMode: boolean): void;
+  /** An effect to run while the tab is in front. */
+  visit(): () => void;
 }
 
 interface TabEditor<T> extends LineEditor {
@@ -73,7 +80,7 @@ function signal(event: EditEvent): void {
   giveHaptic(event.type === 'error' ? 'failure' : isRefused ? 'refusal' : 'touch');
   const reason =
     event.type === 'refused' ? refusalText(event) : event.type === 'error' && FAULT_TEXT[event.fault];
-  if (reason) showToast(reason, { isRead: true });
+  if (reason) showMessage(reason, { isRead: true, isRefusal: true });
 }
 
 export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
@@ -82,14 +89,24 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
   const trail = createTrail<T>();
   let lastStep = 0;
 
-  /** Makes a change and gives its feedback. Every change of the tab's record comes through here. */
+  /** Makes a change and gives its feedback. */
   function commit(next: T, event: EditEvent, isHeld = false): void {
-    trail.note(record.getState(), next, event, isHeld);
+    const isChange = trail.note(record.getState(), next, event, isHeld);
     record.set(next);
-    if (event.type === 'result' && !event.repeated) tab.onResult?.(next, event.value);
+    if (isChange) outdateMessage();
     if (event.type === 'error') editor.failures.setState((count) => count + 1);
     signal(event);
     readEdit({ line: next, event }, notation.getState(), tab.result(next));
+    tab.onEdit?.({ line: next, event }, isChange);
+  }
+
+  /** Moves the cursor or the selection, with no feedback. */
+  function settle(line: Line): void {
+    const before = record.getState();
+    if (line === before) return;
+    const next = { ...before, ...line };
+    trail.note(before, next, { type: 'placed' }, false);
+    record.set(next);
   }
 
   function commitEdit({ line, event }: Edit, isHeld?: boolean): void {
@@ -117,12 +134,13 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
     reading: derive(reading, (current) => (current.owner === editor ? current : undefined)),
     failures: createStore(() => 0),
     edit: (change) => commitEdit(change(record.getState(), notation.getState())),
-    convert: (fields) => commit({ ...record.getState(), ...fields }, { type: 'converted' }),
+    convert: (fields) => commit(select({ ...record.getState(), ...fields }), { type: 'converted' }),
     press: (key) => pressKey(key, false),
     repeat: (key) => pressKey(key, true),
     moveTo: (position) => editor.edit((line) => moveTo(line, position)),
     refuse: (event) => editor.edit((line) => refuse(line, event)),
     undo() {
+      if (tab.undoBeside?.()) return giveHaptic('touch');
       const now = record.getState();
       const earlier = trail.back(now);
       if (!earlier) return editor.refuse(refusal('nothingToUndo'));
@@ -135,6 +153,7 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
       if (text) editor.paste(text);
       else editor.refuse(refusal('noClipboard'));
     },
+    visit: followVisits(tab.errandMs ?? 0, () => settle(select(record.getState()))),
     copy: () => void copy(tab.plain(record.getState())),
     speak(inOtherMode) {
       const state = record.getState();

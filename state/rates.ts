@@ -8,7 +8,6 @@ import { createRecord } from './record';
 export const rates = createRecord<RateSnapshot | null>('rates', {
   schema: v.nullable(snapshotSchema),
   defaults: null,
-  merge: (stored, fetched) => fetched ?? stored,
 });
 
 export const rateStatus = createStore(() => ({ fetching: false, failed: false, connected: true }));

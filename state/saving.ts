@@ -1,5 +1,5 @@
 import { logFailure } from '@/device/log';
-import { showToast } from '@/device/toast';
+import { showMessage } from './messages';
 
 export interface Saver {
   /** Writes in a task of its own, so that the display does not wait for it. */
@@ -36,7 +36,7 @@ export function createSaver(name: string, write: () => Promise<void>): Saver {
         } catch (error) {
           logFailure(`save ${name}`, error);
           if (failing.size === 0)
-            showToast('Could not save on this device. Changes last until you close the app.');
+            showMessage('Could not save on this device. Changes last until you close the app.');
           failing.add(saver);
         }
       }

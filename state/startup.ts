@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { watchForeground } from '@/device/appState';
+import { watchAbsence, watchAppState } from '@/device/appState';
 import { watchConnection } from '@/device/network';
 import { watchOtherWindows } from '@/device/otherWindows';
 import { watchScreenReader } from '@/device/screenReader';
@@ -9,6 +9,7 @@ import { base } from './base';
 import { calculator } from './calculator';
 import { currency } from './currency';
 import { history } from './history';
+import { outdateMessage } from './messages';
 import { rates, refreshStaleRates, reportConnection } from './rates';
 import { warmUp } from './readout';
 import { settings } from './settings';
@@ -67,9 +68,8 @@ function onReturn(): void {
 }
 
 /** The app may not run again, so nothing is left for later. */
-function onLeaving(): void {
+function saveNow(): void {
   for (const record of Object.values(RECORDS)) record.flush();
-  hush();
 }
 
 /** Starts what runs beside the screens. Returns how to stop. */
@@ -77,8 +77,10 @@ export function startServices(): () => void {
   const stops = [
     watchScreenReader(),
     watchConnection(reportConnection),
-    watchForeground((inFront) => (inFront ? onReturn() : onLeaving())),
+    watchAppState((state) => state !== 'active' && saveNow()),
+    watchAbsence(hush, onReturn),
     watchOtherWindows(followRecord),
+    ...[history, theme, voice, settings].map((record) => record.subscribe(outdateMessage)),
   ];
   warmUp();
   const timer = setTimeout(refreshStaleRates, AFTER_START_MS);

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { showToast } from '@/device/toast';
 import { keepSetColours } from '@/lib/migrations';
 import {
   hasColours,
@@ -9,6 +8,7 @@ import {
   type ThemeSetting,
 } from '@/lib/theme/palette';
 import { createRecord } from './record';
+import { showMessage } from './messages';
 
 export const theme = createRecord<ThemeSetting>('theme', {
   schema: v.object({
@@ -18,11 +18,6 @@ export const theme = createRecord<ThemeSetting>('theme', {
   }),
   defaults: { mode: 'light', custom: {}, startsFrom: 'light' },
   migrations: [keepSetColours],
-  merge: (stored, current, changed) => ({
-    mode: changed.mode ?? stored.mode,
-    custom: { ...stored.custom, ...changed.custom },
-    startsFrom: (hasColours(stored) ? stored : current).startsFrom,
-  }),
 });
 
 export function chooseTheme(mode: ThemeSetting['mode']): void {
@@ -41,7 +36,7 @@ export function resetPalette(): void {
   // A second tap must not take the way back from the first.
   if (!hasColours(before)) return;
   theme.update({ custom: {} });
-  showToast('Colours reset', {
+  showMessage('Colours reset', {
     onUndo: () => theme.update({ custom: before.custom, startsFrom: before.startsFrom }),
   });
 }

@@ -11,16 +11,15 @@ import {
 import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { figurePlain, figureText, type Figure } from '@/lib/expression/figure';
-import { carriedLine, EMPTY_LINE, keptLine } from '@/lib/expression/line';
+import { EMPTY_LINE } from '@/lib/expression/line';
 import { outcomeText } from '@/lib/expression/faults';
 import { isLine, lineEntries } from '@/lib/expression/schema';
-import { isFinished, tokenize } from '@/lib/expression/tokens';
 import { memoizeLast } from '@/lib/memoize';
-import { addLineDrifts } from '@/lib/migrations';
+import { addLineDrifts, addPhase } from '@/lib/migrations';
 import { measureWords } from '@/lib/readout/conversions';
 import { convertUnit, withCategory, withUnit } from '@/lib/units';
 import { createLineEditor } from './lineEditor';
-import { createRecord } from './record';
+import { createLineRecord } from './lineRecord';
 
 const pairEntries = { fromUnit: v.picklist(UNIT_IDS), toUnit: v.picklist(UNIT_IDS) };
 const isPairOf = (category: string, { fromUnit, toUnit }: UnitPair): boolean =>
@@ -43,15 +42,11 @@ const unitsSchema = v.pipe(
 
 type UnitState = v.InferOutput<typeof unitsSchema>;
 
-export const units = createRecord<UnitState>('units', {
+export const units = createLineRecord<UnitState>('units', {
   schema: unitsSchema,
   defaults: { category: 'length', ...FIRST_UNITS.length, pairs: {}, ...EMPTY_LINE },
-  migrations: [addLineDrifts],
-  merge: (stored, current) => ({
-    ...current,
-    ...keptLine(stored, current),
-    pairs: { ...withCategory(stored, current.category).pairs, ...current.pairs },
-  }),
+  migrations: [addLineDrifts, addPhase],
+  counts: ['category', 'fromUnit', 'toUnit'],
 });
 
 const measureIn = (id: UnitId, { input, fromUnit }: UnitState): Outcome<Figure> =>
@@ -79,13 +74,8 @@ export const unitsEditor = createLineEditor({
   },
 });
 
-/** The next number is most likely a new measure, unless the line is unfinished. */
-export function chooseCategory(category: Category): void {
-  const state = units.getState();
-  const tokens = tokenize(state.input);
-  const line = !state.evaluated && isFinished(tokens) && carriedLine(tokens);
-  unitsEditor.convert({ ...withCategory(state, category), ...line });
-}
+export const chooseCategory = (category: Category): void =>
+  unitsEditor.convert(withCategory(units.getState(), category));
 
 export const chooseUnit = (side: keyof UnitPair, id: UnitId): void =>
   unitsEditor.convert(withUnit(units.getState(), side, id));

@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { speaker } from '@/device/speech/speaker';
-import { showToast } from '@/device/toast';
 import { addNoticeLanguages } from '@/lib/migrations';
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@/lib/readout/languages';
 import { createRecord } from './record';
 import { voice } from './voice';
+import { showMessage } from './messages';
 
 /** The languages whose missing voice the user has been told of. */
 export const voiceNotice = createRecord<{ shownFor: LanguageCode[] }>('voiceNotice', {
@@ -41,12 +41,12 @@ export async function noticeMissingVoice(): Promise<void> {
   const { shownFor } = voiceNotice.getState();
   if (!missing || shownFor.includes(missing)) return;
   voiceNotice.set({ shownFor: [...shownFor, missing] });
-  showToast(missingVoiceText(missing));
+  showMessage(missingVoiceText(missing));
 }
 
 /** Says why nothing was heard: once a launch, and whenever the user `asked` for the words. */
 export function explainSilence(asked: boolean): void {
   if (voiceStatus.getState().toldOfSilence && !asked) return;
   voiceStatus.setState({ toldOfSilence: true });
-  showToast(`${lackText(voice.getState().language)}, nor any other. Check its speech settings.`);
+  showMessage(`${lackText(voice.getState().language)}, nor any other. Check its speech settings.`);
 }

@@ -10,8 +10,7 @@ import { Fill } from '@/components/ui/layout';
 import { calculatorEditor as editor } from '@/state/calculator';
 import { toggleReadout } from '@/state/readout';
 import { isReadoutOn, voice } from '@/state/voice';
-import { HistoryButton } from './HistoryButton';
-import { HistoryStrip } from './HistoryStrip';
+import { History } from './History';
 import { Result } from './Result';
 
 function ReadoutToggle(): ReactNode {
@@ -36,7 +35,7 @@ export const CalculatorScreen = memo(function CalculatorScreen(): ReactNode {
     <>
       <ReadoutToggle />
       <Fill />
-      {!showsHistory && <HistoryButton />}
+      {!showsHistory && <History />}
       <DisplayButton testID="calculator-undo" {...EDIT_ACTIONS.undo} onPress={editor.undo} />
       <DisplayButton
         single
@@ -52,7 +51,7 @@ export const CalculatorScreen = memo(function CalculatorScreen(): ReactNode {
       <Display tab="calculator" editor={editor} tools={tools} growth={expressionGrowth}>
         {(font) => <Result font={font} />}
       </Display>
-      {showsHistory && <HistoryStrip />}
+      {showsHistory && <History />}
     </KeypadScreen>
   );
 });

@@ -18,7 +18,7 @@ const Target = styled(Tap)`
 /** An answer is large and bold. A preview is neither. */
 const Answer = memo(function Answer({ font }: { font: number }): ReactNode {
   const { colours } = useTheme();
-  const isFinal = useStore(calculator, (line) => line.evaluated);
+  const isFinal = useStore(calculator, (line) => line.phase === 'evaluated');
   return (
     <Value
       testID="calculator-result"
@@ -38,7 +38,7 @@ export function Result({ font }: { font: number }): ReactNode {
   return (
     <Target
       testID="calculator-result-speak"
-      aria-label={isBlank ? 'Total so far' : undefined}
+      aria-label={isBlank ? 'Total so far' : ''}
       accessibilityHint="Reads the result aloud"
       onPress={() => readResult(false)}
       longPress={{ label: 'Read in the other mode', run: () => readResult(true) }}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Menu } from '@/components/ui/Menu';
+import { Sheet } from '@/components/ui/Sheet';
 import type { LineEditor } from '@/state/lineEditor';
 
 export const EDIT_ACTIONS = {
@@ -10,14 +11,15 @@ export const EDIT_ACTIONS = {
 
 export function EditMenu({ editor, onClose }: { editor: LineEditor; onClose(): void }): ReactNode {
   return (
-    <Menu
-      title="Expression"
-      items={[
-        { testID: 'edit-paste', ...EDIT_ACTIONS.paste, run: editor.pasteClipboard },
-        { testID: 'edit-copy', ...EDIT_ACTIONS.copy, run: editor.copy },
-        { testID: 'edit-undo', ...EDIT_ACTIONS.undo, run: editor.undo },
-      ]}
-      onClose={onClose}
-    />
+    <Sheet title="Expression" onClose={onClose}>
+      <Menu
+        items={[
+          { testID: 'edit-paste', ...EDIT_ACTIONS.paste, run: editor.pasteClipboard },
+          { testID: 'edit-copy', ...EDIT_ACTIONS.copy, run: editor.copy },
+          { testID: 'edit-undo', ...EDIT_ACTIONS.undo, run: editor.undo },
+        ]}
+        onClose={onClose}
+      />
+    </Sheet>
   );
 }

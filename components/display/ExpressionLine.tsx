@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type GestureResponderEvent, type View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { SIDE_FADE } from '@/components/ui/Fade';
@@ -7,11 +7,12 @@ import { FadingScroll, type Scroller } from '@/components/ui/FadingScroll';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import { useExtent } from '@/components/ui/useExtent';
 import { SPACE } from '@/constants/tokens';
-import { positionAt, progressAt } from '@/lib/expression/layout';
+import { layOut, positionAt, progressAt } from '@/lib/expression/layout';
+import type { Line } from '@/lib/expression/line';
+import { memoizeLast } from '@/lib/memoize';
 import type { LineEditor } from '@/state/lineEditor';
 import { EditMenu } from './EditMenu';
-import { LineText, rowHeightAt } from './LineText';
-import { useLineLayout } from './useLineLayout';
+import { LineRows, rowHeightAt } from './LineRows';
 
 const LEAST_SIZE = 18;
 /** On a large screen the line shrinks only to this share of its size. */
@@ -21,6 +22,8 @@ const PADDING = SPACE.lg;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  rows: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row' },
   target: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -31,10 +34,18 @@ const styles = StyleSheet.create({
   },
 });
 
-/** A screen reader names the line by its text, if it has any. */
+/** A screen reader names the line by its text, if it has any. Android would keep a label that became undefined. */
 function Target({ editor, ...rest }: TapProps & { editor: LineEditor }): ReactNode {
   const isEmpty = useStore(editor.record, (line) => line.input === '');
-  return <Tap edits aria-label={isEmpty ? 'Empty expression' : undefined} style={styles.target} {...rest} />;
+  return <Tap edits aria-label={isEmpty ? 'Empty expression' : ''} style={styles.target} {...rest} />;
+}
+
+type TextBoxProps = ComponentProps<typeof View> & { tab: string; editor: LineEditor; ref: Ref<View> };
+
+/** No larger than its text. */
+function TextBox({ tab, editor, ...rest }: TextBoxProps): ReactNode {
+  const isSelected = useStore(editor.record, (line) => line.phase === 'selected');
+  return <View collapsable={false} testID={isSelected ? `${tab}-selection` : undefined} {...rest} />;
 }
 
 interface Props {
@@ -59,31 +70,31 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
   const rowHeight = rowHeightAt(leastSize);
   const rows = growth === undefined ? 1 : Math.floor((height + growth) / rowHeight);
   const wraps = rows > 1;
-  const layout = useLineLayout(editor, { width: width - 2 * PADDING, size: font, leastSize, wraps });
+  const layoutOf = useMemo(() => {
+    const box = { width: width - 2 * PADDING, size: font, leastSize, wraps };
+    return memoizeLast((line: Line) => layOut(line, editor.notation.getState(), box));
+  }, [editor, width, font, leastSize, wraps]);
 
   // The cursor stays clear of the fades, and rows stay whole.
   const margin = wraps ? rowHeight * (rows > 2 ? 1.5 : 0.5) : SIDE_FADE + SPACE.sm;
   useEffect(() => {
-    const reveal = (position?: number): void =>
-      scroller.current?.reveal(progressAt(layout.getState(), position), margin);
-    reveal(layout.getState().cursor);
-    const stops = [
-      layout.subscribe(({ cursor }) => reveal(cursor)),
-      editor.reading.subscribe((current) =>
-        reveal(current?.number?.[1] ?? current?.heardTo ?? layout.getState().cursor),
-      ),
-    ];
+    function reveal(): void {
+      const layout = layoutOf(editor.record.getState());
+      const position = editor.reading.getState()?.number?.[1] ?? layout.cursor;
+      scroller.current?.reveal(progressAt(layout, position), margin);
+    }
+    reveal();
+    const stops = [editor.record.subscribe(reveal), editor.reading.subscribe(reveal)];
     return () => stops.forEach((stop) => stop());
-  }, [editor, layout, margin]);
+  }, [editor, layoutOf, margin]);
 
   function moveCursor({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const box = text.current?.getBoundingClientRect();
     // The keyboard and TalkBack press with no position, which means the end.
-    if (!pageX || !box?.width) editor.moveTo(Infinity);
-    else
-      editor.moveTo(
-        positionAt(layout.getState(), (pageX - box.left) / box.width, (pageY - box.top) / box.height),
-      );
+    const box = pageX ? text.current?.getBoundingClientRect() : undefined;
+    const position = box
+      ? positionAt(layoutOf(editor.record.getState()), box, pageX - box.left, pageY - box.top)
+      : Infinity;
+    if (position !== undefined) editor.moveTo(position);
   }
 
   return (
@@ -111,7 +122,9 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
           onAccessibilityTap={() => editor.moveTo(Infinity)}
           longPress={{ label: 'Paste, copy or undo', run: () => setHasMenu(true) }}
         >
-          <LineText ref={text} layout={layout} reading={editor.reading} colour={colours.display.text} />
+          <TextBox ref={text} tab={tab} editor={editor} style={wraps ? styles.rows : styles.line}>
+            <LineRows editor={editor} layoutOf={layoutOf} colour={colours.display.text} />
+          </TextBox>
         </Target>
       </FadingScroll>
       {hasMenu && <EditMenu editor={editor} onClose={() => setHasMenu(false)} />}

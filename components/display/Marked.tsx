@@ -3,6 +3,8 @@ import { Text } from 'react-native';
 import type { Span } from '@/lib/expression/operands';
 import { inkOn } from '@/lib/theme/shades';
 
+export const MARK_RADIUS = 4;
+
 interface Props {
   text: string;
   /** The characters to mark. */
@@ -17,7 +19,7 @@ export function Marked({ text, span: [start, end], ink, testID }: Props): ReactN
   return (
     <>
       {text.slice(0, start)}
-      <Text testID={testID} style={{ backgroundColor: ink, color: inkOn(ink) }}>
+      <Text testID={testID} style={{ backgroundColor: ink, color: inkOn(ink), borderRadius: MARK_RADIUS }}>
         {text.slice(start, end)}
       </Text>
       {text.slice(end)}

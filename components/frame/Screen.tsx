@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { Themed } from '@/components/theme/Themed';
 import type { TabName } from '@/constants/tabs';
 import { RADIUS } from '@/constants/tokens';
+import { dropMessage } from '@/state/messages';
 import { hush } from '@/state/speech';
 import { Header } from './Header';
 import { WhileInFront } from './WhileInFront';
@@ -30,7 +31,11 @@ const CIRCLES = [
 /** The web keeps a tab that was left, where the keyboard could still reach its controls. */
 const PUT_AWAY = Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle });
 
-const hushOnLeaving = (): (() => void) => hush;
+/** What was being said, and any message about the tab, goes with it. */
+const tidyOnLeaving = () => (): void => {
+  hush();
+  dropMessage();
+};
 
 const Backdrop = memo(function Backdrop({ tab }: { tab: TabName }): ReactNode {
   return (
@@ -39,7 +44,7 @@ const Backdrop = memo(function Backdrop({ tab }: { tab: TabName }): ReactNode {
         <Circle key={place.top} style={place} />
       ))}
       <Header tab={tab} />
-      <WhileInFront run={hushOnLeaving} />
+      <WhileInFront run={tidyOnLeaving} />
     </>
   );
 });

@@ -35,6 +35,7 @@ export function KeypadScreen({ tab, editor, layout, children, mayScroll }: Props
   return (
     <Screen tab={tab}>
       <WhileInFront run={input.listen} />
+      <WhileInFront run={editor.visit} />
       <Column>
         {mayScroll && cramped ? (
           <PageScroll contentContainerStyle={{ gap }}>{children}</PageScroll>

@@ -1,6 +1,6 @@
-import { Dimensions, type View } from 'react-native';
+import { Dimensions, Platform, type View } from 'react-native';
 import { PRESSED_OPACITY } from '@/constants/tokens';
-import { watchForeground } from '@/device/appState';
+import { watchAppState } from '@/device/appState';
 import type { Key, PadKey } from '@/lib/expression/line';
 import { allows, type Notation } from '@/lib/expression/notation';
 import { isDigit } from '@/lib/expression/tokens';
@@ -22,6 +22,9 @@ export const HOLDS: Partial<Record<PadKey, { key: Key; every: number }>> = {
 };
 /** AC is too costly to press by a swipe, and an arrow's hold is not a run of taps. */
 const ACT_ON_LIFT: readonly PadKey[] = ['clear', 'left', 'right'];
+
+const mayBeBackSwipe = (x: number): boolean =>
+  Platform.OS === 'android' && (x <= EDGE || x >= Dimensions.get('window').width - EDGE);
 
 export const isDisabled = (key: PadKey, notation: Notation): boolean =>
   isDigit(key) && !allows(notation, key);
@@ -115,11 +118,10 @@ export function createFingers(
       if (!key || isDisabled(key, editor.notation.getState())) return;
 
       const finger: Finger = { key, pageX, pageY, waiting: true };
-      const isAtEdge = pageX <= EDGE || pageX >= Dimensions.get('window').width - EDGE;
       held.set(id, finger);
       show(key, PRESSED_OPACITY);
-      // A lost touch looks like a held one, so nothing repeats at an edge.
-      if (isAtEdge) return;
+      // A lost touch looks like a held one, so nothing repeats there.
+      if (mayBeBackSwipe(pageX)) return;
       if (!ACT_ON_LIFT.includes(key)) act(finger);
       hold(finger, HOLD_AFTER_MS);
     },
@@ -137,7 +139,7 @@ export function createFingers(
     drop,
     dropAllBut,
     watch() {
-      const stop = watchForeground(() => dropAllBut([]));
+      const stop = watchAppState(() => dropAllBut([]));
       return () => {
         stop();
         dropAllBut([]);

@@ -39,8 +39,10 @@ export function FadingScroll({
   const [cutsStart, setCutsStart] = useState(false);
   const [cutsEnd, setCutsEnd] = useState(false);
 
-  function scrolled(offset: number): void {
+  function scrolled(reported: number): void {
     const { view, content } = lengths.current;
+    // iOS bounces past both ends, where nothing is cut.
+    const offset = clamp(reported, 0, content - view);
     lengths.current.offset = offset;
     setCutsStart(offset > SLIVER);
     setCutsEnd(content - view - offset > SLIVER);
@@ -56,7 +58,8 @@ export function FadingScroll({
       wanted = clamp(offset, place + margin - view, place - margin);
     }
     wanted = clamp(wanted, 0, content - view);
-    if (target.current && content > view)
+    // Android leaves a horizontal view scrolled past content that has shrunk.
+    if (wanted !== offset || (target.current && content > view))
       scrollView.current?.scrollTo({ [horizontal ? 'x' : 'y']: wanted, animated: false });
     scrolled(wanted);
   }

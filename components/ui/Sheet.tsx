@@ -51,7 +51,7 @@ interface Props {
 /** Touches bubble through React's tree, to the handlers of the keypad under the sheet. */
 const keepInside = (event: GestureResponderEvent): void => event.stopPropagation();
 
-/** A bottom sheet, open for as long as it is mounted. */
+/** A bottom sheet, open for as long as it is mounted. Never put one inside another: iOS can freeze as they close. */
 export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   // The finger that opened the sheet by a long press can lift off the scrim, which is no tap on it.
@@ -94,7 +94,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
             if (scrimPressed.current) onClose();
           }}
         />
-        <TapShield slidesUp />
+        <TapShield key={title} slidesUp />
       </Stage>
     </Modal>
   );

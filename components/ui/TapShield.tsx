@@ -11,7 +11,7 @@ let lastTap: { left: number; top: number; time: number } | undefined;
 /** A press by the keyboard or a screen reader has no place, and on the web may have no `nativeEvent`. */
 export function noteTap({ nativeEvent }: Partial<GestureResponderEvent>): void {
   const { pageX = 0, pageY = 0 } = nativeEvent ?? {};
-  lastTap = pageX ? { left: pageX - REACH, top: pageY - REACH, time: Date.now() } : undefined;
+  lastTap = pageX ? { left: pageX - REACH, top: pageY - REACH, time: performance.now() } : undefined;
 }
 
 /**
@@ -20,11 +20,11 @@ export function noteTap({ nativeEvent }: Partial<GestureResponderEvent>): void {
  */
 export function TapShield({ slidesUp }: { slidesUp?: boolean }): ReactNode {
   const [tap, setTap] = useState(() =>
-    lastTap && Date.now() - lastTap.time < DOUBLE_TAP_MS ? lastTap : undefined,
+    lastTap && performance.now() - lastTap.time < DOUBLE_TAP_MS ? lastTap : undefined,
   );
   useEffect(() => {
     if (!tap) return;
-    const timer = setTimeout(() => setTap(undefined), tap.time + DOUBLE_TAP_MS - Date.now());
+    const timer = setTimeout(() => setTap(undefined), tap.time + DOUBLE_TAP_MS - performance.now());
     return () => clearTimeout(timer);
   }, [tap]);
   if (!tap) return null;

@@ -18,7 +18,7 @@ export function createDeviceSpeaker(): Speaker {
   let newest = 0;
 
   const optionsFor = (language: Language): VoiceOptions | undefined =>
-    Date.now() < (failedUntil.get(language) ?? 0) ? undefined : voiceOptions(list.voices, language);
+    performance.now() < (failedUntil.get(language) ?? 0) ? undefined : voiceOptions(list.voices, language);
 
   /** The wanted language, another that has a voice, or numerals for the default voice. */
   function chooseVoice(wanted: Language): [Language, VoiceOptions] {
@@ -51,7 +51,7 @@ export function createDeviceSpeaker(): Speaker {
         },
         onError(error) {
           logFailure('speak', error);
-          failedUntil.set(language, Date.now() + RETRY_AFTER_MS);
+          failedUntil.set(language, performance.now() + RETRY_AFTER_MS);
           if (language === NUMERALS) speaker.stop();
           else speaker.speak(request);
           request.onFailure?.(language === NUMERALS);

@@ -1,5 +1,5 @@
 import DecimalJs from 'decimal.js';
-import { PRECISION } from '@/constants/limits';
+import { MAX_EXPONENT, PRECISION } from '@/constants/limits';
 
 export const Decimal = DecimalJs.clone({ precision: PRECISION, rounding: DecimalJs.ROUND_HALF_UP });
 
@@ -29,11 +29,15 @@ function total(...drifts: number[]): number {
   return largest + Math.log10(drifts.reduce((sum, drift) => sum + 10 ** (drift - largest), 0));
 }
 
-/** A value that has just been rounded to the precision, from operands that had drifted this far. */
-const rounded = (value: DecimalJs, drift = EXACT): Amount => ({
+/** A 0 is exact, however it came about, or a large factor would let it swallow a later term. */
+export const withDrift = (value: DecimalJs, drift: number): Amount => ({
   value,
-  drift: value.isZero() ? drift : total(drift, value.e - PRECISION + 1 + HALF),
+  drift: value.isZero() ? EXACT : drift,
 });
+
+/** A value that has just been rounded to the precision, from operands that had drifted this far. */
+const rounded = (value: DecimalJs, drift = EXACT): Amount =>
+  withDrift(value, total(drift, value.e - PRECISION + 1 + HALF));
 
 export const toAmount = (value: DecimalJs): Amount =>
   value.precision() <= PRECISION
@@ -54,8 +58,7 @@ export function add(left: Amount, right: Amount): Amount {
   const isLopsided =
     Math.abs(left.value.e - right.value.e) > PRECISION + 1 && !left.value.isZero() && !right.value.isZero();
   const sum = isLopsided ? rounded(left.value.plus(right.value), drift) : operate('add', left, right, drift);
-  const size = magnitude(sum.value);
-  return size <= sum.drift ? { value: new Decimal(0), drift: total(sum.drift, size) } : sum;
+  return magnitude(sum.value) <= sum.drift ? toAmount(new Decimal(0)) : sum;
 }
 
 const areExact = (left: Amount, right: Amount): boolean => left.drift === EXACT && right.drift === EXACT;
@@ -99,7 +102,7 @@ export const AMOUNT_PATTERN = String.raw`${DECIMAL_PATTERN}(?:~-?\d{1,7}(?:\.\d+
 
 /** An amount's drift, short enough to store. An exact one has none. */
 export const storedDrift = ({ drift }: Amount): number | undefined =>
-  drift === EXACT ? undefined : Math.ceil(drift * 1e4 - 1e-6) / 1e4;
+  drift === EXACT ? undefined : Math.ceil(Math.min(drift, MAX_EXPONENT + 1) * 1e4 - 1e-6) / 1e4;
 
 export const writeAmount = (amount: Amount): string =>
   amount.value.toString() + (amount.drift === EXACT ? '' : `~${storedDrift(amount)}`);
@@ -107,7 +110,7 @@ export const writeAmount = (amount: Amount): string =>
 export function readAmount(text: string): Amount {
   const [digits = '', drift] = text.split('~');
   const amount = toAmount(new Decimal(digits));
-  return drift === undefined ? amount : { value: amount.value, drift: total(amount.drift, Number(drift)) };
+  return drift === undefined ? amount : withDrift(amount.value, total(amount.drift, Number(drift)));
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { EditEvent, Seams } from './line';
+import type { EditEvent, SideEffects } from './line';
 import type { Notation } from './notation';
 import { numberSpan, operandStart } from './operands';
 import { isRefusal, refusal, type Refusal } from './refusals';
@@ -31,7 +31,7 @@ export type Change = (Draft & { event: EditEvent }) | Refusal;
 const splice = (tokens: Tokens, start: number, end: number, added: Tokens = []): Tokens =>
   tokens.slice(0, start).concat(added, tokens.slice(end));
 
-function seamsOf({ tokens, cursor }: Draft, added: Tokens): Seams {
+function seamsOf({ tokens, cursor }: Draft, added: Tokens): SideEffects {
   const before = touches(tokens[cursor - 1], added[0]);
   const after = touches(added.at(-1), tokens[cursor]);
   const isNew = (before && after) || !touches(tokens[cursor - 1], tokens[cursor]);
@@ -108,7 +108,7 @@ export function remove({ tokens, cursor }: Draft): Change {
   return {
     tokens: splice(tokens, cursor - 1, cursor),
     cursor: cursor - 1,
-    event: { type: 'removed', token, isSign: isSign(tokens, cursor - 1), timesAfter },
+    event: { type: 'removed', tokens: [token], timesAfter },
   };
 }
 

@@ -25,8 +25,8 @@ export function inRange(amount: Amount): Outcome<Amount> {
 
 /** The value of a decimal expression. An empty one is 0. */
 export function calculate(tokens: Tokens): Outcome<Amount> {
-  const { value, fault } = evaluate(tokens.length > 0 ? tokens : ['0'], DECIMALS, workings);
-  return fault ? { fault } : inRange(value);
+  const outcome = evaluate(tokens.length > 0 ? tokens : ['0'], DECIMALS, workings);
+  return outcome.fault ? outcome : inRange(outcome.value);
 }
 
 /** The value of a line's input. The preview, `=` and the readout share one evaluation. */

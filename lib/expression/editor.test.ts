@@ -51,7 +51,7 @@ test.each(['1.2 .', ')', '( )', '( 2 ) )', '%', '2 + %', '+', '( ×', '− ÷', 
 test.each([
   ['7', { type: 'entered', token: '7', isSign: false }],
   ['2 × −', { type: 'entered', token: '−', isSign: true }],
-  ['25 ⌫', { type: 'removed', token: '5', isSign: false }],
+  ['25 ⌫', { type: 'removed', tokens: ['5'] }],
   ['2 = ⌫', { type: 'reopened' }],
   ['2 ±', { type: 'signed', negative: true }],
   ['2 × 3 =', { type: 'result', repeated: false }],
@@ -65,8 +65,22 @@ test.each([
   expect(typed(script).event).toMatchObject(event);
 });
 
-test('a failed = leaves the cursor where it was', () => {
-  expect(typed('12 + ← ← =').line).toMatchObject({ input: '12+', cursor: 1, evaluated: false });
+test.each([
+  '12+|',
+  '10+20÷0|+40÷0',
+  '8÷2÷(5−5)|×3',
+  '1÷(2÷0|)+1',
+  '[36]÷0%|−1',
+  '1+1.23.4|+5',
+  '12+|×5',
+  '(5+|)×2',
+  '2×(|)+1',
+  '×|5',
+  '(2)+3)|+1',
+])('a failed = puts the cursor after the first fault: %s', (marked) => {
+  const tokens = tokenize(marked.replace('|', ''));
+  const { line } = typed('=', DECIMAL, toLine(tokens, 0));
+  expect(line).toEqual(toLine(tokens, tokenize(marked).indexOf('|')));
 });
 
 test('a number takes 34 digits and no more', () => {
@@ -127,7 +141,7 @@ describe.each([
           line = edit.line;
           const stored = JSON.parse(JSON.stringify(line));
           expect(isLine(stored, notation)).toBe(true);
-          expect(toLine(tokenize(stored.input), stored.cursor)).toEqual({ ...line, evaluated: false });
+          expect(toLine(tokenize(stored.input), stored.cursor)).toEqual({ ...line, phase: 'editing' });
         }
       }),
       { numRuns: 200 },

@@ -1,8 +1,11 @@
+import type { Span } from './operands';
 import { parse, type Step } from './parse';
 import { isOperator, type Operator, type Tokens } from './tokens';
 
 export type Fault = 'malformed' | 'divideByZero' | 'tooLarge' | 'tooSmall';
-export type Outcome<T> = { value: T; fault?: undefined } | { value?: undefined; fault: Fault };
+/** A value, or a fault and the tokens that it lies `at`, if it has a place. */
+export type Outcome<T> =
+  { value: T; fault?: undefined; at?: undefined } | { value?: undefined; fault: Fault; at?: Span };
 
 /** The number system that an expression is worked out in. */
 export interface Arithmetic<T> extends Record<Operator, (left: T, right: T) => T> {
@@ -21,13 +24,15 @@ export function evaluate<T>(
   arithmetic: Arithmetic<T>,
   workings: Workings<T> = [],
 ): Outcome<T> {
-  const steps = parse(tokens);
-  if (!steps) return { fault: 'malformed' };
+  const parsed = parse(tokens);
+  if (parsed.flaw) return { fault: 'malformed', at: parsed.flaw };
+  const { steps, divisors } = parsed;
 
   const stack: T[] = [];
   const pop = (): T => stack.pop() as T;
   let index = 0;
   for (const step of steps) {
+    const at = step === '÷' ? divisors.shift() : undefined;
     let done = workings[index];
     if (done?.step === step) {
       stack.length -= isOperator(step) ? 2 : step === 'negate' || step === '%' ? 1 : 0;
@@ -38,7 +43,7 @@ export function evaluate<T>(
       else if (step === '%') value = arithmetic['÷'](pop(), arithmetic.read('100'));
       else if (isOperator(step)) {
         const right = pop();
-        if (step === '÷' && arithmetic.isZero(right)) return { fault: 'divideByZero' };
+        if (at && arithmetic.isZero(right)) return { fault: 'divideByZero', at };
         value = arithmetic[step](pop(), right);
       } else value = arithmetic.read(step);
       done = workings[index] = { step, value };

@@ -1,6 +1,6 @@
 import { emWidth } from '@/lib/theme/textWidth';
 import { fc, shownLine } from '@/test/support/editing';
-import { cursorPlace, layOut, positionAt } from './layout';
+import { cursorIn, layOut, positionAt } from './layout';
 import { toLine } from './line';
 import { DECIMAL } from './notation';
 
@@ -35,15 +35,24 @@ test('only a number that no row holds is split', () => {
   expect(rows('1234567890123456')).toEqual(['1,234,567,890,12', '3,456']);
 });
 
-test('a tap finds the nearest gap between tokens', () => {
+test('a tap finds the nearest gap between tokens, from up to 24 points away', () => {
   const layout = laidOut([...'1234+', '[36]'], 300, false);
-  expect([0, 0.15, 0.56, 0.72, 0.8, 0.95].map((x) => positionAt(layout, x, 0.5))).toEqual([0, 1, 4, 5, 5, 6]);
+  const at = (x, y = 15) => positionAt(layout, { width: 100, height: 30 }, x, y);
+  expect([-24, 15, 56, 72, 80, 95].map((x) => at(x))).toEqual([0, 1, 4, 5, 5, 6]);
+  expect([at(-25), at(50, -25), at(-20, -20)]).toEqual([undefined, undefined, undefined]);
 });
 
 test('a tap beside a row leaves the cursor on that row', () => {
   const layout = laidOut('11111+22222+33333', 100);
-  const rowsOfCursor = [-1, 2].flatMap((x) =>
-    [0.1, 0.5, 0.9].map((y) => cursorPlace({ ...layout, cursor: positionAt(layout, x, y) }).row),
+  const rowOf = (cursor) =>
+    layout.runs.findIndex((run) => cursorIn({ ...layout, cursor }, run) !== undefined);
+  const rows = [2, 80].flatMap((x) =>
+    [12, 36, 60].map((y) => rowOf(positionAt(layout, { width: 72, height: 72 }, x, y))),
   );
-  expect(rowsOfCursor).toEqual([0, 1, 2, 0, 1, 2]);
+  expect(rows).toEqual([0, 1, 2, 0, 1, 2]);
+});
+
+test('the cursor is placed along its own row, whatever the width of the others', () => {
+  const layout = { ...laidOut('111111+222', 100), cursor: 8 };
+  expect(layout.runs.map((run) => cursorIn(layout, run))).toEqual([undefined, expect.closeTo(0.5)]);
 });

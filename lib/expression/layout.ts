@@ -66,7 +66,7 @@ export function toRuns(
 export function layOut(line: Line, notation: Notation, box: LineBox): LineLayout {
   const tokens = tokenize(line.input);
   const labels = tokenLabels(tokens, notation);
-  if (line.evaluated) labels.push('=');
+  if (line.phase === 'evaluated') labels.push('=');
   let ems = 0;
   const offsets = [0];
   for (const label of labels) offsets.push((ems += emWidth(label)));
@@ -81,7 +81,14 @@ export function layOut(line: Line, notation: Notation, box: LineBox): LineLayout
   }
 
   const runs = toRuns(labels, box.wraps ? endOfRow : undefined);
-  return { size, wraps: box.wraps, runs, labels, offsets, cursor: line.evaluated ? undefined : line.cursor };
+  return {
+    size,
+    wraps: box.wraps,
+    runs,
+    labels,
+    offsets,
+    cursor: line.phase === 'editing' ? line.cursor : undefined,
+  };
 }
 
 const emsBetween = ({ offsets }: LineLayout, start: number, end: number): number =>
@@ -98,13 +105,11 @@ const widthOf = (layout: LineLayout): number =>
 const rowAt = (layout: LineLayout, position: number): number =>
   rowsOf(layout).findIndex(({ end }) => position <= end);
 
-/** The cursor's row, and its distance from the right as a fraction of the text's width. */
-export function cursorPlace(layout: LineLayout): { row: number; fromRight: number } | undefined {
+/** The cursor's distance from a run's right end, as a fraction of its width, if it is in that run. */
+export function cursorIn(layout: LineLayout, { start, end }: Run): number | undefined {
   const { cursor } = layout;
-  if (cursor === undefined) return undefined;
-  const row = rowAt(layout, cursor);
-  const after = emsBetween(layout, cursor, rowsOf(layout)[row]?.end ?? cursor);
-  return { row, fromRight: after && after / widthOf(layout) };
+  if (cursor === undefined || cursor > end || (start > 0 && cursor <= start)) return undefined;
+  return cursor === end ? 0 : emsBetween(layout, cursor, end) / emsBetween(layout, start, end);
 }
 
 /** How far down a wrapped line, or along another, a position is: from 0 to 1. */
@@ -113,15 +118,29 @@ export function progressAt(layout: LineLayout, position: number = layout.labels.
   return emsBetween(layout, 0, position) / (widthOf(layout) || 1);
 }
 
-/** The cursor position nearest to a point, given as fractions of the text's width and height. */
-export function positionAt(layout: LineLayout, x: number, y: number): number {
-  const rows = rowsOf(layout);
-  const { start = 0, end = 0 } = rows[clamp(Math.floor(y * rows.length), 0, rows.length - 1)] ?? {};
-  const fromRight = (1 - x) * widthOf(layout);
-  const distance = (position: number): number => Math.abs(emsBetween(layout, position, end) - fromRight);
+/** A touch further than this from the text is not meant for it. */
+const REACH = 24;
+
+/** The cursor position nearest to a point, which is measured from the top left of the text's box. */
+export function positionAt(
+  layout: LineLayout,
+  box: { width: number; height: number },
+  x: number,
+  y: number,
+): number | undefined {
+  const em = box.width / (widthOf(layout) || 1);
+  const rows = rowsOf(layout).map(({ start, end }, index, { length }) => {
+    const xOf = (position: number): number => box.width - em * emsBetween(layout, position, end);
+    const top = (index * box.height) / length;
+    const gap = Math.hypot(x - clamp(x, xOf(start), box.width), y - clamp(y, top, top + box.height / length));
+    return { start, end, xOf, gap };
+  });
+  const { start, end, xOf, gap } = rows.reduce((nearest, row) => (row.gap < nearest.gap ? row : nearest));
+  if (gap > REACH) return undefined;
+
   // The very start of a later row would show the cursor on the row above.
   let position = start && start + 1;
-  while (position < end && distance(position + 1) <= distance(position)) position++;
+  while (position < end && Math.abs(xOf(position + 1) - x) <= Math.abs(xOf(position) - x)) position++;
   return position;
 }
 

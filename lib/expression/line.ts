@@ -3,46 +3,47 @@ import type { UnitId } from '@/constants/units';
 import type { Amount } from './amount';
 import type { Fault } from './evaluate';
 import type { Radix } from './notation';
+import type { Span } from './operands';
 import type { Refusal } from './refusals';
 import type { Operator, Token, Tokens } from './tokens';
 
-/** An expression being edited. */
+/**
+ * A line is `evaluated` after a successful `=`, and `selected` when the user comes back to it. In
+ * either phase it is old work, which a new number replaces.
+ */
+export const PHASES = ['editing', 'evaluated', 'selected'] as const;
+
+/** A tab's expression. */
 export interface Line {
   input: string;
-  /** The number of tokens before the cursor. */
+  /** The number of tokens before the cursor. Unless the line is being edited, that is all of them. */
   cursor: number;
-  /** Whether the last action was a successful `=`. */
-  evaluated: boolean;
-  /** Whether it came over from another currency or category, so that a new number replaces it. */
-  carried: boolean;
+  phase: (typeof PHASES)[number];
 }
 
 export const toLine = (tokens: Tokens, cursor: number = tokens.length): Line => ({
   input: tokens.join(''),
   cursor,
-  evaluated: false,
-  carried: false,
+  phase: 'editing',
 });
 
 export const EMPTY_LINE = toLine([]);
 
-export const carriedLine = (tokens: Tokens): Line => ({ ...toLine(tokens), carried: true });
-
-/** The line of a record that was read late: the stored one, unless the user has typed another. */
-export function keptLine(stored: Line, current: Line): Line {
-  const { input, cursor, evaluated, carried } = current.input ? current : stored;
-  return { input, cursor, evaluated, carried };
-}
+/** The line open for editing, with the cursor at a position. */
+export const openedAt = ({ input }: Line, cursor: number): Line => ({ input, cursor, phase: 'editing' });
 
 type Digit = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'A' | 'B' | 'C' | 'D' | 'E' | 'F';
 export type PadKey =
   Digit | Operator | '.' | '(' | ')' | '%' | '±' | '=' | 'clear' | 'backspace' | 'left' | 'right';
 export type Key = PadKey | 'previousNumber' | 'nextNumber';
 
-/** Whether what went in brought an automatic `×` on each side. */
-export interface Seams {
-  timesBefore: boolean;
-  timesAfter: boolean;
+/** What came with something that went in. */
+export interface SideEffects {
+  /** An automatic `×`, on either side. */
+  timesBefore?: boolean;
+  timesAfter?: boolean;
+  /** Whether it took the place of a line that the user may have meant to keep. */
+  clears?: boolean;
 }
 
 /** What a converter's line counts. In an event, only what has changed. */
@@ -54,9 +55,9 @@ export interface Counted {
 
 /** What an edit did. Haptics, speech, toasts, undo and history all follow from this. */
 export type EditEvent =
-  | ({ type: 'entered'; token: Token; isSign?: boolean; opensAtStart?: boolean } & Partial<Seams>)
-  | { type: 'removed'; token: Token; isSign: boolean; timesAfter: boolean }
-  | ({ type: 'inserted'; tokens: Tokens } & Counted & Partial<Seams>)
+  | ({ type: 'entered'; token: Token; isSign?: boolean; opensAtStart?: boolean } & SideEffects)
+  | { type: 'removed'; tokens: Tokens; timesAfter?: boolean }
+  | ({ type: 'inserted'; tokens: Tokens } & Counted & SideEffects)
   | { type: 'signed'; negative: boolean }
   /** The cursor passed the token at `index`. */
   | { type: 'passed'; index: number }
@@ -69,7 +70,7 @@ export type EditEvent =
   | { type: 'converted' }
   | { type: 'nothingToEvaluate' }
   | { type: 'result'; value: Amount; repeated: boolean }
-  | { type: 'error'; fault: Fault }
+  | { type: 'error'; fault: Fault; at?: Span }
   | Refusal;
 
 export interface Edit {

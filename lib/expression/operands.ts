@@ -53,3 +53,11 @@ export function operandStart(tokens: Tokens, position: number): number {
 /** Whether these are one number or one bracket, with any sign and percent. */
 export const isOneOperand = (tokens: Tokens): boolean =>
   operandStart(tokens, tokens.length) === (tokens[0] === '−' ? 1 : 0);
+
+/** Whether these are one number, typed or reused, with any sign. */
+export function isOneNumber(tokens: Tokens): boolean {
+  const unsigned = tokens[0] === '−' ? tokens.slice(1) : tokens;
+  return unsigned.length > 1
+    ? unsigned.every(isNumberPart)
+    : isNumberPart(unsigned[0]) || isPiece(unsigned[0]);
+}

@@ -12,3 +12,6 @@ export function pieceFigure(piece: Token): Figure {
   const places = /@(\d)/.exec(piece)?.[1];
   return places ? toFixedFigure(pieceAmount(piece), Number(places)) : toFigure(pieceAmount(piece));
 }
+
+/** An input whose piece no longer shows as money, so that a sum with it adds up by eye. */
+export const withAllDigits = (input: string): string => input.replace(/@\d/, '');

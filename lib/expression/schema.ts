@@ -1,15 +1,14 @@
 import * as v from 'valibot';
 import { DECIMAL_PATTERN, readAmount } from './amount';
 import { inRange, outcomeOf } from './decimal';
-import type { Line } from './line';
+import { PHASES, type Line } from './line';
 import { allows, DECIMAL, type Notation } from './notation';
 import { tokenize } from './tokens';
 
 export const lineEntries = {
   input: v.string(),
   cursor: v.pipe(v.number(), v.integer(), v.minValue(0)),
-  evaluated: v.boolean(),
-  carried: v.boolean(),
+  phase: v.picklist(PHASES),
 };
 
 const isExpression = (input: string, notation: Notation): boolean =>
@@ -27,8 +26,8 @@ export const decimalSchema = v.pipe(
 );
 
 /** Whether a stored line is one that the editor can work on. */
-export function isLine({ input, cursor, evaluated }: Line, notation: Notation = DECIMAL): boolean {
+export function isLine({ input, cursor, phase }: Line, notation: Notation = DECIMAL): boolean {
   const tokens = tokenize(input);
   if (!isExpression(input, notation) || cursor > tokens.length) return false;
-  return !evaluated || (!notation.integer && tokens.length > 0 && !outcomeOf(input).fault);
+  return phase !== 'evaluated' || (!notation.integer && tokens.length > 0 && !outcomeOf(input).fault);
 }

@@ -1,14 +1,12 @@
 import { place, type Change, type Draft } from '@/lib/expression/changes';
-import { apply, BLANK, continuation } from '@/lib/expression/editor';
+import { apply, startsAfresh } from '@/lib/expression/editor';
 import type { Edit, Line } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
-import { isOneOperand } from '@/lib/expression/operands';
+import { isOneNumber, isOneOperand } from '@/lib/expression/operands';
 import { refusal } from '@/lib/expression/refusals';
 import {
   endsOperand,
-  isNumberPart,
   isOperator,
-  isPiece,
   startsOperand,
   tokenize,
   withBracketsClosed,
@@ -18,17 +16,11 @@ import {
 
 const continuesLine = ([first]: Tokens): boolean => isOperator(first) && first !== '−';
 
-function isOneNumber(tokens: Tokens): boolean {
-  const unsigned = tokens[0] === '−' ? tokens.slice(1) : tokens;
-  return unsigned.length > 1
-    ? unsigned.every(isNumberPart)
-    : isNumberPart(unsigned[0]) || isPiece(unsigned[0]);
-}
-
-/** Whether these tokens, once pasted, would be the whole line. */
+/** Whether these tokens, once pasted, would be the whole line. Before old work, a plus is a bank's sign for a credit. */
 export const replacesLine = (line: Line, pasted: Tokens): boolean =>
-  line.input === '' ||
-  (!continuesLine(pasted) && (line.evaluated || line.carried || isOneNumber(tokenize(line.input))));
+  startsAfresh(line)
+    ? pasted[0] === '+' || !continuesLine(pasted)
+    : !continuesLine(pasted) && isOneNumber(tokenize(line.input));
 
 /** A sum in brackets, so that the operators around it cannot split it. */
 function asOperand(pasted: Tokens): Tokens {
@@ -55,4 +47,4 @@ function placeApart(draft: Draft, pasted: Tokens): Change {
 }
 
 export const pasteTokens = (line: Line, pasted: Tokens, notation: Notation): Edit =>
-  apply(line, placeApart(replacesLine(line, pasted) ? BLANK : continuation(line), pasted), notation);
+  apply(line, (draft) => placeApart(draft, pasted), notation, replacesLine(line, pasted));

@@ -64,7 +64,7 @@ describe.each(Object.values(LANGUAGES))('in $englishName', (language) => {
           expect(said).toMatch(/^[^\d#]+$/);
           expect(said).not.toContain('undefined');
           // After `=`, a minus may come with the result, which has just been said.
-          const added = [...(line.evaluated ? '+×÷' : '+−×÷')].filter(
+          const added = [...(line.phase === 'evaluated' ? '+×÷' : '+−×÷')].filter(
             (operator) => count(edit.line, operator) > count(line, operator),
           );
           for (const operator of added)

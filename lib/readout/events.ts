@@ -1,13 +1,16 @@
-import type { Counted, Edit, EditEvent, Line, Seams } from '@/lib/expression/line';
+import type { Counted, Edit, EditEvent, Line, SideEffects } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
 import { numberSpan, numberSpans, pastPercents } from '@/lib/expression/operands';
 import {
   countBrackets,
+  endsOperand,
   isDigit,
+  isNumberPart,
   isOperator,
   isSign,
   tokenize,
   touches,
+  type Token,
   type Tokens,
 } from '@/lib/expression/tokens';
 import { expressionWords, tokenWords } from './expressions';
@@ -15,9 +18,21 @@ import { digitWord } from './numbers';
 import { fill, join, withPauses, type SpeechStyle } from './style';
 
 /** What went in, with each automatic `×` that it brought. */
-function withTimes(style: SpeechStyle, words: string, { timesBefore, timesAfter }: Partial<Seams>): string {
+function withTimes(style: SpeechStyle, words: string, { timesBefore, timesAfter }: SideEffects): string {
   const times = style.language.symbols['×'];
   return join(style, timesBefore && times, words, timesAfter && times);
+}
+
+/** What was removed from after the token `before`. The tail of a number is no number, so it is spelled. */
+function deletionWords(style: SpeechStyle, tokens: Tokens, notation: Notation, before?: Token): string {
+  const { words, space } = style.language;
+  const [first = ''] = tokens;
+  const isTail = isNumberPart(before) && isNumberPart(first);
+  const removed =
+    tokens.length === 1
+      ? tokenWords(style, first, first === '−' && !endsOperand(before))
+      : expressionWords(isTail ? { ...style, mode: 'char' } : style, tokens, notation, before);
+  return words.delete + space + removed;
 }
 
 /** An expression, with the currency, unit or base that it has changed to. */
@@ -75,18 +90,19 @@ function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notat
 
 /** What an edit did, as it is said with keys on. A result's words are the tab's own. */
 export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: Notation): string {
-  const { words, symbols, space, reasons } = style.language;
+  const { words, symbols, reasons } = style.language;
   switch (event.type) {
     case 'entered':
       return withPauses(
         style,
+        event.clears && words.clear,
         withTimes(style, tokenWords(style, event.token, event.isSign), event),
         keyRemark(style, event, line, notation),
       );
     case 'removed':
       return withPauses(
         style,
-        words.delete + space + tokenWords(style, event.token, event.isSign),
+        deletionWords(style, event.tokens, notation, tokenize(line.input)[line.cursor - 1]),
         event.timesAfter && symbols['×'],
       );
     case 'inserted':
@@ -111,7 +127,7 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
       const stands = join(
         style,
         countedWords(style, tokenize(line.input), notation, event),
-        line.evaluated && symbols['='],
+        line.phase === 'evaluated' && symbols['='],
       );
       return withPauses(style, words.undo, stands || words.empty);
     }

@@ -1,20 +1,23 @@
 import { createServer } from 'node:http';
 import { setTimeout as realPause } from 'node:timers/promises';
 import * as Clipboard from 'expo-clipboard';
-import { Dimensions, StyleSheet } from 'react-native';
+import { Dimensions, ScrollView, StyleSheet } from 'react-native';
 import { CURRENCY_CODES } from '@/constants/currencies';
 import { httpRateSource } from '@/device/httpRateSource';
 import {
   act,
   byId,
+  fireEvent,
   HAPTIC,
   launch,
+  layOutTo,
   paste,
   screen,
   settle,
   stored,
   tap,
   text,
+  texts,
   type,
 } from '@/test/support/app';
 import { phone, rateSource } from '@/test/support/standIns';
@@ -86,6 +89,41 @@ test('a paste vibrates once', async () => {
   phone.clipboard = '5';
   await tap('calculator-paste');
   expect([text('calculator-expression'), phone.haptics]).toEqual(['5', [HAPTIC.touch]]);
+});
+
+test('a label that no longer applies is emptied, as Android would keep one that became undefined', async () => {
+  const labels = () =>
+    ['edit', 'result-speak'].map((id) => byId(`calculator-${id}`).props.accessibilityLabel);
+  await launch();
+  expect(labels()).toEqual(['Empty expression', '']);
+  await type('5 ×');
+  expect(labels()).toEqual(['', 'Total so far']);
+});
+
+test('a line that shrinks is scrolled back, which Android does not do, and a bounce shows no fade', async () => {
+  await launch('/currency');
+  const line = byId('currency-expression');
+  layOutTo('currency-expression', 300, 40);
+  fireEvent(line, 'contentSizeChange', 900, 40);
+  await type('1', 'currency');
+  expect([ScrollView.prototype.scrollTo.mock.lastCall[0].x, texts('fade-left').length]).toEqual([600, 1]);
+  fireEvent(line, 'contentSizeChange', 300, 40);
+  expect(ScrollView.prototype.scrollTo.mock.lastCall[0].x).toBe(0);
+  for (const x of [-30, 30]) {
+    fireEvent.scroll(line, { nativeEvent: { contentOffset: { x } } });
+    expect(texts(/^fade-/)).toEqual([]);
+  }
+});
+
+test('a clock that is set back leaves no shield over the place of a tap', async () => {
+  await launch('/currency');
+  fireEvent.press(byId('currency-flag-TWD'), { nativeEvent: { pageX: 50, pageY: 250 } });
+  expect(texts('tap-shield')).toHaveLength(1);
+  await settle(1000);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  fireEvent(byId('picker-search'), 'requestClose');
+  await settle(500);
+  expect(texts(/tap-shield|picker-search/)).toEqual([]);
 });
 
 test('views that only group others are kept for VoiceOver, and Settings takes a tap with the keyboard up', async () => {

@@ -28,7 +28,7 @@ describe('Currency', () => {
     ['500', 'TWD 500'],
     ['( 5', 'TWD (5'],
     ['⌫', 'TWD '],
-    ['× 2', 'TWD 1,152.00×2'],
+    ['× 2', 'TWD 1,152×2'],
   ])('after a restart and a tap on a carried amount, %s gives %s', async (keys, expected) => {
     await type('36', 'currency');
     await tap('currency-value-TWD');
@@ -169,7 +169,7 @@ describe('Units', () => {
   test.each([
     ['5.2 × 3.8', '3', '3'],
     ['5.2 × 3.8', '+ 1', '5.2×3.8+1'],
-    ['5 × ( 2 + 3', '0', '5×(2+30'],
+    ['5 × ( 2 + 3', '7', '7'],
     ['5.2 ×', '3', '5.2×3'],
   ])('%s, a change of category, then %s gives %s', async (before, after, expected) => {
     await type(before, 'units');
