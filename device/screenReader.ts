@@ -21,17 +21,27 @@ export function watchScreenReader(): () => void {
 
 export const isScreenReaderRunning = (): boolean => running;
 
-let sheets = 0;
-let held: string | undefined;
-
-function tell(text: string | undefined): void {
-  held = sheets > 0 ? text : undefined;
-  if (text && !held) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: false });
+interface Announcement {
+  text: string;
+  isUrgent: boolean;
 }
 
-/** Says any words through the screen reader, if one runs, in place of what it was saying. */
-export function announce(words: () => string, _language: string): void {
-  if (running) tell(words());
+let sheets = 0;
+let held: Announcement | undefined;
+
+function tell(announcement: Announcement | undefined): void {
+  held = sheets > 0 ? announcement : undefined;
+  if (!announcement?.text || held) return;
+  const { text, isUrgent } = announcement;
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+    queue: false,
+    ...(isUrgent && { priority: 'high' }),
+  });
+}
+
+/** Says any words through the screen reader, if one runs, in place of what it was saying. On iOS, nothing cuts urgent ones off. */
+export function announce(words: () => string, _language: string, isUrgent = false): void {
+  if (running) tell({ text: words(), isUrgent });
 }
 
 /** A sheet's closing would cut an announcement off, so the newest waits until the focus has settled. Returns how to end the hold. */

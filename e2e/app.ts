@@ -56,11 +56,22 @@ function drive(page, url) {
       app.devtools ??= await page.context().newCDPSession(page);
       await app.devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
     },
+    async isInside(part, id) {
+      const [inner, outer] = [await part.boundingBox(), await app.id(id).boundingBox()];
+      return [
+        ['x', 'width'],
+        ['y', 'height'],
+      ].every(
+        ([start, size]) =>
+          inner[start] > outer[start] - 1 && inner[start] + inner[size] < outer[start] + outer[size] + 1,
+      );
+    },
+    stopClock: async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000),
     /** Needs `page.clock`, which it holds still, so that a busy machine cannot part the two taps. */
     async doubleTap(id) {
       await app.id(id).first().tap({ trial: true });
       const { x, y } = await app.centre(id);
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+      await app.stopClock();
       for (let tap = 0; tap < 2; tap++) {
         await page.touchscreen.tap(x, y);
         await page.clock.runFor(150);

@@ -1,50 +1,5 @@
-import { mendByEar, SLIPPED } from '@/test/support/byEar';
 import { expect, test } from './app';
-
-/** Runs in the page. Like a browser's engine, it holds utterances until it has started, and cancel drops them. */
-function installEngine({ voices, startsAfter, speakThrows }) {
-  let started = !startsAfter;
-  let waiting = [];
-  const engine = {
-    calls: [],
-    heard: [],
-    queue: [],
-    getVoices() {
-      if (voices === 'throw') throw new Error('no voices');
-      return started ? voices.map((lang) => ({ lang, voiceURI: lang, name: lang })) : [];
-    },
-    cancel() {
-      engine.calls.push('stop');
-      waiting = [];
-      for (const utterance of engine.queue.splice(0)) utterance.onerror({ error: 'interrupted' });
-    },
-    speak(utterance) {
-      if (speakThrows) throw new Error('engine died');
-      engine.calls.push(utterance.text);
-      engine.queue.push(utterance);
-      engine.current = utterance;
-      (started ? engine.heard : waiting).push({
-        text: utterance.text,
-        language: utterance.lang,
-        rate: utterance.rate,
-      });
-    },
-  };
-  setTimeout(() => {
-    started = true;
-    engine.heard.push(...waiting);
-    if (startsAfter) engine.onvoiceschanged?.();
-  }, startsAfter);
-  Object.defineProperty(window, 'speechSynthesis', { value: engine });
-}
-
-async function open(app, voice, engine = {}, path = '/') {
-  await app.page.addInitScript(installEngine, { voices: ['en-US', 'zh-TW'], ...engine });
-  await app.open(
-    path,
-    voice && { voice: { onKeys: true, onResults: true, mode: 'fluent', language: 'en', rate: 1, ...voice } },
-  );
-}
+import { open } from './voice';
 
 const heard = (page) => expect.poll(() => page.evaluate(() => speechSynthesis.heard));
 
@@ -107,7 +62,7 @@ test('a speak that throws breaks no calculation', async ({ app }) => {
   await open(app, {}, { speakThrows: true });
   await app.type('6 × 7 =');
   await expect(app.id('history-entry')).toHaveText('6×7 = 42');
-  await expect(app.id('toast')).toContainText('no English voice');
+  await expect(app.id('toast')).toContainText('No voice is working');
 });
 
 test('a live region has each result and refusal, and no preview', async ({ app, page }) => {
@@ -143,28 +98,6 @@ test.describe('on a Chinese device', () => {
     );
   });
 });
-
-for (const language of ['en', 'zh']) {
-  test(`a wrong amount among 25 is found, mended and totalled by ear, in ${language}`, async ({
-    app,
-    page,
-  }) => {
-    await page.setViewportSize({ width: 320, height: 568 });
-    await open(app, { language });
-    await app.paste(SLIPPED);
-    await expect(app.id('calculator-expression')).toContainText('42.42');
-    async function hear() {
-      for (const marked of await app.id('spoken-number').all())
-        await expect(marked).toBeInViewport({ ratio: 0.9 });
-      return page.evaluate(() => {
-        const utterance = speechSynthesis.queue.shift();
-        utterance.onend();
-        return utterance.text;
-      });
-    }
-    expect(await mendByEar({ tap: app.tap, type: app.type, hear })).toBe('3519.61');
-  });
-}
 
 test('the focus goes from a deleted entry to the next, where Enter after a click still means =', async ({
   app,

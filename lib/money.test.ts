@@ -29,7 +29,7 @@ test.each([
 
 test('a cross rate goes through the dollar, and rounds once', () => {
   const exchanged = (input, from, to) =>
-    exchange(calculate([...input]), from, to, snapshot)?.value.value.toString();
+    exchange(calculate([...input]), from, to, snapshot).value?.value.toString();
   expect(exchanged('100', 'JPY', 'INR')).toBe('55.33333333333333333333333333333333');
   expect(exchanged('0.75', 'JPY', 'USD')).toBe('0.005');
   expect(exchanged('1', 'USD', 'EUR')).toBeUndefined();

@@ -14,19 +14,26 @@ export interface Money {
   tiny: boolean;
 }
 
+/** An exchange that cannot be made, and the currency at fault. */
+export interface NoRate {
+  value?: undefined;
+  fault: 'noRate';
+  lacking: CurrencyCode;
+}
+
 const readRate = memoizeEach(readAmount);
 
-/** `amount` in another currency, or null if either has no rate. */
+/** `amount` in another currency. */
 export function exchange(
   amount: Outcome<Amount>,
   from: CurrencyCode,
   to: CurrencyCode,
   snapshot: RateSnapshot | null,
-): Outcome<Amount> | null {
+): Outcome<Amount> | NoRate {
   if (from === to) return amount;
   const fromRate = snapshot?.rates[from];
   const toRate = snapshot?.rates[to];
-  if (!fromRate || !toRate) return null;
+  if (!fromRate || !toRate) return { fault: 'noRate', lacking: snapshot && !fromRate ? from : to };
   return amount.fault ? amount : inRange(inProportion(amount.value, readRate(toRate), readRate(fromRate)));
 }
 

@@ -8,8 +8,11 @@ import { memoizeLast } from '@/lib/memoize';
 import { addPhase } from '@/lib/migrations';
 import { calculateInteger, convertLine, groupInteger, writeInteger } from '@/lib/radix';
 import { integerWords } from '@/lib/readout/conversions';
+import { withSoFar } from '@/lib/readout/readBack';
+import type { Phrasing } from '@/lib/readout/style';
 import { createLineEditor } from './lineEditor';
 import { createLineRecord } from './lineRecord';
+import { readValue } from './readout';
 import { ERRAND_MS } from './visits';
 
 const baseSchema = v.pipe(
@@ -47,15 +50,27 @@ export function plainInBase(radix: Radix, state: BaseState): string | undefined 
   return writtenInBase(radix, state).replace('−', '-') || undefined;
 }
 
+const wordsInBase =
+  (radix: Radix, state: BaseState): Phrasing =>
+  (style) =>
+    integerWords(style, radix, integerOf(state.input, state.base));
+
+export function readInBase(radix: Radix, inOtherMode: boolean): void {
+  const state = base.getState();
+  readValue({ words: withSoFar(state.input, wordsInBase(radix, state)) }, inOtherMode);
+}
+
 export const baseEditor = createLineEditor({
   record: base,
   errandMs: ERRAND_MS,
   notation: (state) => INTEGER[state.base],
-  result: (state) => (style) => integerWords(style, state.base, integerOf(state.input, state.base)),
+  result: (state) => wordsInBase(state.base, state),
+  counted: (state) => ({ radix: state.base }),
   plain: (state) => plainInBase(state.base, state),
 });
 
 export function chooseBase(radix: Radix): void {
   const state = base.getState();
-  if (state.base !== radix) baseEditor.convert({ base: radix, ...convertLine(state, state.base, radix) });
+  if (state.base !== radix)
+    baseEditor.convert({ base: radix, ...convertLine(state, state.base, radix) }, { radix });
 }

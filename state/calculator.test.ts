@@ -1,36 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { outcomeOf } from '@/lib/expression/decimal';
-import { keysOf, readCases } from '@/test/support/cases';
-import { fc, shownLine } from '@/test/support/editing';
-import { calculator, calculatorEditor, resultText, reuseExpression, reuseResult } from './calculator';
+import { readCases } from '@/test/support/cases';
+import { fc } from '@/test/support/editing';
+import { play, restartStores, shown, startStores } from '@/test/support/stores';
+import { calculator, calculatorEditor, reuseExpression, reuseResult } from './calculator';
 import { history } from './history';
 
 jest.useFakeTimers();
 
-function play(script) {
-  for (const key of keysOf(script)) {
-    if (/^H\d/.test(key)) reuseResult(history.getState()[key[1] - 1]);
-    else if (key === 'U') calculatorEditor.undo();
-    else calculatorEditor.press(key);
-  }
-}
-
-async function restart() {
-  await jest.advanceTimersByTimeAsync(1);
-  await Promise.all([calculator.load(), history.load()]);
-}
-
-async function startAfresh(records = {}) {
-  await restart();
-  await AsyncStorage.clear();
-  for (const [name, data] of Object.entries(records))
-    await AsyncStorage.setItem(`saysum:${name}`, JSON.stringify({ version: 1, data }));
-  await restart();
-}
-
-const shown = () => [shownLine(calculator.getState()), resultText(calculator.getState())];
-
-beforeEach(() => startAfresh());
+beforeEach(() => startStores());
 
 test.each(readCases('calculator'))('%s', (script, expression, result, entries) => {
   play(script);
@@ -41,7 +18,7 @@ test.each(['1234567890123456789012345678901234', '9'.repeat(34)])(
   '%s + 1, less itself, is 1',
   async (number) => {
     play(`${number} + 1 = AC`);
-    await restart();
+    await restartStores();
     play(`H1 − ${number}`);
     expect(shown()[1]).toBe('1');
   },
@@ -57,7 +34,7 @@ test('a 0 that rounding made is still in history after any number of products an
   calculatorEditor.paste('1e999');
   play(`= ${'× H1 = '.repeat(15)}`);
   const saved = history.getState();
-  await restart();
+  await restartStores();
   expect(history.getState()).toEqual(saved);
 });
 
@@ -82,7 +59,7 @@ describe('undo', () => {
 
   test('never goes back past a line that was read from storage', async () => {
     play('1 + 2');
-    await startAfresh({ calculator: { input: '7', cursor: 1 } });
+    await startStores({ calculator: { input: '7', cursor: 1 } });
     play('+ U U');
     expect(shown()[0]).toBe('7');
   });
@@ -91,7 +68,7 @@ describe('undo', () => {
     const step = fc.tuple(fc.constantFrom(...edits), fc.constantFrom('', '', '←', '↑', '→'));
     await fc.assert(
       fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
-        await startAfresh();
+        await startStores();
         const earlier = [];
         for (const [edit, arrow] of steps) {
           if (calculator.getState().phase === 'editing') play(arrow);
@@ -126,10 +103,10 @@ describe('rounding dust', () => {
   const route = fc.constantFrom('continue', 'history', 'restart');
 
   async function follow(first, steps) {
-    await startAfresh();
+    await startStores();
     play(`${first} =`);
     for (const [operator, operand, how] of steps) {
-      if (how === 'restart') await restart();
+      if (how === 'restart') await restartStores();
       play(`${how === 'continue' ? '' : 'AC H1'} ${operator} ${operand} =`);
     }
   }
@@ -177,7 +154,7 @@ describe('rounding dust', () => {
     ['[0.3333333333333333333333333333333000]×3', '0.9999999999999999999999999999999000', '− 1'],
     ['10÷99', '0.1010101010101010101010101010101010', '× 99 − 10'],
   ])('the result of %s, stored in format 1, leaves none', async (expression, result, script) => {
-    await startAfresh({
+    await startStores({
       history: [{ id: 'a', expression, result, createdAt: '2027-01-06T09:00:00.000Z' }],
       calculator: { input: `[${result}]`, cursor: 1, evaluated: false },
     });

@@ -11,11 +11,12 @@ import { resultOf, type HistoryEntry } from '@/lib/history';
 import { memoizeLast } from '@/lib/memoize';
 import { addLineDrifts, addPhase } from '@/lib/migrations';
 import { readBack, totalPassage } from '@/lib/readout/readBack';
-import { createLineEditor } from './lineEditor';
+import { checkKey, followEdit, isReadingLine, readLine, stopLine } from './checking';
+import { createLineEditor, type LineEditor } from './lineEditor';
 import { forgetDeletions, saveCalculation, undoDeletion } from './history';
-import { readTotal } from './readout';
+import { readValue } from './readout';
 import { createLineRecord } from './lineRecord';
-import { say } from './speech';
+import { check, say } from './speech';
 import { ERRAND_MS } from './visits';
 
 export const calculator = createLineRecord<Line>('calculator', {
@@ -33,21 +34,28 @@ export const resultText = memoizeLast(({ input }: Line): string => {
   return outcome.fault === 'malformed' ? '' : outcomeText(outcome, valueText);
 });
 
-export const calculatorEditor = createLineEditor({
-  record: calculator,
-  result: ({ input }) => totalPassage(input).words,
-  passages: ({ input }) => readBack(input),
-  plain({ input }) {
-    const { value } = outcomeOf(input);
-    return value && valuePlain(value);
-  },
-  errandMs: ERRAND_MS,
-  onEdit({ line, event }, isChange) {
-    if (isChange) forgetDeletions();
-    if (event.type === 'result' && !event.repeated) saveCalculation(line.input, event.value);
-  },
-  undoBeside: undoDeletion,
-});
+export const calculatorEditor: LineEditor = {
+  ...createLineEditor({
+    record: calculator,
+    result: ({ input }) => totalPassage(input).words,
+    plain({ input }) {
+      const { value } = outcomeOf(input);
+      return value && valuePlain(value);
+    },
+    errandMs: ERRAND_MS,
+    ownRule: checkKey,
+    onEdit(edit, isChange) {
+      const { line, event } = edit;
+      followEdit(edit);
+      if (isChange) forgetDeletions();
+      if (event.type === 'result' && !event.repeated) saveCalculation(line.input, event.value);
+    },
+    undoBeside: undoDeletion,
+  }),
+  highlight: check,
+  read: (inOtherMode) => readLine(calculatorEditor, inOtherMode),
+  stopReading: () => stopLine(calculatorEditor),
+};
 
 /** The last tap on an entry, and the line that it left. */
 let lastReuse: { time: number; line: Line } | undefined;
@@ -69,8 +77,11 @@ export function reuseExpression({ expression }: HistoryEntry): void {
 export function readAloud(entry: HistoryEntry): void {
   // The entry is not on the display, so there is nothing to highlight.
   const passages = readBack(entry.expression, { value: resultOf(entry) }).map(({ words }) => ({ words }));
-  say(passages, { owner: calculatorEditor, asked: true });
+  say(passages, { isReading: true });
 }
 
-export const readResult = (inOtherMode: boolean): void =>
-  readTotal(totalPassage(calculator.getState().input), inOtherMode);
+/** A tap on the result. During a reading of the line, it is the nearest way to stop. */
+export function readResult(inOtherMode: boolean): void {
+  if (isReadingLine()) calculatorEditor.stopReading();
+  else readValue(totalPassage(calculator.getState().input), inOtherMode);
+}

@@ -1,8 +1,15 @@
 import { writeClipboard } from '@/device/clipboard';
+import { refusal, refusalText } from '@/lib/expression/refusals';
 import { showMessage } from './messages';
+import { tell } from './readout';
 
 /** `text` is undefined when the display shows no value. */
 export async function copy(text: string | undefined): Promise<void> {
-  if (text === undefined) showMessage('There is no result to copy');
-  else showMessage((await writeClipboard(text)) ? 'Copied' : 'Could not copy');
+  if (text !== undefined && (await writeClipboard(text))) {
+    showMessage('Copied', { isRead: true });
+    return tell(({ language }) => language.words.copied);
+  }
+  const reason = text === undefined ? 'noResult' : 'notCopied';
+  showMessage(refusalText(refusal(reason)), { isRead: true, isRefusal: true });
+  tell(({ language }) => language.reasons[reason]);
 }

@@ -3,26 +3,22 @@ import { shallow } from 'zustand/shallow';
 import { readClipboard } from '@/device/clipboard';
 import { isArrow, moveTo, select } from '@/lib/expression/cursor';
 import { press, refuse } from '@/lib/expression/editor';
-import { FAULT_TEXT } from '@/lib/expression/faults';
-import type { Counted, Edit, EditEvent, Key, Line } from '@/lib/expression/line';
+import { endsNumber, withEarlierRemovals } from '@/lib/expression/hold';
+import type { Choice, Counted, Edit, EditEvent, Key, Line } from '@/lib/expression/line';
 import { DECIMAL, type Notation } from '@/lib/expression/notation';
-import { refusal, refusalText, type Refusal } from '@/lib/expression/refusals';
+import type { Span } from '@/lib/expression/operands';
+import { refusal, type Refusal } from '@/lib/expression/refusals';
 import { createTrail } from '@/lib/expression/undo';
 import { paste } from '@/lib/paste/paste';
-import type { Passage } from '@/lib/readout/readBack';
 import type { Phrasing } from '@/lib/readout/style';
 import { copy } from './clipboard';
-import { derive } from './derive';
-import { readEdit } from './readout';
+import { signal } from './feedback';
+import { outdateMessage } from './messages';
+import { areKeysHeard, readEdit } from './readout';
 import type { Readable, StoredRecord } from './record';
 import { giveHaptic } from './settings';
-import { reading, say, type Reading } from './speech';
-import { voice } from './voice';
-import { outdateMessage, showMessage } from './messages';
+import { hush, isSpeaking, say } from './speech';
 import { followVisits } from './visits';
-
-/** Time to say a number, before a held arrow steps to the next. */
-const SPOKEN_STEP_MS = 1000;
 
 /** What differs between the tabs that have a keypad. */
 interface Tab<T extends Line> {
@@ -30,15 +26,15 @@ interface Tab<T extends Line> {
   notation?(state: T): Notation;
   /** The words for the tab's result. */
   result(state: T): Phrasing;
-  /** What the speaker button reads, if that is more than the result. */
-  passages?(state: T): Passage[];
-  /** The result as it is copied. */
+  /** The value on its display, as it is copied. */
   plain(state: T): string | undefined;
   /** For a converter: what its line counts, and the fields that make it count what was pasted. */
   counted?(state: T): Counted;
   counting?(state: T, counted: Counted): Partial<T> | undefined;
   /** How long the user may be away before the line is old work. */
   errandMs?: number;
+  /** The edit that a key makes, where the tab has a rule of its own. */
+  ownRule?(line: Line, key: Key): Edit | undefined;
   /** Follows each edit. `isChange` means that it did more than move the cursor. */
   onEdit?(edit: Edit, isChange: boolean): void;
   /** Undoes a later change than the line's last, if there is one, and tells whether it did. */
@@ -48,12 +44,14 @@ interface Tab<T extends Line> {
 /** A tab's expression, and all that a user can do to it. */
 export interface LineEditor {
   record: Readable<Line>;
-  notation: Readable<Notation>;
-  /** How far its speaker button's reading has come, while that goes on. */
-  reading: Readable<Reading | undefined>;
+  notation(): Notation;
+  /** The number that is highlighted. */
+  highlight: Readable<{ amount?: Span }>;
   /** Counts the failed `=` presses. */
   failures: StoreApi<number>;
   edit(change: (line: Line, notation: Notation) => Edit): void;
+  /** Moves the cursor or the selection, with no feedback. */
+  settle(line: Line): void;
   press(key: Key): void;
   /** Presses a key again because it is held. */
   repeat(key: Key): void;
@@ -63,31 +61,25 @@ export interface LineEditor {
   paste(text: string): void;
   pasteClipboard(): Promise<void>;
   copy(): void;
-  speak(inOtherMode: boolean): void;
+  read(inOtherMode: boolean): void;
+  stopReading(): void;
   /** An effect to run while the tab is in front. */
   visit(): () => void;
 }
 
 interface TabEditor<T> extends LineEditor {
   /** Changes the base, a currency or a unit, and with it perhaps the line. */
-  convert(fields: Partial<T>): void;
+  convert(fields: Partial<T>, choice: Choice): void;
 }
 
-function signal(event: EditEvent): void {
-  // The control that was tapped has given its own haptic.
-  if (event.type === 'converted') return;
-  const isRefused = event.type === 'refused' || event.type === 'stuck';
-  giveHaptic(event.type === 'error' ? 'failure' : isRefused ? 'refusal' : 'touch');
-  const reason =
-    event.type === 'refused' ? refusalText(event) : event.type === 'error' && FAULT_TEXT[event.fault];
-  if (reason) showMessage(reason, { isRead: true, isRefusal: true });
-}
+const NO_HIGHLIGHT = createStore(() => ({}));
 
 export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
   const { record } = tab;
-  const notation = derive(record, (state) => tab.notation?.(state) ?? DECIMAL);
+  const notation = (): Notation => tab.notation?.(record.getState()) ?? DECIMAL;
   const trail = createTrail<T>();
-  let lastStep = 0;
+  /** The edit of the last key, which a hold goes on from. */
+  let lastKey: Edit | undefined;
 
   /** Makes a change and gives its feedback. */
   function commit(next: T, event: EditEvent, isHeld = false): void {
@@ -96,47 +88,45 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
     if (isChange) outdateMessage();
     if (event.type === 'error') editor.failures.setState((count) => count + 1);
     signal(event);
-    readEdit({ line: next, event }, notation.getState(), tab.result(next));
+    readEdit({ line: next, event }, notation(), (style) => tab.result(next)(style));
     tab.onEdit?.({ line: next, event }, isChange);
   }
 
-  /** Moves the cursor or the selection, with no feedback. */
   function settle(line: Line): void {
     const before = record.getState();
-    if (line === before) return;
     const next = { ...before, ...line };
+    if (shallow(next, before)) return;
     trail.note(before, next, { type: 'placed' }, false);
     record.set(next);
   }
 
-  function commitEdit({ line, event }: Edit, isHeld?: boolean): void {
+  function commitEdit({ line, event, from }: Edit, isHeld?: boolean): void {
+    if (from) settle(from);
     const before = record.getState();
     const counting = event.type === 'inserted' && tab.counting?.(before, event);
     commit(line === before ? before : { ...before, ...counting, ...line }, event, isHeld);
   }
 
-  function pressKey(key: Key, isHeld: boolean): void {
-    const line = record.getState();
-    if (isArrow(key)) {
-      if (isHeld && voice.getState().onKeys && Date.now() - lastStep < SPOKEN_STEP_MS) return;
-      lastStep = Date.now();
-      const heardTo = editor.reading.getState()?.heardTo;
-      if (heardTo !== undefined) return commitEdit(moveTo(line, heardTo));
-    }
-    const edit = press(line, key, notation.getState());
-    // A hold that has reached the line's end stays quiet.
-    if (!isHeld || edit.line !== line) commitEdit(edit, isHeld);
-  }
+  const editOf = (key: Key): Edit =>
+    tab.ownRule?.(record.getState(), key) ?? press(record.getState(), key, notation());
 
   const editor: TabEditor<T> = {
     record,
     notation,
-    reading: derive(reading, (current) => (current.owner === editor ? current : undefined)),
+    highlight: NO_HIGHLIGHT,
     failures: createStore(() => 0),
-    edit: (change) => commitEdit(change(record.getState(), notation.getState())),
-    convert: (fields) => commit(select({ ...record.getState(), ...fields }), { type: 'converted' }),
-    press: (key) => pressKey(key, false),
-    repeat: (key) => pressKey(key, true),
+    edit: (change) => commitEdit(change(record.getState(), notation())),
+    settle,
+    convert: (fields, choice) =>
+      commit(select({ ...record.getState(), ...fields }), { type: 'converted', ...choice }),
+    press: (key) => commitEdit((lastKey = editOf(key))),
+    repeat(key) {
+      // A listener cannot follow a hold that runs ahead of the voice, or on into the next number.
+      if (!lastKey || (areKeysHeard() && (isArrow(key) ? isSpeaking() : endsNumber(lastKey)))) return;
+      const edit = editOf(key);
+      // A hold that has reached the line's end stays quiet.
+      if (edit.line !== record.getState()) commitEdit((lastKey = withEarlierRemovals(edit, lastKey)), true);
+    },
     moveTo: (position) => editor.edit((line) => moveTo(line, position)),
     refuse: (event) => editor.edit((line) => refuse(line, event)),
     undo() {
@@ -153,16 +143,10 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
       if (text) editor.paste(text);
       else editor.refuse(refusal('noClipboard'));
     },
-    visit: followVisits(tab.errandMs ?? 0, () => settle(select(record.getState()))),
     copy: () => void copy(tab.plain(record.getState())),
-    speak(inOtherMode) {
-      const state = record.getState();
-      say(tab.passages?.(state) ?? [{ words: tab.result(state) }], {
-        owner: editor,
-        asked: true,
-        inOtherMode,
-      });
-    },
+    read: (inOtherMode) => say([{ words: tab.result(record.getState()) }], { isReading: true, inOtherMode }),
+    stopReading: hush,
+    visit: followVisits(tab.errandMs ?? 0, () => settle(select(record.getState()))),
   };
   return editor;
 }

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { insert } from '@/lib/expression/editor';
 import { parse } from '@/lib/expression/parse';
 import { tokenize } from '@/lib/expression/tokens';
 import { fc } from '@/test/support/editing';
 import { phone } from '@/test/support/standIns';
+import { restartStores, startStores, wait } from '@/test/support/stores';
 import { baseEditor, chooseBase } from './base';
 import { calculatorEditor } from './calculator';
 import { chooseCurrency, currencyEditor } from './currency';
@@ -14,19 +14,16 @@ jest.useFakeTimers();
 const setAppState = (state) => phone.appListeners.forEach((listener) => listener(state));
 
 const RETURNS = {
-  async restart({ record }) {
-    await jest.advanceTimersByTimeAsync(1);
-    await record.load();
-  },
+  restart: restartStores,
   async otherTab(editor) {
     editor.visit()();
-    await jest.advanceTimersByTimeAsync(60_000);
+    await wait(60_000);
     editor.visit()();
   },
   async otherApp(editor) {
     const leave = editor.visit();
     setAppState('background');
-    await jest.advanceTimersByTimeAsync(60_000);
+    await wait(60_000);
     setAppState('active');
     leave();
   },
@@ -68,9 +65,7 @@ test.each([
         nameIn(events),
         nameIn(NUMBERS),
         async (keys, event, number) => {
-          await jest.advanceTimersByTimeAsync(1);
-          await AsyncStorage.clear();
-          await editor.record.load();
+          await startStores();
           keys.forEach((each) => editor.press(each));
           await events[event](editor);
           const old = editor.record.getState();

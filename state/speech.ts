@@ -1,55 +1,68 @@
 import { createStore } from 'zustand';
+import { keepAwake } from '@/device/keepAwake';
 import { announce, isScreenReaderRunning } from '@/device/screenReader';
 import { speaker } from '@/device/speech/speaker';
-import type { Span } from '@/lib/expression/operands';
+import { NO_CHECK, type Check } from '@/lib/expression/check';
 import { spokenDigit } from '@/lib/readout/highlight';
 import type { Passage } from '@/lib/readout/readBack';
 import { styleOf, voice } from './voice';
-import { explainSilence, noticeMissingVoice } from './voiceCheck';
+import { checkVoice, noticeTrouble } from './voiceCheck';
 
-/** How far speech has come. It is empty while nothing is said. */
-export interface Reading {
-  /** Whose speaker button stops it. */
-  owner?: object;
-  /** The number of the expression that is being said. */
-  number?: Span;
-  /** The cursor position after the last number that was said in full. */
-  heardTo?: number;
+/** What the screen shows of speech. */
+export const reading = createStore<{
+  /** Whether a reading is going on, so that Read is a Stop button. */
+  isOn?: boolean;
   /** The digit of the result that is being said, counted from its last. */
   digit?: number;
-}
+}>(() => ({}));
 
-export const reading = createStore<Reading>(() => ({}));
-
-const endReading = (): void => reading.setState(reading.getInitialState(), true);
+/** The check of the Calculator's line. */
+export const check = createStore<Check>(() => NO_CHECK);
 
 export interface Delivery {
-  owner?: object;
+  /** Whether it is a reading, which has a Stop button and keeps the screen awake. */
+  isReading?: boolean;
   /** Whether the user asked for these words, as against just pressing a key. */
   asked?: boolean;
   inOtherMode?: boolean;
+  /** These follow the app's own voice. A screen reader does not tell how far it has come. */
+  onStart?(): void;
+  onPassage?(passage: Passage): void;
+  onEnd?(isWhole: boolean): void;
 }
 
-/** Speaks now, whatever the switches say. A running screen reader speaks in the app's place. */
-export function say(
-  passages: readonly Passage[],
-  { owner, asked = false, inOtherMode }: Delivery = {},
-): void {
-  const setting = voice.getState();
-  const { language } = styleOf(setting);
-  const mode = !inOtherMode ? setting.mode : setting.mode === 'char' ? 'fluent' : 'char';
-  if (isScreenReaderRunning())
-    return announce(() => passages.map(({ words }) => words({ language, mode })).join(''), language.tag);
+/** Ends what is being said, while something is. */
+let ending: ((isWhole: boolean) => void) | undefined;
 
-  const hasNumbers = passages.some(({ number }) => number);
+export const isSpeaking = (): boolean => ending !== undefined;
+
+/** Speaks now, whatever the switches say. A running screen reader speaks in the app's place. */
+export function say(passages: readonly Passage[], delivery: Delivery = {}): void {
+  const { isReading, asked = isReading, inOtherMode, onStart, onPassage, onEnd } = delivery;
+  const setting = voice.getState();
+  const style = styleOf(setting, inOtherMode);
+  const { language, mode } = style;
+  if (isScreenReaderRunning())
+    return announce(() => passages.map(({ words }) => words(style)).join(''), language.tag);
+
+  ending?.(false);
+  const letSleep = isReading ? keepAwake() : undefined;
+  ending = (isWhole) => {
+    ending = undefined;
+    letSleep?.();
+    reading.setState(reading.getInitialState(), true);
+    onEnd?.(isWhole);
+    if (isWhole) void checkVoice();
+  };
+
   function reach(index: number): void {
-    const heard = passages.slice(0, index).filter(({ number }) => number);
-    const heardTo = hasNumbers ? (heard.at(-1)?.number?.[1] ?? 0) : undefined;
-    reading.setState({ owner, heardTo, number: passages[index]?.number }, true);
+    const passage = passages[index];
+    if (passage) onPassage?.(passage);
   }
 
-  if (owner) reach(0);
-  else endReading();
+  if (isReading) reading.setState({ isOn: true });
+  onStart?.();
+  reach(0);
   speaker.speak({
     language,
     rate: setting.rate,
@@ -58,22 +71,25 @@ export function say(
         (voiced) =>
           words({ language: voiced, mode }),
     ),
-    onPart: owner && reach,
+    onPart: reach,
     onWord(index, rest, voiced) {
       if (mode === 'char' && passages[index]?.endsWithResult)
         reading.setState({ digit: spokenDigit(rest, voiced) });
     },
-    onEnd: endReading,
-    onFailure(forGood) {
-      if (!forGood) return void noticeMissingVoice();
-      endReading();
-      explainSilence(asked);
-    },
+    onEnd: ending,
+    onTrouble: () => void noticeTrouble(asked),
   });
-  void noticeMissingVoice();
+  void noticeTrouble();
 }
 
 export function hush(): void {
-  endReading();
+  if (!ending) return;
+  ending(false);
   speaker.stop();
+}
+
+/** Ends speech, and any check. */
+export function stopListening(): void {
+  hush();
+  check.setState(NO_CHECK, true);
 }

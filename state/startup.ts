@@ -13,7 +13,7 @@ import { outdateMessage } from './messages';
 import { rates, refreshStaleRates, reportConnection } from './rates';
 import { warmUp } from './readout';
 import { settings } from './settings';
-import { hush } from './speech';
+import { stopListening } from './speech';
 import { theme } from './theme';
 import { units } from './units';
 import { voice, voiceToggle } from './voice';
@@ -64,7 +64,7 @@ function followRecord(key: string | null): void {
 
 function onReturn(): void {
   refreshStaleRates();
-  void speaker.refreshVoices().then(() => voiceStatus.getState().missing && checkVoice());
+  void speaker.refreshVoices().then(() => voiceStatus.getState().trouble && checkVoice());
 }
 
 /** The app may not run again, so nothing is left for later. */
@@ -78,7 +78,7 @@ export function startServices(): () => void {
     watchScreenReader(),
     watchConnection(reportConnection),
     watchAppState((state) => state !== 'active' && saveNow()),
-    watchAbsence(hush, onReturn),
+    watchAbsence(stopListening, onReturn),
     watchOtherWindows(followRecord),
     ...[history, theme, voice, settings].map((record) => record.subscribe(outdateMessage)),
   ];

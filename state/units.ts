@@ -17,9 +17,12 @@ import { isLine, lineEntries } from '@/lib/expression/schema';
 import { memoizeLast } from '@/lib/memoize';
 import { addLineDrifts, addPhase } from '@/lib/migrations';
 import { measureWords } from '@/lib/readout/conversions';
+import { withSoFar } from '@/lib/readout/readBack';
+import type { Phrasing } from '@/lib/readout/style';
 import { convertUnit, withCategory, withUnit } from '@/lib/units';
 import { createLineEditor } from './lineEditor';
 import { createLineRecord } from './lineRecord';
+import { readValue } from './readout';
 
 const pairEntries = { fromUnit: v.picklist(UNIT_IDS), toUnit: v.picklist(UNIT_IDS) };
 const isPairOf = (category: string, { fromUnit, toUnit }: UnitPair): boolean =>
@@ -63,9 +66,19 @@ export function plainInUnit(id: UnitId, state: UnitState): string | undefined {
   return value && figurePlain(value);
 }
 
+const resultWords =
+  (state: UnitState): Phrasing =>
+  (style) =>
+    measureWords(style, state.toUnit, resultOf(state));
+
+export function readMeasure(inOtherMode: boolean): void {
+  const state = units.getState();
+  readValue({ words: withSoFar(state.input, resultWords(state)) }, inOtherMode);
+}
+
 export const unitsEditor = createLineEditor({
   record: units,
-  result: (state) => (style) => measureWords(style, state.toUnit, resultOf(state)),
+  result: resultWords,
   plain: (state) => plainInUnit(state.toUnit, state),
   counted: ({ fromUnit }) => ({ unit: fromUnit }),
   counting(state, { unit }) {
@@ -75,9 +88,9 @@ export const unitsEditor = createLineEditor({
 });
 
 export const chooseCategory = (category: Category): void =>
-  unitsEditor.convert(withCategory(units.getState(), category));
+  unitsEditor.convert(withCategory(units.getState(), category), { category });
 
 export const chooseUnit = (side: keyof UnitPair, id: UnitId): void =>
-  unitsEditor.convert(withUnit(units.getState(), side, id));
+  unitsEditor.convert(withUnit(units.getState(), side, id), { unit: id });
 
 export const swapUnits = (): void => chooseUnit('fromUnit', units.getState().toUnit);

@@ -20,9 +20,9 @@ export type VoiceSetting = v.InferOutput<typeof voiceSchema>;
 export const isReadoutOn = ({ onKeys, onResults }: Pick<VoiceSetting, 'onKeys' | 'onResults'>): boolean =>
   onKeys || onResults;
 
-export const styleOf = ({ language, mode }: VoiceSetting): SpeechStyle => ({
+export const styleOf = ({ language, mode }: VoiceSetting, inOtherMode = false): SpeechStyle => ({
   language: LANGUAGES[language],
-  mode,
+  mode: !inOtherMode ? mode : mode === 'char' ? 'fluent' : 'char',
 });
 
 export const voice = createRecord<VoiceSetting>('voice', {
@@ -36,7 +36,7 @@ export const voice = createRecord<VoiceSetting>('voice', {
   },
 });
 
-/** What the Calculator's toggle turns back on. */
+/** What the Voice button turns back on. */
 export const voiceToggle = createRecord('voiceToggle', {
   schema: v.pipe(
     v.object(switches),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { speaker } from '@/device/speech/speaker';
+import type { Trouble } from '@/device/speech/types';
 import { addNoticeLanguages } from '@/lib/migrations';
 import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@/lib/readout/languages';
 import { createRecord } from './record';
@@ -15,38 +16,44 @@ export const voiceNotice = createRecord<{ shownFor: LanguageCode[] }>('voiceNoti
 });
 
 export const voiceStatus = createStore<{
-  /** The chosen language, if it has no working voice. */
-  missing?: LanguageCode;
-  /** Whether the user has been told, since launch, that no voice works. */
-  toldOfSilence?: boolean;
+  /** What is wrong with the voice of the language that was last checked. */
+  trouble?: Trouble;
+  language?: LanguageCode;
+  /** The passing trouble that the user was last told of, since launch. */
+  toldOf?: Trouble;
 }>(() => ({}));
 
-const lackText = (code: LanguageCode): string =>
-  `This device has no ${LANGUAGES[code].englishName} voice that works`;
-
-export const missingVoiceText = (code: LanguageCode): string =>
-  `${lackText(code)}, so another is used. Add one in its speech settings.`;
+export function troubleText(trouble: Trouble, code: LanguageCode): string {
+  const name = LANGUAGES[code].englishName;
+  return {
+    missing: `This device has no ${name} voice, so another is used. Add one in its speech settings.`,
+    failing: `The ${name} voice is not working, so another is used for now.`,
+    silent: 'No voice is working. Check this device’s speech settings.',
+  }[trouble];
+}
 
 /** Finds out whether the chosen language has a voice, which starts the engine. */
 export async function checkVoice(): Promise<void> {
   const { language } = voice.getState();
-  const missing = (await speaker.lacksVoice(LANGUAGES[language])) ? language : undefined;
-  if (missing !== voiceStatus.getState().missing) voiceStatus.setState({ missing });
+  const trouble = await speaker.troubleWith(LANGUAGES[language]);
+  if (trouble ?? voiceStatus.getState().trouble) voiceStatus.setState({ trouble, language });
 }
 
-/** Tells the user if their language has no voice: once ever for that language. */
-export async function noticeMissingVoice(): Promise<void> {
+/**
+ * Tells of a missing voice once ever for its language, and of other trouble once a launch. Silence is
+ * also explained whenever the user `asked` for the words.
+ */
+export async function noticeTrouble(asked = false): Promise<void> {
   await checkVoice();
-  const { missing } = voiceStatus.getState();
-  const { shownFor } = voiceNotice.getState();
-  if (!missing || shownFor.includes(missing)) return;
-  voiceNotice.set({ shownFor: [...shownFor, missing] });
-  showMessage(missingVoiceText(missing));
-}
-
-/** Says why nothing was heard: once a launch, and whenever the user `asked` for the words. */
-export function explainSilence(asked: boolean): void {
-  if (voiceStatus.getState().toldOfSilence && !asked) return;
-  voiceStatus.setState({ toldOfSilence: true });
-  showMessage(`${lackText(voice.getState().language)}, nor any other. Check its speech settings.`);
+  const { trouble, language, toldOf } = voiceStatus.getState();
+  if (!trouble || !language) return;
+  if (trouble === 'missing') {
+    const { shownFor } = voiceNotice.getState();
+    if (shownFor.includes(language)) return;
+    voiceNotice.set({ shownFor: [...shownFor, language] });
+  } else {
+    if (trouble === toldOf && !(asked && trouble === 'silent')) return;
+    voiceStatus.setState({ toldOf: trouble });
+  }
+  showMessage(troubleText(trouble, language));
 }

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { Spoken } from '@/components/display/Spoken';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
 import { RADIX_NAME, RADIXES } from '@/lib/expression/notation';
-import { base, plainInBase } from '@/state/base';
+import { base, plainInBase, readInBase } from '@/state/base';
 import { copy } from '@/state/clipboard';
 import { BaseValue } from './BaseValue';
 
@@ -29,8 +30,10 @@ export function BaseRows(): ReactNode {
     <ListCard>
       {RADIXES.map((radix) => (
         <ResultRow key={radix} $chosen={radix === chosen}>
-          <Name>{RADIX_NAME[radix]}</Name>
-          <BaseValue radix={radix} ground={radix === chosen ? colours.tint : colours.card} />
+          <Spoken testID={`base-row-${radix}`} read={(inOtherMode) => readInBase(radix, inOtherMode)}>
+            <Name>{RADIX_NAME[radix]}</Name>
+            <BaseValue radix={radix} ground={radix === chosen ? colours.tint : colours.card} />
+          </Spoken>
           <IconButton
             testID={`base-copy-${radix}`}
             icon="copy-outline"

@@ -1,19 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import styled, { useTheme } from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
+import { Spoken } from '@/components/display/Spoken';
 import { Value } from '@/components/display/Value';
-import { Tap } from '@/components/ui/Tap';
 import { calculator, readResult, resultText } from '@/state/calculator';
 import { reading } from '@/state/speech';
 
 const PREVIEW_SHARE = 0.75;
 const LEAST_PREVIEW = 16;
-
-const Target = styled(Tap)`
-  flex: 1;
-  align-self: stretch;
-  flex-direction: row;
-`;
 
 /** An answer is large and bold. A preview is neither. */
 const Answer = memo(function Answer({ font }: { font: number }): ReactNode {
@@ -36,14 +30,8 @@ const Answer = memo(function Answer({ font }: { font: number }): ReactNode {
 export function Result({ font }: { font: number }): ReactNode {
   const isBlank = useStore(calculator, (line) => resultText(line) === '');
   return (
-    <Target
-      testID="calculator-result-speak"
-      aria-label={isBlank ? 'Total so far' : ''}
-      accessibilityHint="Reads the result aloud"
-      onPress={() => readResult(false)}
-      longPress={{ label: 'Read in the other mode', run: () => readResult(true) }}
-    >
+    <Spoken testID="calculator-result-speak" aria-label={isBlank ? 'Total so far' : ''} read={readResult}>
       <Answer font={font} />
-    </Target>
+    </Spoken>
   );
 }

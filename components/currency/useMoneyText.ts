@@ -12,6 +12,10 @@ export function useMoneyText(code: CurrencyCode): (state: CurrencyState) => stri
   const decimals = useStore(settings, (current) => current.currencyDecimals);
   return (state) => {
     const money = moneyIn(code, state, snapshot, decimals);
-    return money ? outcomeText(money, moneyText) : 'No rate';
+    return money.fault !== 'noRate'
+      ? outcomeText(money, moneyText)
+      : money.lacking === code
+        ? 'No rate'
+        : `No rate for ${money.lacking}`;
   };
 }

@@ -75,7 +75,12 @@ interface Props {
 export function Display({ tab, editor, testID, tools, growth, suffix, children }: Props): ReactNode {
   const { colours, sizes } = useTheme();
   const { shift, outlined } = useFailureCue(editor.failures);
-  const note = useStore(editor.record, ({ input }) => percentNote(input));
+  const note = useStore(editor.record, ({ input }) => {
+    const on = percentNote(input);
+    return on
+      ? `${on.percentage} is ${on.share}. For ${on.percentage} ${on.isAdded ? 'more' : 'off'}, use ${on.form}`
+      : '';
+  });
   const { result } = sizes.display;
   const height = result.height - (note ? NOTE_HEIGHT : 0);
   return (

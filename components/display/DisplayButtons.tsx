@@ -7,21 +7,21 @@ import { Tap, type TapProps } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import type { LineEditor } from '@/state/lineEditor';
-import { hush } from '@/state/speech';
+import { reading } from '@/state/speech';
 
 export function DisplayButton(props: ComponentProps<typeof IconButton>): ReactNode {
   return <IconButton colour={useTheme().colours.display.control} {...props} />;
 }
 
 export function SpeakButton({ tab, editor }: { tab: string; editor: LineEditor }): ReactNode {
-  const isReading = useStore(editor.reading, Boolean);
+  const isReading = useStore(reading, ({ isOn }) => isOn);
   return (
     <DisplayButton
       testID={`${tab}-speak`}
       icon={isReading ? 'stop-circle' : 'volume-high-outline'}
       label={isReading ? 'Stop reading' : 'Read aloud'}
-      onPress={() => (isReading ? hush() : editor.speak(false))}
-      longPress={{ label: 'Read in the other mode', run: () => editor.speak(true) }}
+      onPress={() => (isReading ? editor.stopReading() : editor.read(false))}
+      longPress={isReading ? undefined : { label: 'Read in the other mode', run: () => editor.read(true) }}
     />
   );
 }

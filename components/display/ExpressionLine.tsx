@@ -72,7 +72,7 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
   const wraps = rows > 1;
   const layoutOf = useMemo(() => {
     const box = { width: width - 2 * PADDING, size: font, leastSize, wraps };
-    return memoizeLast((line: Line) => layOut(line, editor.notation.getState(), box));
+    return memoizeLast((line: Line) => layOut(line, editor.notation(), box));
   }, [editor, width, font, leastSize, wraps]);
 
   // The cursor stays clear of the fades, and rows stay whole.
@@ -80,11 +80,11 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
   useEffect(() => {
     function reveal(): void {
       const layout = layoutOf(editor.record.getState());
-      const position = editor.reading.getState()?.number?.[1] ?? layout.cursor;
+      const position = editor.highlight.getState().amount?.[1] ?? layout.cursor;
       scroller.current?.reveal(progressAt(layout, position), margin);
     }
     reveal();
-    const stops = [editor.record.subscribe(reveal), editor.reading.subscribe(reveal)];
+    const stops = [editor.record.subscribe(reveal), editor.highlight.subscribe(reveal)];
     return () => stops.forEach((stop) => stop());
   }, [editor, layoutOf, margin]);
 

@@ -59,7 +59,7 @@ interface Props {
 /** The one part of an expression that a key renders. It passes on only the rows that have changed. */
 export function LineRows({ editor, layoutOf, colour }: Props): ReactNode {
   const line = useStore(editor.record);
-  const marked = useStore(editor.reading, (state) => state?.number);
+  const marked = useStore(editor.highlight, ({ amount }) => amount);
   const layout = layoutOf(line);
   return layout.runs.map((run, index) => (
     <Row

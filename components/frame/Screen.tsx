@@ -7,7 +7,7 @@ import { Themed } from '@/components/theme/Themed';
 import type { TabName } from '@/constants/tabs';
 import { RADIUS } from '@/constants/tokens';
 import { dropMessage } from '@/state/messages';
-import { hush } from '@/state/speech';
+import { stopListening } from '@/state/speech';
 import { Header } from './Header';
 import { WhileInFront } from './WhileInFront';
 
@@ -33,7 +33,7 @@ const PUT_AWAY = Platform.select({ web: { contentVisibility: 'hidden' } as ViewS
 
 /** What was being said, and any message about the tab, goes with it. */
 const tidyOnLeaving = () => (): void => {
-  hush();
+  stopListening();
   dropMessage();
 };
 

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import type { PadKey } from '@/lib/expression/line';
+import { allows } from '@/lib/expression/notation';
+import { isDigit } from '@/lib/expression/tokens';
 import { LANGUAGES } from '@/lib/readout/languages';
 import type { LineEditor } from '@/state/lineEditor';
 import { styleOf, voice } from '@/state/voice';
 import { faceOf } from './faces';
-import { isDisabled } from './fingers';
 import type { KeypadInput } from './input';
 import { KeyCap } from './KeyCap';
 import type { Layout } from './layouts';
@@ -34,7 +35,7 @@ interface Props {
 }
 
 export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
-  const notation = useStore(editor.notation);
+  const notation = useStore(editor.record, editor.notation);
   const { tag, symbols, keyNames } = useStore(voice, (setting) => styleOf(setting).language);
   const names: Partial<Record<PadKey, string>> = { ...symbols, ...keyNames };
   return (
@@ -43,7 +44,7 @@ export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
         <KeyRow key={row[0]} $tall={layout.length <= 4}>
           {[...new Set(row)].map((key) => {
             const { id } = faceOf(key);
-            const disabled = isDisabled(key, notation);
+            const disabled = isDigit(key) && !allows(notation, key);
             return (
               <Cell key={key} $share={row.filter((cell) => cell === key).length / row.length}>
                 <KeyCap

@@ -1,9 +1,9 @@
 import { Dimensions, Platform, type View } from 'react-native';
 import { PRESSED_OPACITY } from '@/constants/tokens';
 import { watchAppState } from '@/device/appState';
+import { isArrow } from '@/lib/expression/cursor';
 import type { Key, PadKey } from '@/lib/expression/line';
-import { allows, type Notation } from '@/lib/expression/notation';
-import { isDigit } from '@/lib/expression/tokens';
+import { isReadingLine } from '@/state/checking';
 import type { LineEditor } from '@/state/lineEditor';
 
 /** Android gives the app the start of a Back swipe this near to a side, and may never cancel it. */
@@ -20,14 +20,12 @@ export const HOLDS: Partial<Record<PadKey, { key: Key; every: number }>> = {
   left: { key: 'previousNumber', every: 350 },
   right: { key: 'nextNumber', every: 350 },
 };
-/** AC is too costly to press by a swipe, and an arrow's hold is not a run of taps. */
-const ACT_ON_LIFT: readonly PadKey[] = ['clear', 'left', 'right'];
+
+/** AC is too costly to press by a swipe, and an arrow's hold is not a run of taps. But a reading must stop at once. */
+const actsOnLift = (key: PadKey): boolean => key === 'clear' || (isArrow(key) && !isReadingLine());
 
 const mayBeBackSwipe = (x: number): boolean =>
   Platform.OS === 'android' && (x <= EDGE || x >= Dimensions.get('window').width - EDGE);
-
-export const isDisabled = (key: PadKey, notation: Notation): boolean =>
-  isDigit(key) && !allows(notation, key);
 
 type FingerId = number | string;
 
@@ -115,14 +113,14 @@ export function createFingers(
     down(id, { pageX, pageY }, key) {
       if (held.has(id)) return;
       held.forEach(act);
-      if (!key || isDisabled(key, editor.notation.getState())) return;
+      if (!key) return;
 
       const finger: Finger = { key, pageX, pageY, waiting: true };
       held.set(id, finger);
       show(key, PRESSED_OPACITY);
       // A lost touch looks like a held one, so nothing repeats there.
       if (mayBeBackSwipe(pageX)) return;
-      if (!ACT_ON_LIFT.includes(key)) act(finger);
+      if (!actsOnLift(key)) act(finger);
       hold(finger, HOLD_AFTER_MS);
     },
     move(id, { pageX, pageY }, over) {
@@ -145,8 +143,6 @@ export function createFingers(
         dropAllBut([]);
       };
     },
-    activate(key) {
-      if (!isDisabled(key, editor.notation.getState())) editor.press(key);
-    },
+    activate: (key) => editor.press(key),
   };
 }

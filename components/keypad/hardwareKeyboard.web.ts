@@ -77,7 +77,7 @@ export function listenToKeyboard(editor: LineEditor): () => void {
     if (activates && (isChosenFocus || event.shiftKey)) return;
     if (isChosenFocus && focused.role === 'radio' && event.key.startsWith('Arrow')) return;
 
-    const { integer } = editor.notation.getState();
+    const { integer } = editor.notation();
     if (integer && endsHexPrefix(event.key, editor.record.getState()))
       return editor.refuse(refusal('notAKey', '0x'));
     const key = keyOf(event, integer);

@@ -10,7 +10,7 @@ import { MODES } from '@/lib/readout/style';
 import { changeVoice, SAMPLE, sampleWords, saySample } from '@/state/readout';
 import { giveHaptic } from '@/state/settings';
 import { RATE, styleOf, voice } from '@/state/voice';
-import { checkVoice, missingVoiceText, voiceStatus } from '@/state/voiceCheck';
+import { checkVoice, troubleText, voiceStatus } from '@/state/voiceCheck';
 import { RateSlider } from './RateSlider';
 import { ActionRow, Block, Section, SettingRow, SwitchRow } from './rows';
 
@@ -26,7 +26,7 @@ function changeRate(position: number): void {
 
 export function ReadoutSection(): ReactNode {
   const setting = useStore(voice);
-  const lacksVoice = useStore(voiceStatus, ({ missing }) => missing === setting.language);
+  const trouble = useStore(voiceStatus, (status) => status.language === setting.language && status.trouble);
   useEffect(() => void checkVoice(), [setting.language]);
   return (
     <Section title="Voice readout">
@@ -47,13 +47,16 @@ export function ReadoutSection(): ReactNode {
         on={setting.onResults}
         onChange={(onResults) => changeVoice({ onResults })}
       />
-      {Platform.OS === 'ios' && (
-        <Block>
+      <Block>
+        <Body $size={13} $tone="muted">
+          To check a sum, tap Read. At a wrong amount, press the left arrow and type the right one.
+        </Body>
+        {Platform.OS === 'ios' && (
           <Body $size={13} $tone="muted">
             If you hear nothing, check the volume and the silent switch.
           </Body>
-        </Block>
-      )}
+        )}
+      </Block>
       <SettingRow icon="chatbubble-outline" title="Mode">
         <Choices
           label="Readout mode"
@@ -73,9 +76,9 @@ export function ReadoutSection(): ReactNode {
           nameOf={(code) => LANGUAGES[code].label}
           onChoose={(language) => changeVoice({ language })}
         />
-        {lacksVoice && (
+        {trouble && (
           <Body testID="setting-voice-missing" $size={13} $tone="warning">
-            {missingVoiceText(setting.language)}
+            {troubleText(trouble, setting.language)}
           </Body>
         )}
       </SettingRow>

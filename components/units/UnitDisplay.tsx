@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Display, Suffix } from '@/components/display/Display';
 import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
 import { EDIT_ACTIONS } from '@/components/display/EditMenu';
+import { Spoken } from '@/components/display/Spoken';
 import { Value } from '@/components/display/Value';
 import { Row } from '@/components/ui/layout';
 import { Picker } from '@/components/ui/Picker';
@@ -12,7 +13,7 @@ import { outcomeText } from '@/lib/expression/faults';
 import { figureText } from '@/lib/expression/figure';
 import { unitOption } from '@/lib/search';
 import { unitsOf } from '@/lib/units';
-import { chooseUnit, resultOf, swapUnits, units, unitsEditor } from '@/state/units';
+import { chooseUnit, readMeasure, resultOf, swapUnits, units, unitsEditor } from '@/state/units';
 
 const SIDES = {
   fromUnit: { testID: 'units-from', title: 'Convert from' },
@@ -70,13 +71,15 @@ export function UnitDisplay(): ReactNode {
     >
       {(font) => (
         <>
-          <Value
-            testID="units-result"
-            store={units}
-            select={(state) => outcomeText(resultOf(state), figureText)}
-            size={font}
-            colour={colours.display.text}
-          />
+          <Spoken read={readMeasure}>
+            <Value
+              testID="units-result"
+              store={units}
+              select={(state) => outcomeText(resultOf(state), figureText)}
+              size={font}
+              colour={colours.display.text}
+            />
+          </Spoken>
           {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
           <DisplayButton
             testID="units-copy"

@@ -6,7 +6,6 @@ import { createDeviceSpeaker } from './deviceSpeaker';
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(),
-  isSpeakingAsync: jest.fn(),
   getAvailableVoicesAsync: jest.fn(),
 }));
 jest.useFakeTimers();
@@ -29,14 +28,13 @@ function lastSpoken() {
 
 async function startWith(list) {
   Speech.getAvailableVoicesAsync.mockImplementation(list);
-  void speaker.lacksVoice(LANGUAGES.en);
+  void speaker.troubleWith(LANGUAGES.en);
   await wait(0);
 }
 
 beforeEach(() => {
   jest.resetAllMocks();
   log = [];
-  Speech.isSpeakingAsync.mockResolvedValue(true);
   Speech.stop.mockImplementation(() => after(3).then(() => log.push('stop')));
   Speech.speak.mockImplementation((text) => log.push(text));
   speaker = createDeviceSpeaker();
@@ -85,8 +83,9 @@ test.each([
   speaker.speak(CHINESE);
   await wait(isAndroid ? 7100 : 700);
   expect(lastSpoken()).toEqual({ text: '五', language: isAndroid ? 'zh' : 'zh-TW', rate: 1 });
+  Speech.speak.mock.lastCall[1].onDone();
   await wait(7100);
-  expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(false);
+  expect(await speaker.troubleWith(LANGUAGES.zh)).toBeUndefined();
 });
 
 test.each([
@@ -99,7 +98,7 @@ test.each([
   speaker.speak(CHINESE);
   await wait(10);
   expect(lastSpoken()).toEqual({ ...expected, rate: 1, voice: isAndroid ? expected.voice : undefined });
-  expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(lacking);
+  expect(await speaker.troubleWith(LANGUAGES.zh)).toBe(lacking ? 'missing' : undefined);
 });
 
 test.each([
@@ -127,30 +126,60 @@ test('the first utterance waits for a list that takes a moment', async () => {
   expect(log).toEqual(['stop', 'five']);
 });
 
-test('an engine error counts as a missing voice for a minute, and the next best speaks', async () => {
+test('a second error in a row rules a voice out for a minute, and the next best speaks', async () => {
   await startWith(async () => voices('en-US', 'zh-TW'));
-  const onFailure = jest.fn();
-  speaker.speak({ ...CHINESE, onFailure });
-  for (let errors = 0; errors < 4; errors++) {
+  const onEnd = jest.fn();
+  speaker.speak({ ...CHINESE, onEnd });
+  const troubles = [];
+  for (let errors = 0; errors < 6; errors++) {
     await wait(10);
+    Speech.speak.mock.lastCall[1].onStart();
     Speech.speak.mock.lastCall[1].onError(new Error('not downloaded'));
+    troubles.push(await speaker.troubleWith(LANGUAGES.zh));
   }
-  expect([log.filter((item) => item !== 'stop'), onFailure.mock.calls.flat()]).toEqual([
-    ['五', 'five', '5'],
-    [false, false, true],
+  expect(log.filter((item) => item !== 'stop')).toEqual(['五', '五', 'five', 'five', '5', '5']);
+  expect([troubles, onEnd.mock.calls]).toEqual([
+    [undefined, ...Array(4).fill('failing'), 'silent'],
+    [[false]],
   ]);
-  expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(true);
   await wait(60_000);
-  expect(await speaker.lacksVoice(LANGUAGES.zh)).toBe(false);
+  speaker.speak(CHINESE);
+  await wait(10);
+  expect(lastSpoken().text).toBe('五');
 });
 
-test('an Android engine that neither speaks nor reports has failed', async () => {
-  await startWith(async () => voices('en-US'));
-  Speech.isSpeakingAsync.mockResolvedValue(false);
-  speaker.speak(english('one'));
-  await wait(9000);
-  expect(await speaker.lacksVoice(LANGUAGES.en)).toBe(isAndroid);
+test('a reading goes on from the part that failed, each time that one does', async () => {
+  await startWith(async () => voices('en-US', 'zh-TW'));
+  speaker.speak({
+    ...english(),
+    parts: [1, 2, 3].map(
+      (digit) =>
+        ({ digits }) =>
+          digits[digit],
+    ),
+  });
+  for (const left of [3, 2]) {
+    await wait(10);
+    const [[, done], [, failed]] = Speech.speak.mock.calls.slice(-left);
+    done.onDone();
+    failed.onError('audio-busy');
+  }
+  await wait(10);
+  expect(log.join(' ')).toBe('stop one two three stop two three stop three');
 });
+
+test.each([
+  ['one', 8100, 'silent'],
+  ['one '.repeat(30), 20_000, undefined],
+])(
+  'an engine that reports nothing has hung once its words could have been said (%#)',
+  async (text, ms, trouble) => {
+    await startWith(async () => voices('en-US'));
+    speaker.speak(english(text));
+    await wait(ms);
+    expect(await speaker.troubleWith(LANGUAGES.en)).toBe(trouble);
+  },
+);
 
 test('a hundred parts are all said, in order, with few in the engine at once', async () => {
   await startWith(async () => voices('en-US'));

@@ -2,6 +2,7 @@ import * as Speech from 'expo-speech';
 import { logFailure } from '@/device/log';
 import type { Language } from '@/lib/readout/language';
 import { LANGUAGES, NUMERALS } from '@/lib/readout/languages';
+import { findVoice } from '@/lib/readout/voices';
 import { recite } from './recite';
 import type { Speaker, SpeechRequest, VoiceOptions } from './types';
 import { createVoiceList } from './voiceList';
@@ -15,10 +16,24 @@ const stopEngine = (): Promise<void> => Speech.stop().catch((error) => logFailur
 export function createDeviceSpeaker(): Speaker {
   const list = createVoiceList();
   const failedUntil = new Map<Language, number>();
+  /** The language that failed last, until a later request starts well. */
+  let warned: Language | undefined;
+  /** Whether the last request got no sound from the engine. */
+  let isSilent = false;
   let newest = 0;
+  let abandon: (() => void) | undefined;
 
   const optionsFor = (language: Language): VoiceOptions | undefined =>
     performance.now() < (failedUntil.get(language) ?? 0) ? undefined : voiceOptions(list.voices, language);
+
+  /** One failure may be a busy moment. Tells whether this is the second in a row, which rules the voice out. */
+  function isRuledOut(language: Language, error: unknown): boolean {
+    logFailure('speak', error);
+    const isSecond = warned === language;
+    warned = isSecond ? undefined : language;
+    if (isSecond) failedUntil.set(language, performance.now() + RETRY_AFTER_MS);
+    return isSecond;
+  }
 
   /** The wanted language, another that has a voice, or numerals for the default voice. */
   function chooseVoice(wanted: Language): [Language, VoiceOptions] {
@@ -29,53 +44,77 @@ export function createDeviceSpeaker(): Speaker {
     return [NUMERALS, {}];
   }
 
-  async function send(request: SpeechRequest): Promise<void> {
+  /** After a failure, a request is sent again from the part that it `failedAt`. */
+  async function send(request: SpeechRequest, failedAt?: number): Promise<void> {
     const turn = ++newest;
-    const isWanted = (): boolean => turn === newest;
+    abandon?.();
     await list.load();
-    if (isWanted()) await stopEngine();
-    if (!isWanted()) return;
+    if (turn === newest) await stopEngine();
+    if (turn !== newest) return;
+
+    function giveUp(): void {
+      isSilent = true;
+      stop();
+      request.onEnd?.(false);
+      request.onTrouble?.();
+    }
 
     const [language, options] = chooseVoice(request.language);
-    recite(
+    abandon = recite(
       request.parts.map((words) => () => words(language)),
       {
         ...options,
         rate: request.rate,
-        isWanted,
-        onPart: (index) => request.onPart?.(index),
-        onWord: (index, rest) => request.onWord?.(index, rest, language),
-        onEnd() {
-          newest++;
-          request.onEnd?.();
+        from: failedAt ?? 0,
+        onStart() {
+          isSilent = false;
         },
-        onError(error) {
-          logFailure('speak', error);
-          failedUntil.set(language, performance.now() + RETRY_AFTER_MS);
-          if (language === NUMERALS) speaker.stop();
-          else speaker.speak(request);
-          request.onFailure?.(language === NUMERALS);
+        onPart(index) {
+          if (index !== failedAt) warned = undefined;
+          request.onPart?.(index);
+        },
+        onWord: (index, rest) => request.onWord?.(index, rest, language),
+        onEnd(isWhole) {
+          if (isWhole) [warned, isSilent] = [undefined, false];
+          request.onEnd?.(isWhole);
+          if (isWhole && failedAt !== undefined) request.onTrouble?.();
+        },
+        onError(error, index) {
+          if (isRuledOut(language, error) && language === NUMERALS) giveUp();
+          else speak(request, index);
+        },
+        onHang() {
+          isRuledOut(language, new Error('The engine does not answer'));
+          giveUp();
         },
       },
     );
   }
 
-  const speaker: Speaker = {
-    speak: (request) => void send(request).catch((error) => logFailure('find the words', error)),
-    stop() {
-      // Even a stop would start Android's engine, which a user who never listens does not need.
-      if (newest === 0) return;
-      newest++;
-      void stopEngine();
-    },
+  const speak = (request: SpeechRequest, failedAt?: number): void =>
+    void send(request, failedAt).catch((error) => logFailure('find the words', error));
+
+  function stop(): void {
+    // Even a stop would start Android's engine, which a user who never listens does not need.
+    if (newest === 0) return;
+    newest++;
+    abandon?.();
+    void stopEngine();
+  }
+
+  return {
+    speak,
+    stop,
     refreshVoices() {
       failedUntil.clear();
+      [warned, isSilent] = [undefined, false];
       return list.refresh();
     },
-    async lacksVoice(language) {
+    async troubleWith(language) {
       await list.load();
-      return !optionsFor(language);
+      if (isSilent) return 'silent';
+      if (optionsFor(language)) return undefined;
+      return findVoice(list.voices, language) ? 'failing' : 'missing';
     },
   };
-  return speaker;
 }

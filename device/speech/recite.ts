@@ -1,5 +1,3 @@
-import * as Speech from 'expo-speech';
-import { Platform } from 'react-native';
 import { splitAtPauses } from '@/lib/readout/split';
 import type { VoiceOptions } from './types';
 import { utter } from './utter';
@@ -8,52 +6,77 @@ import { utter } from './utter';
 const MAX_TEXT_LENGTH = 3900;
 /** The most parts in the engine at once, since a stop waits behind those that it is still taking in. */
 const MOST_QUEUED = 32;
-/** An Android engine that has been shut down reports nothing at all. */
-const START_WAIT_MS = 8000;
+/** An engine has hung when it reports nothing for this long, or for as long as its words could take. */
+const LEAST_PATIENCE_MS = 8000;
+const MS_A_WORD = 900;
 
 interface Recital extends VoiceOptions {
   rate: number;
-  /** Once this is false, nothing more is sent or reported. */
-  isWanted(): boolean;
+  /** The part to begin with. */
+  from: number;
+  onStart(): void;
   onPart(index: number): void;
   onWord(index: number, rest: string): void;
-  onEnd(): void;
-  onError(error: unknown): void;
+  onEnd(isWhole: boolean): void;
+  onError(error: unknown, index: number): void;
+  onHang(): void;
 }
 
-/** Says parts in order, in one voice, and follows the engine through them. */
-export function recite(parts: readonly (() => string)[], recital: Recital): void {
-  const { isWanted, onPart, onWord, onEnd, onError, ...voice } = recital;
-  let started = false;
+/** Says parts in order, in one voice, and follows the engine through them. Returns how to stop following. */
+export function recite(parts: readonly (() => string)[], recital: Recital): () => void {
+  const { from, onStart, onPart, onWord, onEnd, onError, onHang, ...voice } = recital;
+  const wordCounts: number[] = [];
+  let current = from;
+  let isOver = false;
+  let patience: ReturnType<typeof setTimeout> | undefined;
 
-  const whileWanted =
-    <Event>(report: (event: Event) => void) =>
-    (event: Event): void => {
-      started = true;
-      if (isWanted()) report(event);
-    };
-  const fail = whileWanted(onError);
+  function abandon(): void {
+    isOver = true;
+    clearTimeout(patience);
+  }
+
+  function end(report: () => void): void {
+    if (isOver) return;
+    abandon();
+    report();
+  }
+
+  function progress(report?: () => void): void {
+    if (isOver) return;
+    clearTimeout(patience);
+    const spoken = ((wordCounts[current] ?? 0) * MS_A_WORD) / Math.min(voice.rate, 1);
+    patience = setTimeout(() => end(onHang), Math.max(LEAST_PATIENCE_MS, spoken));
+    report?.();
+  }
+
+  const fail = (error: unknown): void => end(() => onError(error, current));
+
+  function finish(index: number): void {
+    if (index === parts.length - 1) return end(() => onEnd(true));
+    current = index + 1;
+    progress(() => onPart(current));
+    send(index + MOST_QUEUED);
+  }
 
   /** A part is put into words only now, so the first does not wait for the rest. */
   function send(index: number): void {
-    const part = parts[index];
-    if (!part || !isWanted()) return;
-    const texts = splitAtPauses(part(), MAX_TEXT_LENGTH);
-    function finish(): void {
-      if (index === parts.length - 1) return onEnd();
-      onPart(index + 1);
-      send(index + MOST_QUEUED);
-    }
+    const words = isOver ? undefined : parts[index]?.();
+    if (words === undefined) return;
+    wordCounts[index] = words.match(/[a-z]+|\S/gi)?.length ?? 0;
+    const texts = splitAtPauses(words, MAX_TEXT_LENGTH);
     try {
       texts.forEach((text, at) =>
         utter(text, {
           ...voice,
-          onStart: whileWanted<void>(() => onPart(index)),
-          onBoundary: whileWanted(({ charIndex }) =>
-            onWord(index, texts.slice(at).join('').slice(charIndex)),
-          ),
-          onDone: whileWanted<void>(() => at === texts.length - 1 && finish()),
-          onStopped: whileWanted<void>(onEnd),
+          onStart: () =>
+            progress(() => {
+              onStart();
+              onPart(index);
+            }),
+          onBoundary: ({ charIndex }) =>
+            progress(() => onWord(index, texts.slice(at).join('').slice(charIndex))),
+          onDone: () => (at === texts.length - 1 ? finish(index) : progress()),
+          onStopped: () => end(() => onEnd(false)),
           onError: fail,
         }),
       );
@@ -62,11 +85,7 @@ export function recite(parts: readonly (() => string)[], recital: Recital): void
     }
   }
 
-  for (let index = 0; index < MOST_QUEUED; index++) send(index);
-
-  if (Platform.OS !== 'android') return;
-  setTimeout(() => {
-    if (started || !isWanted()) return;
-    Speech.isSpeakingAsync().then((isBusy) => isBusy || fail(new Error('The engine never started')), fail);
-  }, START_WAIT_MS);
+  for (let index = from; index < from + MOST_QUEUED; index++) send(index);
+  progress();
+  return abandon;
 }

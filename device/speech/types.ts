@@ -10,19 +10,25 @@ export interface SpeechRequest {
   onPart?(index: number): void;
   /** The engine has reached the first word of `rest`, which ends part `index`. Not every engine tells. */
   onWord?(index: number, rest: string, language: Language): void;
-  /** All is said, or the system cut it short. A request that is replaced or stopped has no end. */
-  onEnd?(): void;
-  /** A voice failed. `forGood` means that none is left to try, and the request is over. */
-  onFailure?(forGood: boolean): void;
+  /** All is said, or the system or a failure cut it short. A request that is replaced or stopped has no end. */
+  onEnd?(isWhole: boolean): void;
+  /** Its voice failed. By now another speaks in its place, or it is clear that none will. */
+  onTrouble?(): void;
 }
+
+/**
+ * Why a language is not heard: the device has no voice for it, or has one that fails. In both cases
+ * another speaks, unless the engine is `silent` altogether.
+ */
+export type Trouble = 'missing' | 'failing' | 'silent';
 
 /** No method throws or rejects. */
 export interface Speaker {
   /** Interrupts whatever is being said. */
   speak(request: SpeechRequest): void;
   stop(): void;
-  /** Whether the device is known to have no working voice for a language. Asking starts the engine. */
-  lacksVoice(language: Language): Promise<boolean>;
+  /** What is known to be wrong with a language's voice. Asking starts the engine. */
+  troubleWith(language: Language): Promise<Trouble | undefined>;
   /** Forgets what is known of the voices, as the user may have added one. */
   refreshVoices(): Promise<void>;
 }

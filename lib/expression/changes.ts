@@ -28,7 +28,7 @@ export interface Draft {
 
 export type Change = (Draft & { event: EditEvent }) | Refusal;
 
-const splice = (tokens: Tokens, start: number, end: number, added: Tokens = []): Tokens =>
+export const splice = (tokens: Tokens, start: number, end: number, added: Tokens = []): Tokens =>
   tokens.slice(0, start).concat(added, tokens.slice(end));
 
 function seamsOf({ tokens, cursor }: Draft, added: Tokens): SideEffects {

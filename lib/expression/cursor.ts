@@ -1,16 +1,26 @@
 import { clamp } from '@/lib/clamp';
 import { openedAt, type Edit, type EditEvent, type Key, type Line } from './line';
-import { isOneNumber, numberSpans } from './operands';
+import { isOneNumber, numberSpans, type Span } from './operands';
 import { parse } from './parse';
-import { tokenize } from './tokens';
+import { tokenize, type Tokens } from './tokens';
 
 const ARROWS = ['left', 'right', 'previousNumber', 'nextNumber'] as const satisfies Key[];
-type Arrow = (typeof ARROWS)[number];
+export type Arrow = (typeof ARROWS)[number];
 
 export const isArrow = (key: Key): key is Arrow => ARROWS.some((arrow) => arrow === key);
 
+export const isBackward = (arrow: Arrow): boolean => arrow === 'left' || arrow === 'previousNumber';
+
+/** The nearest number whose end lies in an arrow's direction. */
+export function numberToward(tokens: Tokens, cursor: number, arrow: Arrow): Span | undefined {
+  const numbers = numberSpans(tokens);
+  return isBackward(arrow)
+    ? numbers.filter(([, end]) => end < cursor).at(-1)
+    : numbers.find(([, end]) => end > cursor);
+}
+
 const moved = (line: Line, cursor: number, event: EditEvent): Edit => ({
-  line: line.phase === 'editing' && cursor === line.cursor ? line : openedAt(line, cursor),
+  line: openedAt(line, cursor),
   event,
 });
 
@@ -36,15 +46,12 @@ export function step(line: Line, arrow: Arrow): Edit {
   if (line.phase === 'evaluated') return moved(line, cursor, { type: 'reopened' });
 
   const tokens = tokenize(line.input);
-  const isBack = arrow === 'left' || arrow === 'previousNumber';
+  const isBack = isBackward(arrow);
   if (cursor === (isBack ? 0 : tokens.length))
     return moved(line, cursor, { type: 'stuck', at: isBack ? 'start' : 'end' });
   if (arrow === 'left') return moved(line, cursor - 1, { type: 'passed', index: cursor - 1 });
   if (arrow === 'right') return moved(line, cursor + 1, { type: 'passed', index: cursor });
 
-  const ends = numberSpans(tokens).map(([, end]) => end);
-  const nearest = isBack
-    ? (ends.filter((end) => end < cursor).at(-1) ?? 0)
-    : (ends.find((end) => end > cursor) ?? tokens.length);
-  return moved(line, nearest, { type: 'placed' });
+  const nearest = numberToward(tokens, cursor, arrow)?.[1] ?? (isBack ? 0 : tokens.length);
+  return moved(line, nearest, { type: 'stepped' });
 }

@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '@/constants/currencies';
-import type { UnitId } from '@/constants/units';
+import type { Category, UnitId } from '@/constants/units';
 import type { Amount } from './amount';
 import type { Fault } from './evaluate';
 import type { Radix } from './notation';
@@ -30,7 +30,8 @@ export const toLine = (tokens: Tokens, cursor: number = tokens.length): Line => 
 export const EMPTY_LINE = toLine([]);
 
 /** The line open for editing, with the cursor at a position. */
-export const openedAt = ({ input }: Line, cursor: number): Line => ({ input, cursor, phase: 'editing' });
+export const openedAt = (line: Line, cursor: number): Line =>
+  line.phase === 'editing' && cursor === line.cursor ? line : { input: line.input, cursor, phase: 'editing' };
 
 type Digit = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'A' | 'B' | 'C' | 'D' | 'E' | 'F';
 export type PadKey =
@@ -53,21 +54,28 @@ export interface Counted {
   radix?: Radix;
 }
 
+/** What the user has chosen on a converter. */
+export interface Choice extends Counted {
+  category?: Category;
+}
+
 /** What an edit did. Haptics, speech, toasts, undo and history all follow from this. */
 export type EditEvent =
-  | ({ type: 'entered'; token: Token; isSign?: boolean; opensAtStart?: boolean } & SideEffects)
+  /** `over` is the number that it was typed over. */
+  | ({ type: 'entered'; token: Token; isSign?: boolean; opensAtStart?: boolean; over?: Tokens } & SideEffects)
   | { type: 'removed'; tokens: Tokens; timesAfter?: boolean }
-  | ({ type: 'inserted'; tokens: Tokens } & Counted & SideEffects)
+  /** A pasted list has a `count` of amounts. */
+  | ({ type: 'inserted'; tokens: Tokens; count?: number } & Counted & SideEffects)
   | { type: 'signed'; negative: boolean }
   /** The cursor passed the token at `index`. */
   | { type: 'passed'; index: number }
-  | { type: 'placed' }
+  /** The cursor was placed by a tap, or stepped to a number. */
+  | { type: 'placed' | 'stepped' }
   | { type: 'stuck'; at: 'start' | 'end' }
   | { type: 'reopened' }
   | { type: 'cleared' }
   | ({ type: 'undone' } & Counted)
-  /** The base, a currency or a unit changed. */
-  | { type: 'converted' }
+  | ({ type: 'converted' } & Choice)
   | { type: 'nothingToEvaluate' }
   | { type: 'result'; value: Amount; repeated: boolean }
   | { type: 'error'; fault: Fault; at?: Span }
@@ -76,4 +84,6 @@ export type EditEvent =
 export interface Edit {
   line: Line;
   event: EditEvent;
+  /** The line that it was made on, if the cursor had to go there first. Undo comes back to that. */
+  from?: Line;
 }

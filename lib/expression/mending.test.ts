@@ -56,12 +56,17 @@ test.each([
 });
 
 test.each([
-  ['680−15%', '15% is 0.15. For 15% off, use 680×85%'],
-  ['(12+30)+8.5%', '8.5% is 0.085. For 8.5% more, use (12+30)×108.5%'],
-  ['12+30−10%', '10% is 0.1'],
-  ['680×−15%', ''],
-  ['680×15%', ''],
-  ['−15%', ''],
-])('the note on %s', (input, note) => {
-  expect(percentNote(input)).toBe(note);
+  ['680−15%', '15% 0.15 680×85%'],
+  ['(12+30)+8.5%', '8.5% 0.085 (12+30)×108.5%'],
+  ['12+30−10%', '10% 0.1 (…)×90%'],
+  ['100+8%+5', '8% 0.08 100×108%'],
+  ['3×40−5%+1×2%', '5% 0.05 3×40×95%'],
+  ['7+2×(100−5%)', '5% 0.05 100×95%'],
+  ['100+8%×5', undefined],
+  ['680×−15%', undefined],
+  ['680×15%', undefined],
+  ['−15%', undefined],
+])('the note on %s', (input, expected) => {
+  const note = percentNote(input);
+  expect(note && `${note.percentage} ${note.share} ${note.form}`).toBe(expected);
 });

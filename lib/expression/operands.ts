@@ -1,4 +1,4 @@
-import { isNumberPart, isPiece, type Tokens } from './tokens';
+import { isBetweenTerms, isNumberPart, isPiece, type Tokens } from './tokens';
 
 export type Span = readonly [start: number, end: number];
 
@@ -60,4 +60,16 @@ export function isOneNumber(tokens: Tokens): boolean {
   return unsigned.length > 1
     ? unsigned.every(isNumberPart)
     : isNumberPart(unsigned[0]) || isPiece(unsigned[0]);
+}
+
+/** How many terms a sum has. What stands in a bracket is one. */
+export function countTerms(tokens: Tokens): number {
+  let depth = 0;
+  let terms = 1;
+  tokens.forEach((token, index) => {
+    if (token === '(') depth++;
+    if (token === ')') depth--;
+    if (depth === 0 && isBetweenTerms(tokens, index)) terms++;
+  });
+  return terms;
 }

@@ -1,30 +1,57 @@
+import type { Amount } from './amount';
 import { calculate } from './decimal';
 import { valueText } from './figure';
 import { tokensText } from './labels';
-import { isOneOperand, operandStart } from './operands';
-import { endsOperand, tokenize } from './tokens';
+import { countTerms, operandStart } from './operands';
+import { isBetweenTerms, tokenize, type Tokens } from './tokens';
 
 /** A longer operand is left out of the note, which has little room. */
 const LONGEST_QUOTE = 10;
 
-/** Many people expect `680−15%` to take 15% off. For a line that ends so, says what it does and what would. */
-export function percentNote(input: string): string {
-  if (!input.endsWith('%')) return '';
+/** Many people expect `680−15%` to take 15% off. This tells what it does, and what would. */
+export interface PercentNote {
+  /** `15%` */
+  percentage: string;
+  /** `0.15` */
+  share: string;
+  isAdded: boolean;
+  /** `680×85%` */
+  form: string;
+}
+
+/** The value of the term `+n%` or `−n%` that ends at a position, if one does. */
+export function percentTermAt(tokens: Tokens, end: number): Amount | undefined {
+  const endsTerm = end === tokens.length || tokens[end] === ')' || isBetweenTerms(tokens, end);
+  if (tokens[end - 1] !== '%' || !endsTerm) return undefined;
+  const start = operandStart(tokens, end);
+  return isBetweenTerms(tokens, start - 1) ? calculate(tokens.slice(start, end)).value : undefined;
+}
+
+/** What stands before a position, within its bracket, as a factor. */
+function factorBefore(tokens: Tokens, end: number): string {
+  const closed = ['(', ...tokens.slice(0, end), ')'];
+  const before = tokens.slice(operandStart(closed, closed.length), end);
+  const text = tokensText(before);
+  return countTerms(before) > 1 ? '(…)' : text.length > LONGEST_QUOTE ? '…' : text;
+}
+
+/** The note on a line's last such term. */
+export function percentNote(input: string): PercentNote | undefined {
+  if (!input.includes('%')) return undefined;
   const tokens = tokenize(input);
-  const start = operandStart(tokens, tokens.length);
-  const operator = tokens[start - 1];
-  if ((operator !== '+' && operator !== '−') || !endsOperand(tokens[start - 2])) return '';
-
-  const percentage = tokens.slice(start);
-  const share = calculate(percentage).value;
-  const factor = calculate([...'100', operator, ...percentage.slice(0, -1)]).value;
-  if (!share || !factor) return '';
-  const shown = tokensText(percentage);
-  const fact = `${shown} is ${valueText(share)}`;
-
-  const before = tokens.slice(0, start - 1);
-  if (!isOneOperand(before)) return fact;
-  const operand = tokensText(before);
-  const form = `${operand.length > LONGEST_QUOTE ? '…' : operand}×${valueText(factor)}%`;
-  return `${fact}. For ${shown} ${operator === '+' ? 'more' : 'off'}, use ${form}`;
+  for (let end = tokens.length; end > 0; end--) {
+    const share = percentTermAt(tokens, end);
+    if (!share) continue;
+    const start = operandStart(tokens, end);
+    const factor = calculate([...'100', ...tokens.slice(start - 1, end - 1)]).value;
+    return (
+      factor && {
+        percentage: tokensText(tokens.slice(start, end)),
+        share: valueText(share),
+        isAdded: tokens[start - 1] === '+',
+        form: `${factorBefore(tokens, start - 1)}×${valueText(factor)}%`,
+      }
+    );
+  }
+  return undefined;
 }

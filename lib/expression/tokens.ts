@@ -36,6 +36,10 @@ export const touches = (left?: Token, right?: Token): boolean =>
 export const isSign = (tokens: Tokens, index: number): boolean =>
   tokens[index] === '−' && !endsOperand(tokens[index - 1]);
 
+/** Whether the token at `index` adds or subtracts. */
+export const isBetweenTerms = (tokens: Tokens, index: number): boolean =>
+  (tokens[index] === '+' || tokens[index] === '−') && endsOperand(tokens[index - 1]);
+
 /** Counts the brackets left open, and the closing ones that had nothing to close. */
 export function countBrackets(tokens: Tokens): { open: number; stray: number } {
   let open = 0;
@@ -62,6 +66,9 @@ export const toItems = (tokens: Tokens): string[] => tokens.join('').match(ITEM)
 
 /** Whether an item from `toItems` is a typed number. */
 export const isNumber = (item: string): boolean => isNumberPart(item[0]);
+
+/** Whether a line ends in an operator or an open bracket. */
+export const waitsForOperand = (tokens: Tokens): boolean => tokens.length > 0 && !endsOperand(tokens.at(-1));
 
 /** Drops the operators and open brackets that still wait for an operand. */
 export function withoutPendingTail(tokens: Tokens): Tokens {

@@ -2,17 +2,39 @@ import type { CurrencyCode } from '@/constants/currencies';
 import type { UnitId } from '@/constants/units';
 import type { Outcome } from '@/lib/expression/evaluate';
 import type { Figure } from '@/lib/expression/figure';
+import type { Choice, Counted } from '@/lib/expression/line';
 import { INTEGER, type Radix } from '@/lib/expression/notation';
-import type { Money } from '@/lib/money';
+import type { Money, NoRate } from '@/lib/money';
 import { writeInteger, type IntegerResult } from '@/lib/radix';
 import { expressionWords } from './expressions';
-import { figureWords } from './numbers';
-import { join, withPauses, type SpeechStyle } from './style';
+import { digitWord, figureWords } from './numbers';
+import { fill, join, withPauses, type SpeechStyle } from './style';
 
-/** `money` is null for a currency with no rate. */
-export function moneyWords(style: SpeechStyle, code: CurrencyCode, money: Outcome<Money> | null): string {
-  const { words, reasons, currency } = style.language;
-  if (!money) return reasons.noRate;
+const phraseFor = (
+  { language }: SpeechStyle,
+  { currency, unit }: Counted,
+  one: boolean,
+): string | undefined => (currency ? language.currency(currency, one) : unit && language.unit(unit, one));
+
+/** The name of a currency, a unit, a category or a base. */
+export function choiceWords(style: SpeechStyle, choice: Choice): string {
+  const { categories, radixes, nameIn } = style.language;
+  if (choice.category) return categories[choice.category];
+  return choice.radix ? radixes[choice.radix] : nameIn(phraseFor(style, choice, false) ?? '');
+}
+
+/** An amount's words, with the currency, unit or base that it has changed to. */
+export function countedWords(style: SpeechStyle, amount: string, counted: Counted): string {
+  const phrase = phraseFor(style, counted, amount === digitWord(style, '1'));
+  return phrase
+    ? fill(style, phrase, amount || digitWord(style, '0'))
+    : withPauses(style, choiceWords(style, counted), amount);
+}
+
+export function moneyWords(style: SpeechStyle, code: CurrencyCode, money: Outcome<Money> | NoRate): string {
+  const { words, phrases, reasons, currency } = style.language;
+  if (money.fault === 'noRate')
+    return fill(style, phrases.noRateFor, choiceWords(style, { currency: money.lacking }));
   if (money.fault) return reasons[money.fault];
   const { figure, tiny } = money.value;
   const bound = figure.negative ? words.greaterThan : words.lessThan;

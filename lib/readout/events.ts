@@ -1,6 +1,8 @@
+import { calculate } from '@/lib/expression/decimal';
 import type { Counted, Edit, EditEvent, Line, SideEffects } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';
 import { numberSpan, numberSpans, pastPercents } from '@/lib/expression/operands';
+import { percentTermAt } from '@/lib/expression/percentNote';
 import {
   countBrackets,
   endsOperand,
@@ -13,9 +15,13 @@ import {
   type Token,
   type Tokens,
 } from '@/lib/expression/tokens';
-import { expressionWords, tokenWords } from './expressions';
-import { digitWord } from './numbers';
+import { choiceWords, countedWords } from './conversions';
+import { expressionWords, tokenWords, valueWords } from './expressions';
+import { faultWords, itemsWords } from './readBack';
 import { fill, join, withPauses, type SpeechStyle } from './style';
+
+/** Undo says a line of more numbers than this only at the cursor. */
+const MOST_RETOLD = 3;
 
 /** What went in, with each automatic `×` that it brought. */
 function withTimes(style: SpeechStyle, words: string, { timesBefore, timesAfter }: SideEffects): string {
@@ -35,34 +41,18 @@ function deletionWords(style: SpeechStyle, tokens: Tokens, notation: Notation, b
   return words.delete + space + removed;
 }
 
-/** An expression, with the currency, unit or base that it has changed to. */
-function countedWords(
-  style: SpeechStyle,
-  tokens: Tokens,
-  notation: Notation,
-  { currency, unit, radix }: Counted,
-): string {
-  const { language } = style;
-  const one = tokens.join('') === '1';
-  const phrase = currency ? language.currency(currency, one) : unit ? language.unit(unit, one) : undefined;
-  const words = expressionWords(style, tokens, notation);
-  return withPauses(
-    style,
-    radix && language.radixes[radix],
-    phrase ? fill(style, phrase, words || digitWord(style, '0')) : words,
-  );
-}
-
-/** What follows a key's name: the number that an operator ended, or how a bracket stands. */
+/** What follows a key's name: the number that an operator ended, how a bracket stands, or what a percentage is. */
 function keyRemark(
   style: SpeechStyle,
   { token, opensAtStart }: Extract<EditEvent, { type: 'entered' }>,
   { input, cursor }: Line,
   notation: Notation,
 ): string | false {
-  const { words, brackets, spellWhole } = style.language;
+  const { words, phrases, brackets, spellWhole } = style.language;
   const tokens = tokenize(input);
   if (opensAtStart) return words.fromStart;
+  const share = token === '%' && percentTermAt(tokens, cursor);
+  if (share) return fill(style, phrases.thatIs, valueWords(style, share));
   if (token === '(' || token === ')') {
     const { open } = countBrackets(tokens.slice(0, cursor));
     return (
@@ -77,7 +67,7 @@ function keyRemark(
 }
 
 /** The number that the cursor is in or after, with the operator before it and all that leads on to the cursor. */
-function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notation): string {
+export function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notation): string {
   if (cursor === 0) return style.language.words.start;
   const tokens = tokenize(input);
   let [start, end] = numberSpans(tokens)
@@ -88,6 +78,32 @@ function placeWords(style: SpeechStyle, { input, cursor }: Line, notation: Notat
   return expressionWords(style, tokens.slice(start, Math.max(end, cursor)), notation, tokens[start - 1]);
 }
 
+function insertionWords(
+  style: SpeechStyle,
+  event: Extract<EditEvent, { type: 'inserted' }>,
+  notation: Notation,
+): string {
+  const total = event.count && calculate(event.tokens).value;
+  if (!total || !event.count)
+    return countedWords(style, expressionWords(style, event.tokens, notation), event);
+  const amount = countedWords(style, valueWords(style, total), event);
+  return withPauses(style, itemsWords(style, event.count), fill(style, style.language.phrases.total, amount));
+}
+
+function undoWords(style: SpeechStyle, line: Line, notation: Notation, counted: Counted): string {
+  const { words, symbols } = style.language;
+  const tokens = tokenize(line.input);
+  const stands =
+    numberSpans(tokens).length > MOST_RETOLD
+      ? withPauses(style, choiceWords(style, counted), placeWords(style, line, notation))
+      : countedWords(style, expressionWords(style, tokens, notation), counted);
+  return withPauses(
+    style,
+    words.undo,
+    join(style, stands, line.phase === 'evaluated' && symbols['=']) || words.empty,
+  );
+}
+
 /** What an edit did, as it is said with keys on. A result's words are the tab's own. */
 export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: Notation): string {
   const { words, symbols, reasons } = style.language;
@@ -96,6 +112,7 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
       return withPauses(
         style,
         event.clears && words.clear,
+        event.over && deletionWords(style, event.over, notation),
         withTimes(style, tokenWords(style, event.token, event.isSign), event),
         keyRemark(style, event, line, notation),
       );
@@ -106,7 +123,7 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
         event.timesAfter && symbols['×'],
       );
     case 'inserted':
-      return withTimes(style, countedWords(style, event.tokens, notation, event), event);
+      return withTimes(style, insertionWords(style, event, notation), event);
     case 'signed':
       return event.negative ? words.negative : words.positive;
     case 'passed': {
@@ -116,6 +133,7 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
       return withTimes(style, tokenWords(style, token, isSign(tokens, event.index)), { timesBefore });
     }
     case 'placed':
+    case 'stepped':
       return placeWords(style, line, notation);
     case 'stuck':
       return words[event.at];
@@ -123,21 +141,16 @@ export function eventWords(style: SpeechStyle, { line, event }: Edit, notation: 
       return words.edit;
     case 'cleared':
       return words.clear;
-    case 'undone': {
-      const stands = join(
-        style,
-        countedWords(style, tokenize(line.input), notation, event),
-        line.phase === 'evaluated' && symbols['='],
-      );
-      return withPauses(style, words.undo, stands || words.empty);
-    }
+    case 'undone':
+      return undoWords(style, line, notation, event);
     case 'converted':
-      return '';
+      return choiceWords(style, event);
     case 'refused':
       return withPauses(style, words.refused, reasons[event.reason]);
+    case 'error':
+      return faultWords(style, line.input, event.fault, event.at);
     case 'nothingToEvaluate':
     case 'result':
-    case 'error':
       return symbols['='];
   }
 }

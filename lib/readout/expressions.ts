@@ -36,7 +36,7 @@ export function expressionWords(
   { radix }: Notation,
   before?: Token,
 ): string {
-  const { symbols, percent } = style.language;
+  const { symbols } = style.language;
   let phrases: string[] = [];
   const clauses = [phrases];
   let previous = before;
@@ -52,7 +52,7 @@ export function expressionWords(
         radix === 10 ? numberWords(style, item) : spellGroups(style, groupDigits(item, RADIX_GROUP)),
       );
     } else if (token === '%' && style.mode === 'fluent' && (isDigit(previous) || isPiece(previous))) {
-      phrases.push(fill(style, percent, phrases.pop() ?? ''));
+      phrases.push(fill(style, style.language.phrases.percent, phrases.pop() ?? ''));
     } else {
       phrases.push(tokenWords(style, token, token === '−' && !followsOperand));
     }

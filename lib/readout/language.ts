@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '@/constants/currencies';
-import type { UnitId } from '@/constants/units';
+import type { Category, UnitId } from '@/constants/units';
 import type { PadKey } from '@/lib/expression/line';
 import type { Radix } from '@/lib/expression/notation';
 import type { Reason } from '@/lib/expression/refusals';
@@ -26,7 +26,11 @@ type Word =
   | 'entryRestored'
   | 'historyCleared'
   | 'refused'
+  | 'copied'
+  | 'oldRates'
   | 'integerDivision';
+
+type Phrase = 'percent' | 'power' | 'items' | 'total' | 'thatIs' | 'faultAfter' | 'noRateFor';
 
 /** Everything that the readout knows of one language. In a phrase, `#` stands for the number. */
 export interface Language {
@@ -54,11 +58,12 @@ export interface Language {
   brackets: Record<'(' | ')', string>;
   /** Spells up to 16 digits with no leading zero. `counting` means that a unit's name goes with them. */
   spellWhole(digits: string, counting: boolean): string;
-  percent: string;
-  /** Follows a mantissa. */
-  power: string;
+  phrases: Record<Phrase, string>;
+  categories: Record<Category, string>;
   radixes: Record<Radix, string>;
   /** The phrase for an amount. `one` means that the amount is exactly one. */
   currency(code: CurrencyCode, one: boolean): string;
   unit(id: UnitId, one: boolean): string;
+  /** Its name alone, made from such a phrase. */
+  nameIn(phrase: string): string;
 }

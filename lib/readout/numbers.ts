@@ -55,7 +55,7 @@ function shortened(figure: Figure): Figure | null {
 
 /** A shown number. `phraseFor` names what it counts, given whether it is exactly one. */
 export function figureWords(style: SpeechStyle, shown: Figure, phraseFor?: (one: boolean) => string): string {
-  const { words, power } = style.language;
+  const { words, phrases } = style.language;
   const isFluent = style.mode === 'fluent';
   const short = isFluent ? shortened(shown) : null;
   const figure = short ?? (isFluent ? { ...shown, fraction: shown.fraction.replace(/0+$/, '') } : shown);
@@ -70,7 +70,7 @@ export function figureWords(style: SpeechStyle, shown: Figure, phraseFor?: (one:
     !isPlain &&
       fill(
         style,
-        power,
+        phrases.power,
         join(style, exponent < 0 && words.negative, numberWords(style, `${Math.abs(exponent)}`)),
       ),
   );

@@ -1,11 +1,11 @@
 import type { Amount } from '@/lib/expression/amount';
 import { outcomeOf, subtotalOf } from '@/lib/expression/decimal';
-import type { Outcome } from '@/lib/expression/evaluate';
+import type { Fault, Outcome } from '@/lib/expression/evaluate';
 import { DECIMAL } from '@/lib/expression/notation';
-import { numberSpans, pastPercents, type Span } from '@/lib/expression/operands';
-import { tokenize } from '@/lib/expression/tokens';
+import { countTerms, numberSpans, pastPercents, type Span } from '@/lib/expression/operands';
+import { tokenize, waitsForOperand, withoutPendingTail } from '@/lib/expression/tokens';
 import { expressionWords, valueWords } from './expressions';
-import { join, spaceOf, type Phrasing, type SpeechStyle } from './style';
+import { fill, join, spaceOf, withPauses, type Phrasing, type SpeechStyle } from './style';
 
 /** One utterance of a reading, and what it is about. */
 export interface Passage {
@@ -15,6 +15,32 @@ export interface Passage {
   /** Whether it ends with the result that is on the display. */
   endsWithResult?: boolean;
 }
+
+/** A sum of this many terms starts with their count, which shows a missing one. */
+const COUNTED_FROM = 4;
+
+export const itemsWords = (style: SpeechStyle, count: number): string =>
+  fill(
+    { ...style, mode: 'fluent' },
+    style.language.phrases.items,
+    style.language.spellWhole(String(count), true),
+  );
+
+/** A fault and, if it lies in mid-line, the number that it follows. */
+export function faultWords(style: SpeechStyle, input: string, fault: Fault, at?: Span): string {
+  const { reasons, phrases } = style.language;
+  const tokens = tokenize(input);
+  const number = at && at[1] < tokens.length && numberSpans(tokens.slice(0, at[0])).at(-1);
+  const place =
+    number && fill(style, phrases.faultAfter, expressionWords(style, tokens.slice(...number), DECIMAL));
+  return withPauses(style, reasons[fault], place);
+}
+
+/** A converter's value, which is only a subtotal while its line waits for an operand. */
+export const withSoFar =
+  (input: string, value: Phrasing): Phrasing =>
+  (style) =>
+    join(style, waitsForOperand(tokenize(input)) && style.language.words.soFar, value(style));
 
 export const equalsWords = (style: SpeechStyle, result: string): string =>
   join(style, style.language.symbols['='], result);
@@ -31,9 +57,14 @@ export const totalPassage = (input: string, outcome: Outcome<Amount> = outcomeOf
 
 /**
  * A line and its total, cut after each number. Every engine tells when an utterance ends, though
- * not every one tells of words, so the reading can be followed on all of them.
+ * not every one tells of words, so the reading can be followed on all of them. With `resumeAt`, it
+ * starts at that number.
  */
-export function readBack(input: string, outcome: Outcome<Amount> = outcomeOf(input)): Passage[] {
+export function readBack(
+  input: string,
+  outcome: Outcome<Amount> = outcomeOf(input),
+  resumeAt?: Span,
+): Passage[] {
   const tokens = tokenize(input);
   const passages: Passage[] = [];
   let read = 0;
@@ -44,10 +75,13 @@ export function readBack(input: string, outcome: Outcome<Amount> = outcomeOf(inp
     const words: Phrasing = (style) =>
       expressionWords(style, tokens.slice(start, end), DECIMAL, tokens[start - 1]) +
       (pauses ? style.language.pause : spaceOf(style));
-    passages.push({ words, number });
+    if (!resumeAt || end > resumeAt[0]) passages.push({ words, number });
     read = end;
   }
 
+  const terms = countTerms(withoutPendingTail(tokens));
+  if (terms >= COUNTED_FROM && !resumeAt)
+    passages.push({ words: (style) => itemsWords(style, terms) + style.language.pause });
   for (const number of numberSpans(tokens)) readTo(pastPercents(tokens, number[1]), number);
   if (read < tokens.length) readTo(tokens.length);
 

@@ -1,6 +1,7 @@
 import { CURRENCIES } from '@/constants/currencies';
 import { UNITS } from '@/constants/units';
 import { groupDigits } from '@/lib/expression/figure';
+import { chineseNameIn } from '@/lib/names';
 import { UNREADABLE_IN_CHINESE } from '@/lib/paste/reasons';
 import type { Language } from './language';
 
@@ -74,6 +75,8 @@ export const chinese: Language = {
     entryDeleted: '已刪除這筆紀錄',
     entryRestored: '已復原這筆紀錄',
     historyCleared: '已清除歷史紀錄',
+    copied: '已複製',
+    oldRates: '匯率尚未更新',
     refused: '無效',
     integerDivision: '整數除法',
   },
@@ -101,6 +104,8 @@ export const chinese: Language = {
     tooLong: '算式太長',
     tooManyDigits: '位數太多',
     noRate: '沒有匯率',
+    noResult: '沒有可複製的結果',
+    notCopied: '無法複製',
     noClipboard: '沒有可貼上的內容',
     wouldTouch: '請先按運算符號',
     sharedMark: '請先選擇幣別或單位',
@@ -108,9 +113,18 @@ export const chinese: Language = {
   },
   brackets: { '(': '第#層', ')': '還有#層' },
   spellWhole,
-  percent: '百分之#',
-  power: '乘以十的#次方',
+  phrases: {
+    percent: '百分之#',
+    power: '乘以十的#次方',
+    items: '共#筆',
+    total: '合計#',
+    thatIs: '也就是#',
+    faultAfter: '在#後面',
+    noRateFor: '#沒有匯率',
+  },
+  categories: { length: '長度', speed: '速度', weight: '重量', volume: '體積', area: '面積' },
   radixes: { 2: '二進位', 8: '八進位', 10: '十進位', 16: '十六進位' },
   currency: (code) => CURRENCIES[code].chinese,
   unit: (id) => UNITS[id].chinese,
+  nameIn: chineseNameIn,
 };

@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
 import {
   act,
   byId,
@@ -13,14 +14,13 @@ import {
   setAppState,
   settle,
   store,
+  stored,
   tap,
   text,
   texts,
   type,
 } from '@/test/support/app';
-import { mendByEar, SLIPPED } from '@/test/support/byEar';
-import { readCases } from '@/test/support/cases';
-import { engine } from '@/test/support/standIns';
+import { engine, FIXED_SNAPSHOT } from '@/test/support/standIns';
 
 /** All that the engine has yet to say. */
 const queued = () => engine.queue.map((utterance) => utterance.text).join('');
@@ -31,21 +31,7 @@ function hear() {
   return words;
 }
 
-describe.each(['en', 'zh'])('in %s', (language) => {
-  test.each(readCases('speech'))('%s: %s', async (mode, script, english, chinese) => {
-    await launchWithVoice({ language, mode });
-    await type(script);
-    expect(queued()).toBe(language === 'en' ? english : chinese);
-  });
-
-  test('a wrong amount among 25 is found, mended and totalled by ear', async () => {
-    await launchWithVoice({ language });
-    await paste(SLIPPED);
-    expect(await mendByEar({ tap, type, hear })).toBe('3519.61');
-  });
-});
-
-test('with readout off, a reading highlights each number, and its button or an arrow stops it', async () => {
+test('with readout off, a reading highlights each number, and its button starts a check', async () => {
   await launch();
   await type('1250 + 2 ( 15 % ) = S');
   const marked = [];
@@ -62,14 +48,26 @@ test('with readout off, a reading highlights each number, and its button or an a
   await type('S');
   expect(byId('calculator-speak')).toHaveAccessibleName('Stop reading');
   await type('S');
-  expect([queued(), texts('spoken-number')]).toEqual(['', []]);
+  expect([queued(), texts('spoken-number')]).toEqual(['one thousand two hundred fifty', ['1,250']]);
+  await type('⌫');
+  expect([text('calculator-expression'), texts('spoken-number')]).toEqual(['125+2×(15%)', []]);
+});
 
-  await type('S');
+test('an arrow stops a reading as the finger lands, and leaving the tab or the app ends the check', async () => {
+  await launch();
+  await type('1 + 2 + 3 S');
+  await settle(1000);
   hear();
-  await type('→');
-  expect(queued()).toBe('one thousand two hundred fifty');
-  await type('0');
-  expect([text('calculator-expression'), queued()]).toEqual(['12,500+2×(15%)', '']);
+  await settle(600);
+  await holdKey(byId('calculator-key-right'), 400);
+  await setAppState('inactive');
+  expect([texts('spoken-number'), queued()]).toEqual([['1'], 'one']);
+  await setAppState('background');
+  expect([texts('spoken-number'), queued()]).toEqual([[], '']);
+  await type('S S');
+  await tap('tab-base');
+  await type('7', 'base');
+  expect(queued()).toBe('');
 });
 
 test('a reading that the system cuts short leaves no highlight', async () => {
@@ -79,12 +77,36 @@ test('a reading that the system cuts short leaves no highlight', async () => {
   expect(texts('spoken-number')).toEqual([]);
 });
 
-test('while keys are spoken, a held arrow steps once a second', async () => {
+test('while keys are spoken, a held arrow steps on only when each amount has been said', async () => {
   await launchWithVoice({});
-  await type('1 + 2 + 3 + 4 + 5 + 6');
-  engine.said = [];
-  await holdKey(byId('calculator-key-left'), 2400);
-  expect(engine.said.map((utterance) => utterance.text)).toEqual(['plus five', 'plus four']);
+  await type('1 + 2 + 1234 + 5 + 6');
+  engine.paced = true;
+  await holdKey(byId('calculator-key-left'), 4500);
+  expect(engine.heard).toEqual(['plus five', 'plus one thousand two hundred thirty-four']);
+});
+
+test('a tap on a converter’s value reads it, and a disabled key says why not', async () => {
+  await launchWithVoice({ onResults: false }, '/base');
+  await type('5 A', 'base');
+  expect([queued(), text('toast')]).toEqual([
+    'not allowed, not a digit in this base',
+    '“A” is not a digit in DEC',
+  ]);
+  await tap('base-value-2');
+  expect(queued()).toBe('binary, one zero one');
+  await tap('tab-units');
+  await type('30.48 +', 'units');
+  await longPress(byId('units-result'));
+  expect(queued()).toBe('so far one zero zero feet');
+  await tap('units-copy');
+  expect(queued()).toBe('copied');
+});
+
+test('Currency names a missing rate, and says when its rates are old', async () => {
+  await store('rates', { ...FIXED_SNAPSHOT, rates: { TWD: '32' } });
+  await launch('/currency');
+  await tap('currency-speak');
+  expect(queued()).toBe('zero US dollars, zero New Taiwan dollars, no rate for Japanese yen, old rates');
 });
 
 test('a tap on the result needs a switch on, and a long press spells it', async () => {
@@ -106,7 +128,7 @@ test('the Voice button turns both kinds on after Settings turned them off', asyn
   expect(queued()).toBe('equals five');
 });
 
-test('a change of base or unit says the new result or, with results off, stops the old', async () => {
+test('a change of base or unit says the new result or, with keys alone, what was chosen', async () => {
   await launchWithVoice({ onKeys: false }, '/base');
   await tap('base-select-16');
   await type('FF + 1', 'base');
@@ -114,14 +136,22 @@ test('a change of base or unit says the new result or, with results off, stops t
   expect(queued()).toBe('two hundred fifty-six');
   await tap('tab-currency');
   await type('6 × 6 =', 'currency');
-  expect(queued()).toBe('thirty-six US dollars, no rate');
+  expect(queued()).toBe('thirty-six US dollars, no rate for New Taiwan dollars, no rate for Japanese yen');
 
   await store('voice', { onKeys: true });
   await restart('/units');
   await tap('units-speak');
   expect(queued()).toBe('zero feet');
-  await tap('units-swap');
-  expect(queued()).toBe('');
+  for (const [taps, words] of [
+    [['units-swap'], 'feet'],
+    [['units-category-area'], 'area'],
+    [['tab-base', 'base-select-2'], 'binary'],
+  ]) {
+    for (const id of taps) await tap(id);
+    expect(queued()).toBe(words);
+  }
+  await type('1', 'base');
+  expect(queued()).toBe('all clear, one');
 });
 
 test('deleting and clearing history are heard', async () => {
@@ -180,12 +210,61 @@ describe('a missing voice', () => {
     await type('1');
     await restart();
     await type('2');
-    expect(text('toast')).toContain('nor any other');
+    expect(text('toast')).toContain('No voice is working');
     await settle(20_000);
     await type('3');
     expect(texts('toast')).toEqual([]);
     await type('S');
-    expect([texts('spoken-number'), text('toast')]).toEqual([[], expect.stringContaining('nor any other')]);
+    expect([texts('spoken-number'), text('toast')]).toEqual([
+      [],
+      expect.stringContaining('No voice is working'),
+    ]);
+  });
+});
+
+describe('a voice that the device has', () => {
+  const failTimes = (count) => (engine.failsIn = () => count-- > 0);
+
+  test('is tried again after one error, with no notice', async () => {
+    await launchWithVoice({});
+    failTimes(1);
+    await type('1');
+    expect(hear()).toBe('one');
+    await type('2');
+    expect([queued(), texts('toast')]).toEqual(['two', []]);
+  });
+
+  test('gives way after two, uses up no notice, and is tried again on return to the app', async () => {
+    await launchWithVoice({});
+    failTimes(2);
+    await type('1');
+    await type('2');
+    expect([queued(), text('toast'), await stored('voiceNotice')]).toEqual([
+      '二',
+      expect.stringContaining('English voice is not working'),
+      undefined,
+    ]);
+    await setAppState('background');
+    await setAppState('active');
+    await type('3');
+    expect(queued()).toBe('three');
+  });
+
+  test.each([
+    ['fails, as all others do', Infinity],
+    ['hangs', 0],
+  ])('and that %s gives one true message, and Stop goes back to Read', async (_how, failures) => {
+    await launch();
+    const toasts = jest.spyOn(Toast, 'show').mockClear();
+    failTimes(failures);
+    await type('1 + 2 S');
+    await settle(8500);
+    expect(toasts.mock.calls.map(([{ text1 }]) => text1)).toEqual([
+      expect.stringContaining('No voice is working'),
+    ]);
+    expect(byId('calculator-speak')).toHaveAccessibleName('Read aloud');
+    await tap('tab-settings');
+    expect(text('setting-voice-missing')).toContain('No voice is working');
   });
 });
 
@@ -206,7 +285,10 @@ test('a screen reader gets each fact once, in the readout’s language, and focu
   expect(announce.mock.calls).toEqual(
     '二|無效，前面要有數字|負|刪除五|復原，負二十五|五|五|加，剛才是負二十五|負二十四|已刪除這筆紀錄'
       .split('|')
-      .map((words) => [words, { queue: false }]),
+      .map((words) => [
+        words,
+        { queue: false, priority: /^(二|負二十四)$/.test(words) ? 'high' : undefined },
+      ]),
   );
   const [focused, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
   expect([focused.props.testID, event]).toEqual(['history-entry', 'focus']);

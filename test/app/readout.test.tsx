@@ -75,9 +75,9 @@ test.each([
       'one',
       'divided by',
       'zero',
-      'equals',
+      'cannot divide by zero',
       'delete zero',
-      'equals',
+      'incomplete expression',
       'four',
       'equals',
       'equals',
@@ -165,14 +165,16 @@ test('the notice of a missing voice shows once across restarts', async () => {
   expect(screen.queryByTestId('toast')).toBeNull();
 });
 
-test('leaving the tab or the app stops speech', async () => {
+test('leaving the tab or the app stops speech, and a system prompt does not', async () => {
   await launchWithVoice({});
   await type('1');
-  engine.stops = 0;
   await tap('tab-units');
-  expect(engine.stops).toBe(1);
+  expect(engine.queue).toHaveLength(0);
+  await type('1', 'units');
+  await setAppState('inactive');
+  expect(engine.queue).toHaveLength(1);
   await setAppState('background');
-  expect(engine.stops).toBe(2);
+  expect(engine.queue).toHaveLength(0);
 });
 
 test.each([true, false])(
@@ -189,7 +191,7 @@ test.each([true, false])(
     expect(announce.mock.calls.map(([words]) => words)).toEqual([
       'not allowed, needs a number first',
       'forty-two',
-      'Copied',
+      'copied',
       'Cannot divide by 0',
     ]);
     expect(engine.said).toEqual([]);

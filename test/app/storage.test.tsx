@@ -21,6 +21,7 @@ import {
   touchKey,
   type,
 } from '@/test/support/app';
+import { readRecords } from '@/test/support/stores';
 
 const NAMES = Object.keys(RECORDS);
 const saved = (name) => FIXTURE[`saysum:${name}`].data;
@@ -107,7 +108,7 @@ test.each([
   changed('voice', { rate: 9 }),
 ])('%s, damaged (%s), falls back alone', async (damaged, _how, json) => {
   await AsyncStorage.setItem(`saysum:${damaged}`, json);
-  await Promise.all(Object.values(RECORDS).map((record) => record.load()));
+  await readRecords();
   expect(inMemory()).toEqual(
     each((name) => (name === damaged ? RECORDS[name].getInitialState() : opened(name))),
   );

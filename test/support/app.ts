@@ -2,15 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { faceOf } from '@/components/keypad/faces';
-import { createDeviceSpeaker } from '@/device/speech/deviceSpeaker';
-import { speaker } from '@/device/speech/speaker';
-import { rateStatus } from '@/state/rates';
-import { AFTER_START_MS, RECORDS, recordsLoaded } from '@/state/startup';
-import { voiceStatus } from '@/state/voiceCheck';
+import { AFTER_START_MS, recordsLoaded } from '@/state/startup';
 import { BUTTONS, keysOf } from './cases';
 import { phone } from './standIns';
+import { forgetMemory, store } from './stores';
 
-export { act, fireEvent, screen };
+export { act, fireEvent, screen, store };
 
 export const HAPTIC = Platform.select({
   ios: { touch: 'light', refusal: 'warning' },
@@ -20,8 +17,6 @@ export const ENGLISH = Platform.select({ ios: 'en-US', android: 'en' });
 
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export const store = (name, data) =>
-  AsyncStorage.setItem(`saysum:${name}`, JSON.stringify({ version: 1, data }));
 export const stored = async (name) => JSON.parse(await AsyncStorage.getItem(`saysum:${name}`))?.data;
 
 /** A phone draws a string only inside a `Text`, which the test renderer does not check. */
@@ -34,14 +29,8 @@ const looseStrings = (node) =>
 
 /** Starts the whole app from its routes, with nothing but storage kept from before. */
 export async function launch(path = '/', overrides = {}) {
-  const { getItem } = AsyncStorage;
-  AsyncStorage.getItem = async () => null;
-  await Promise.all(Object.values(RECORDS).map((record) => record.load()));
-  AsyncStorage.getItem = getItem;
+  await forgetMemory();
   recordsLoaded.setState(false);
-  rateStatus.setState(rateStatus.getInitialState());
-  voiceStatus.setState({}, true);
-  Object.assign(speaker, createDeviceSpeaker());
   renderRouter({ appDir: './app', overrides }, { initialUrl: path });
   await settle();
   await settle(AFTER_START_MS);

@@ -1,7 +1,13 @@
 import { RECEIPT } from './cases';
 
-/** The receipt, with 215.4 mistyped. */
-export const SLIPPED = RECEIPT.join('+').replace('215.4', '251.4');
+/** A bill in which 98 should be 89, for 2,274.45. */
+export const BILL = '129+85+42.5+310+18.75+98+240+7+56.2+1200+33+64';
+
+/** The receipt, with two amounts mistyped and one left out. */
+export const SLIPPED = RECEIPT.join('+')
+  .replace('215.4', '251.4')
+  .replace('42.42', '4.42')
+  .replace('+64.2', '');
 
 const ENGLISH =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
@@ -33,18 +39,30 @@ export function numberIn(utterance) {
 }
 
 /**
- * Checks the line against the receipt, mends the wrong amount and asks for the total, knowing only
- * what is heard. `hear` lets the next utterance finish, and gives its text.
+ * Checks the line against the receipt and mends it, knowing only what is heard. Gives the total.
+ * `hear` waits for the next utterance to end, and gives its text.
  */
-export async function mendByEar({ tap, type, hear }) {
-  await tap('calculator-speak');
-  let [index, heard] = [0, numberIn(await hear())];
-  while (heard === RECEIPT[index]) [index, heard] = [index + 1, numberIn(await hear())];
+export async function mendByEar({ type, hear, pause }) {
+  async function expectToHear(amount) {
+    const words = await hear();
+    if (numberIn(words) !== amount) throw new Error(`Heard "${words}", not ${amount}`);
+  }
 
-  await type('←');
-  const stoppedOn = numberIn(await hear());
-  if (stoppedOn !== heard) throw new Error(`Stopped on ${stoppedOn}, not on ${heard}`);
-  await type(`${'⌫'.repeat(stoppedOn.length)} ${RECEIPT[index]}`);
-  await tap('calculator-result-speak');
+  await type('S');
+  await expectToHear(String(RECEIPT.length - 1));
+  for (let index = 0; index < RECEIPT.length; index++) {
+    const heard = numberIn(await hear());
+    if (heard === RECEIPT[index]) continue;
+    await pause(500);
+    await type('S');
+    await expectToHear(heard);
+    if (heard === RECEIPT[index + 1]) {
+      await type('← ←');
+      await expectToHear(RECEIPT[index - 1]);
+      await type(`+ ${RECEIPT[index--]}`);
+    } else await type(RECEIPT[index]);
+    await type('S');
+    index--;
+  }
   return numberIn(await hear());
 }

@@ -13,6 +13,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('@/device/rateSource', () => ({ rateSource: mockRateSource }));
 jest.mock('expo-speech', () => mockEngine);
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: async (tag) => void mockPhone.awake.add(tag),
+  deactivateKeepAwake: async (tag) => void mockPhone.awake.delete(tag),
+}));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-haptics', () => {

@@ -19,23 +19,37 @@ export const rateSource = {
   },
 };
 
-/** Stands in for expo-speech. It records each `{text, language, rate}`, and reports no word boundaries. */
+/** About how long a voice takes over a text. It also runs in a page, so it uses nothing else. */
+export const msToSay = (text) =>
+  150 + 380 * (text.match(/[a-z]+/g)?.length ?? text.replaceAll(' ', '').length * 0.65);
+
+/**
+ * Stands in for expo-speech. It records each `{text, language, rate}`, and reports no word boundaries.
+ * If it is `paced`, it says each utterance in its time. Otherwise a test must `finish` it.
+ */
 export const engine = {
   speak(text, options) {
     engine.said.push({ text, language: options.language, rate: options.rate });
     if (engine.failsIn(options.language)) setTimeout(options.onError, 0, new Error('engine error'));
-    else engine.queue.push({ text, ...options });
+    else if (engine.queue.push({ text, ...options }) === 1) engine.begin();
   },
   async stop() {
-    engine.stops++;
+    clearTimeout(engine.timer);
     for (const utterance of engine.queue.splice(0)) utterance.onStopped();
   },
-  isSpeakingAsync: async () => engine.queue.length > 0,
   getAvailableVoicesAsync: async () => engine.voices.map((language) => ({ language, identifier: language })),
+  begin() {
+    const [next] = engine.queue;
+    if (!engine.paced || !next) return;
+    next.onStart();
+    engine.timer = setTimeout(engine.finish, msToSay(next.text));
+  },
   /** Says the next utterance to its end, and gives its text. */
   finish() {
     const utterance = engine.queue.shift();
+    engine.heard.push(utterance.text);
     utterance.onDone();
+    engine.begin();
     return utterance.text;
   },
 };
@@ -44,6 +58,19 @@ export const phone = {};
 
 export function resetStandIns() {
   Object.assign(rateSource, { behaviour: 'fail', calls: 0 });
-  Object.assign(engine, { said: [], queue: [], stops: 0, voices: ['en-US', 'zh-TW'], failsIn: () => false });
-  Object.assign(phone, { connected: true, clipboard: '', haptics: [], appListeners: new Set() });
+  Object.assign(engine, {
+    said: [],
+    heard: [],
+    paced: false,
+    queue: [],
+    voices: ['en-US', 'zh-TW'],
+    failsIn: () => false,
+  });
+  Object.assign(phone, {
+    connected: true,
+    clipboard: '',
+    haptics: [],
+    awake: new Set(),
+    appListeners: new Set(),
+  });
 }

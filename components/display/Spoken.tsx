@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { Tap, type TapProps } from '@/components/ui/Tap';
+
+const FILL_ROW = { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' } as const;
+
+interface Props extends Omit<TapProps, 'onPress'> {
+  read(inOtherMode: boolean): void;
+}
+
+/** Holds a value that a tap reads aloud. */
+export function Spoken({ read, style, ...rest }: Props): ReactNode {
+  return (
+    <Tap
+      accessibilityHint="Reads the result aloud"
+      style={[FILL_ROW, style]}
+      onPress={() => read(false)}
+      longPress={{ label: 'Read in the other mode', run: () => read(true) }}
+      {...rest}
+    />
+  );
+}
