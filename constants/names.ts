@@ -4,6 +4,8 @@ export interface Named {
   name: string;
   /** If that is not the name and an s. */
   plural?: string;
+  /** What it is, where its name does not say. */
+  gloss?: string;
   /** As it is said in Taiwan, with `#` for the amount. */
   chinese: string;
   /** What else stands for it beside an amount: signs, short forms and everyday names. Others may share one. */

@@ -47,8 +47,8 @@ function drive(page, url) {
       await page.keyboard.press('ControlOrMeta+v');
     },
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
-    async centre(id) {
-      const box = await app.id(id).first().boundingBox();
+    async centre(id, index = 0) {
+      const box = await app.id(id).nth(index).boundingBox();
       return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
     },
     /** Sends a real touch event. `touchEnd` takes the fingers that lift; the others take all that are down. */
@@ -68,9 +68,9 @@ function drive(page, url) {
     },
     stopClock: async () => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000),
     /** Needs `page.clock`, which it holds still, so that a busy machine cannot part the two taps. */
-    async doubleTap(id) {
-      await app.id(id).first().tap({ trial: true });
-      const { x, y } = await app.centre(id);
+    async doubleTap(id, index = 0) {
+      await app.id(id).nth(index).tap({ trial: true });
+      const { x, y } = await app.centre(id, index);
       await app.stopClock();
       for (let tap = 0; tap < 2; tap++) {
         await page.touchscreen.tap(x, y);

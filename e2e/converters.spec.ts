@@ -114,20 +114,15 @@ test('a value of thousands of digits is whole, and leaves all four rows in view'
   await expect(app.id('base-copy-16')).toBeInViewport();
 });
 
-test('a 32-bit value wraps between groups of four at 360 wide', async ({ app, page }) => {
+test('a 32-bit value wraps as 16 and 16 at 360 wide', async ({ app, page }) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await app.open('/base');
   await app.paste('0xDEADBEEF');
   await expect(app.id('base-value-16')).toHaveText('DEADBEEF');
-  const rowsOfGroups = await app.id('base-value-2').evaluate(({ firstChild: text }) =>
-    [...text.data.matchAll(/\d{4}/g)].map(({ index }) => {
-      const range = document.createRange();
-      range.setStart(text, index);
-      range.setEnd(text, index + 4);
-      return range.getClientRects().length;
-    }),
-  );
-  expect(rowsOfGroups).toEqual(Array(8).fill(1));
+  await expect
+    .poll(() => app.id('base-value-2').innerText())
+    .toBe('1101 1110 1010 1101\n1011 1110 1110 1111');
+  expect((await app.id('base-value-2').boundingBox()).height).toBe(30);
 });
 
 test('two taps in one place swap the units back', async ({ app, page }) => {

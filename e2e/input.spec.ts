@@ -37,9 +37,9 @@ test('overlapping touches each count once', async ({ app }) => {
   await expect(expression(app)).toHaveText('19,191,915');
 });
 
-test('holding backspace repeats', async ({ app, page }) => {
+test('holding backspace repeats, at the key’s outer edge too', async ({ app, page }) => {
   await page.keyboard.type('12345');
-  await app.touch('touchStart', await app.centre('calculator-key-backspace'));
+  await app.touch('touchStart', { ...(await app.centre('calculator-key-backspace')), x: 370 });
   await expect(expression(app)).toHaveText('');
   await app.touch('touchEnd');
 });
@@ -98,6 +98,14 @@ test('Enter evaluates after a start on Settings, and a character that is no key 
   await expect(app.id('toast')).toHaveText('“^” is not a key here');
   await page.keyboard.press('Enter');
   await expect(expression(app)).toHaveText('2=');
+});
+
+test('a disabled key says why it does nothing', async ({ app, page }) => {
+  await app.tap('tab-base');
+  const { x, y } = await app.centre('base-key-a');
+  await page.touchscreen.tap(x, y);
+  await expect(app.id('toast')).toHaveText('“A” is not a digit in DEC');
+  await expect(app.id('base-key-a')).toHaveCSS('opacity', '1');
 });
 
 test('on Base, a typed 0x is no multiplication by zero', async ({ app, page }) => {

@@ -29,7 +29,9 @@ const HOSTILE = {
 
 /** The taps that lead from each view to the next. */
 const VIEWS = [
-  ['calculator-key-equals', 'calculator-copy'],
+  ['calculator-copy'],
+  ['calculator-key-plus', 'calculator-key-1', 'calculator-key-plus'],
+  ['calculator-key-2', 'calculator-key-equals'],
   ['history-clear'],
   ['sheet-close', 'menu'],
   ['sheet-close', 'history-more'],
@@ -96,6 +98,7 @@ for (const [width, height, insets, leastKey, historyRows] of [
     ).toBeInViewport({ ratio: 0.99 });
     const convertersScroll = height - Object.values(insets).reduce((sum, inset) => sum + inset, 0) < 540;
 
+    const tools = {};
     for (const [tab, results] of Object.entries(RESULTS)) {
       await app.tap(`tab-${tab}`);
       await expect(app.id(`${tab}-expression`)).toBeInViewport({ ratio: 0.99 });
@@ -120,13 +123,68 @@ for (const [width, height, insets, leastKey, historyRows] of [
 
       await app.paste('€1.234');
       await expect(app.id('toast')).toBeInViewport({ ratio: 0.99 });
-      const top = (await app.id(`${tab}-expression`).boundingBox()).y;
+      const [display, read] = [
+        await app.id(`${tab}-display`).boundingBox(),
+        await app.id(`${tab}-speak`).boundingBox(),
+      ];
       await expect
         .poll(async () => {
           const toast = await app.id('toast').boundingBox();
-          return toast.y + toast.height <= top || toast.y >= keys.at(-1).bottom;
+          return toast.y + toast.height <= display.y && toast.x + toast.width <= read.x;
         })
         .toBe(true);
+      for (const name of ['paste', 'undo', 'speak', 'readout-toggle']) {
+        const box = await app.id(`${tab}-${name}`).boundingBox();
+        expect([box, box.width >= 44]).toEqual([(tools[name] ??= box), true]);
+      }
     }
   });
 }
+
+const fontOf = (text) =>
+  text.evaluate((node) => {
+    const { fontSize, fontFamily, color } = getComputedStyle(node);
+    return { size: parseFloat(fontSize), fontFamily, color };
+  });
+
+for (const [width, height, answer, money, historyRows] of [
+  [390, 763, 72, 40, 3],
+  [360, 620, 56, 28, 2],
+  [320, 548, 48, 22, 1],
+  [360, 400, 32, 22, 0],
+]) {
+  test(`at ${width}×${height}, the answer is ${answer} pt and converted money ${money}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.open('/', { rates: snapshot() });
+    await page.keyboard.type('1299*85%+60');
+    const preview = await fontOf(app.id('calculator-result'));
+    await page.keyboard.type('=');
+    const final = await fontOf(app.id('calculator-result'));
+    expect(final).toEqual({ size: answer, fontFamily: 'SpaceGrotesk-Bold', color: 'rgb(255, 255, 255)' });
+    expect(preview).toEqual({ size: answer, fontFamily: 'SpaceGrotesk-Medium', color: 'rgb(206, 224, 253)' });
+    if (historyRows) expect((await app.id('history').boundingBox()).height).toBe(44 * historyRows + 2);
+
+    await page.keyboard.type('100+8%+5');
+    await expect(app.id('calculator-note')).toContainText('100×108%');
+    expect((await fontOf(app.id('calculator-note'))).size).toBeGreaterThanOrEqual(12);
+
+    await app.tap('tab-currency');
+    await page.keyboard.type('25');
+    await expect(app.id('currency-rate-TWD')).toHaveText('1 USD = 32');
+    expect((await fontOf(app.id('currency-value-TWD'))).size).toBe(money);
+    expect((await fontOf(app.id('currency-value-USD'))).size).toBeLessThan(money);
+  });
+}
+
+test('a tap on a message closes it, and presses nothing under it', async ({ app, page }) => {
+  await app.open();
+  await page.keyboard.type('1.5.');
+  const { x, y } = await app.centre('calculator-undo');
+  await expect.poll(async () => (await app.id('toast').boundingBox()).y).toBe(2);
+  await page.touchscreen.tap(x, y);
+  await expect(app.id('toast')).toHaveCount(0, { timeout: 1500 });
+  await expect(app.id('calculator-expression')).toHaveText('1.5');
+});

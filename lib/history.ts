@@ -1,5 +1,6 @@
 import { HISTORY_SIZE } from '@/constants/limits';
 import { Decimal, EXACT, storedDrift, withDrift, type Amount } from './expression/amount';
+import { valuePlain } from './expression/figure';
 import { tokensText } from './expression/labels';
 import { isPiece, tokenize } from './expression/tokens';
 
@@ -19,6 +20,10 @@ export const expressionText = ({ expression }: HistoryEntry): string => tokensTe
 
 export const resultOf = ({ result, drift = EXACT }: HistoryEntry): Amount =>
   withDrift(new Decimal(result), drift);
+
+/** The expression with its total, written as a copied value is: `1200-85=1115`. */
+export const sumPlain = (entry: HistoryEntry): string =>
+  `${expressionText(entry).replaceAll(',', '').replaceAll('−', '-')}=${valuePlain(resultOf(entry))}`;
 
 /** A number is the same whether it was typed or reused, and so is a `×`. */
 const isSameSum = (one: HistoryEntry, other: HistoryEntry): boolean =>

@@ -1,10 +1,12 @@
 import { CURRENCY_CODES } from '@/constants/currencies';
 import { UNIT_IDS } from '@/constants/units';
+import { ENGLISH } from '@/constants/words/en';
 import { pickerOrder, withCurrency, withRecent } from './currencyRows';
 import { readAmount } from './expression/amount';
 import { calculate } from './expression/decimal';
-import { exchange, moneyPlain, moneyText, toMoney } from './money';
-import { describeRates, needsRefresh, needsWarning } from './rates';
+import { figureText } from './expression/figure';
+import { exchange, moneyPlain, moneyText, toMoney, unitRate } from './money';
+import { fetchTime, needsRefresh, needsWarning } from './rates';
 import { currencyOption, search, unitOption } from './search';
 
 const snapshot = {
@@ -55,10 +57,16 @@ test.each([
 });
 
 test('the footer gives the date unless it is today', () => {
-  expect(describeRates(snapshot, false, +new Date(2025, 0, 2, 23))).toMatch(/^Rates updated 9:05\sAM$/);
-  expect(describeRates(snapshot, true, +new Date(2025, 0, 3, 0))).toMatch(
-    /^Offline – using rates from Jan 2, 2025, 9:05\sAM$/,
-  );
+  expect(fetchTime(snapshot, +new Date(2025, 0, 2, 23), 'en-US')).toMatch(/^9:05\sAM$/);
+  expect(fetchTime(snapshot, +new Date(2025, 0, 3, 0), 'en-US')).toMatch(/^Jan 2, 2025, 9:05\sAM$/);
+});
+
+test.each([
+  ['JPY', 'USD', '0.006667'],
+  ['JPY', 'INR', '0.5533'],
+  ['USD', 'VND', '25,413'],
+])('the rate from %s to %s shows as %s', (from, to, text) => {
+  expect(figureText(unitRate(from, to, { rates: { ...snapshot.rates, VND: '25412.7' } }))).toBe(text);
 });
 
 test('choosing a currency from another row swaps the rows', () => {
@@ -90,7 +98,10 @@ test.each([
   ['m3', 'm3'],
   ['公斤', 'kg'],
 ])('a search for %j finds %s', (query, ids) => {
-  const options = [...CURRENCY_CODES.map(currencyOption), ...UNIT_IDS.map(unitOption)];
+  const options = [
+    ...CURRENCY_CODES.map((code) => currencyOption(code, ENGLISH)),
+    ...UNIT_IDS.map((id) => unitOption(id, ENGLISH)),
+  ];
   expect(
     search(options, query)
       .map(({ id }) => id)

@@ -2,7 +2,14 @@ import type { CurrencyCode } from '@/constants/currencies';
 import { Decimal, inProportion, readAmount, toAmount, type Amount } from './expression/amount';
 import { inRange } from './expression/decimal';
 import type { Outcome } from './expression/evaluate';
-import { figurePlain, figureText, toFixedFigure, valuePlain, type Figure } from './expression/figure';
+import {
+  figurePlain,
+  figureText,
+  toFigure,
+  toFixedFigure,
+  valuePlain,
+  type Figure,
+} from './expression/figure';
 import { memoizeEach } from './memoize';
 import type { RateSnapshot } from './rates';
 
@@ -35,6 +42,18 @@ export function exchange(
   const toRate = snapshot?.rates[to];
   if (!fromRate || !toRate) return { fault: 'noRate', lacking: snapshot && !fromRate ? from : to };
   return amount.fault ? amount : inRange(inProportion(amount.value, readRate(toRate), readRate(fromRate)));
+}
+
+const RATE_DIGITS = 4;
+
+/** What 1 of a currency is worth in another. */
+export function unitRate(
+  from: CurrencyCode,
+  to: CurrencyCode,
+  snapshot: RateSnapshot | null,
+): Figure | undefined {
+  const { value } = exchange({ value: readRate('1') }, from, to, snapshot);
+  return value && toFigure(value, RATE_DIGITS);
 }
 
 export function toMoney(amount: Amount, decimals: number): Money {

@@ -2,8 +2,6 @@ import type { Named } from '@/constants/names';
 
 export const pluralOf = ({ name, plural = `${name}s` }: Named): string => plural;
 
-export const titleOf = ({ name }: Named): string => name.charAt(0).toUpperCase() + name.slice(1);
-
 /** The name in a Chinese phrase for an amount: 新台幣 in `新台幣#元`. */
 export const chineseNameIn = (phrase: string): string => phrase.replace(/#元$|#/, '');
 

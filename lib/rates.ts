@@ -49,13 +49,13 @@ export const needsRefresh = (snapshot: RateSnapshot | null, now: number): boolea
 
 export const needsWarning = (snapshot: RateSnapshot, now: number): boolean => isOlderThan(24, snapshot, now);
 
-export function describeRates(snapshot: RateSnapshot, offline: boolean, now: number): string {
+/** When the rates were fetched, as a locale writes it. The date is left out if it is today. */
+export function fetchTime(snapshot: RateSnapshot, now: number, locale: string): string {
   const fetched = new Date(snapshot.fetchedAt);
   const isToday = fetched.toDateString() === new Date(now).toDateString();
-  const time = fetched.toLocaleString('en-US', {
+  return fetched.toLocaleString(locale, {
     ...(!isToday && { year: 'numeric', month: 'short', day: 'numeric' }),
     hour: 'numeric',
     minute: '2-digit',
   });
-  return offline ? `Offline – using rates from ${time}` : `Rates updated ${time}`;
 }

@@ -1,6 +1,7 @@
 import { CURRENCIES, type CurrencyCode } from '@/constants/currencies';
 import { UNITS, type UnitId } from '@/constants/units';
-import { fold, spellingsOf, titleOf } from './names';
+import type { Words } from '@/constants/words/en';
+import { fold, spellingsOf } from './names';
 
 /** A row of a picker. */
 export interface Option<T> {
@@ -12,20 +13,25 @@ export interface Option<T> {
   keywords: readonly string[];
 }
 
-export function currencyOption(id: CurrencyCode): Option<CurrencyCode> {
+export function currencyOption(id: CurrencyCode, words: Words): Option<CurrencyCode> {
   const currency = CURRENCIES[id];
   return {
     id,
     label: id,
-    name: titleOf(currency),
+    name: words.nameOf(currency),
     flag: currency.flag,
     keywords: [...spellingsOf(currency), currency.places],
   };
 }
 
-export function unitOption(id: UnitId): Option<UnitId> {
+export function unitOption(id: UnitId, words: Words): Option<UnitId> {
   const unit = UNITS[id];
-  return { id, label: unit.label, name: unit.gloss ?? titleOf(unit), keywords: spellingsOf(unit) };
+  return {
+    id,
+    label: unit.label,
+    name: words.nameOf(unit),
+    keywords: [...spellingsOf(unit), unit.gloss ?? ''],
+  };
 }
 
 /** The options that have every word of a query. Those with a word that starts so come first. */

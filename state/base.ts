@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { EMPTY_LINE } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/faults';
+import type { Words } from '@/constants/words/en';
 import { INTEGER, RADIXES, type Radix } from '@/lib/expression/notation';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { tokenize } from '@/lib/expression/tokens';
@@ -14,13 +14,14 @@ import { createLineEditor } from './lineEditor';
 import { createLineRecord } from './lineRecord';
 import { readValue } from './readout';
 import { ERRAND_MS } from './visits';
+import { outcomeText } from './words';
 
 const baseSchema = v.pipe(
   v.object({ base: v.picklist(RADIXES), ...lineEntries }),
   v.check((state) => isLine(state, INTEGER[state.base])),
 );
 
-type BaseState = v.InferOutput<typeof baseSchema>;
+export type BaseState = v.InferOutput<typeof baseSchema>;
 
 export const base = createLineRecord<BaseState>('base', {
   schema: baseSchema,
@@ -40,11 +41,12 @@ function writtenInBase(radix: Radix, state: BaseState): string {
 export const textInBase = (radix: Radix, state: BaseState): string =>
   groupInteger(writtenInBase(radix, state), radix);
 
-export function noteOn(state: BaseState): string {
-  return outcomeText(integerOf(state.input, state.base), ({ truncated }) =>
-    truncated ? 'integer division' : '',
+export const noteOn = (state: BaseState, words: Words): string =>
+  outcomeText(
+    integerOf(state.input, state.base),
+    ({ truncated }) => (truncated ? words.base.integerDivision : ''),
+    words,
   );
-}
 
 export function plainInBase(radix: Radix, state: BaseState): string | undefined {
   return writtenInBase(radix, state).replace('−', '-') || undefined;

@@ -1,14 +1,13 @@
 import * as v from 'valibot';
 import { DOUBLE_TAP_MS } from '@/constants/tokens';
-import { outcomeOf } from '@/lib/expression/decimal';
+import type { Words } from '@/constants/words/en';
+import { outcomeOf, runningTotal } from '@/lib/expression/decimal';
 import { insert, load } from '@/lib/expression/editor';
 import { valuePlain, valueText } from '@/lib/expression/figure';
 import { EMPTY_LINE, type Line } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/faults';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { toPiece } from '@/lib/expression/pieces';
 import { resultOf, type HistoryEntry } from '@/lib/history';
-import { memoizeLast } from '@/lib/memoize';
 import { addLineDrifts, addPhase } from '@/lib/migrations';
 import { readBack, totalPassage } from '@/lib/readout/readBack';
 import { checkKey, followEdit, isReadingLine, readLine, stopLine } from './checking';
@@ -18,6 +17,7 @@ import { readValue } from './readout';
 import { createLineRecord } from './lineRecord';
 import { check, say } from './speech';
 import { ERRAND_MS } from './visits';
+import { outcomeText } from './words';
 
 export const calculator = createLineRecord<Line>('calculator', {
   schema: v.pipe(
@@ -29,10 +29,15 @@ export const calculator = createLineRecord<Line>('calculator', {
 });
 
 /** The result line. A malformed expression has no preview. */
-export const resultText = memoizeLast(({ input }: Line): string => {
+export function resultText({ input }: Line, words: Words): string {
   const outcome = outcomeOf(input);
-  return outcome.fault === 'malformed' ? '' : outcomeText(outcome, valueText);
-});
+  return outcome.fault === 'malformed' ? '' : outcomeText(outcome, valueText, words);
+}
+
+export function subtotalText({ input }: Line): string {
+  const total = runningTotal(input);
+  return total ? valueText(total) : '';
+}
 
 export const calculatorEditor: LineEditor = {
   ...createLineEditor({

@@ -6,6 +6,7 @@ import { addHistoryDrifts, makeZerosExact } from '@/lib/migrations';
 import { tell } from './readout';
 import { createRecord } from './record';
 import { showMessage } from './messages';
+import { currentWords } from './words';
 
 const entrySchema = v.object({
   id: v.string(),
@@ -57,7 +58,7 @@ export function deleteCalculation(entry: HistoryEntry): void {
   history.set(after);
   deletions.push({ before, after });
   tell(({ language }) => language.words.entryDeleted);
-  showMessage('Entry deleted', { isRead: true, onUndo: undoDeletion });
+  showMessage(currentWords().history.deleted, { isRead: true, onUndo: undoDeletion });
 }
 
 export function clearHistory(): void {

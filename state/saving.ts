@@ -1,5 +1,6 @@
 import { logFailure } from '@/device/log';
 import { showMessage } from './messages';
+import { currentWords } from './words';
 
 export interface Saver {
   /** Writes in a task of its own, so that the display does not wait for it. */
@@ -35,8 +36,7 @@ export function createSaver(name: string, write: () => Promise<void>): Saver {
           for (const other of failing) other.schedule();
         } catch (error) {
           logFailure(`save ${name}`, error);
-          if (failing.size === 0)
-            showMessage('Could not save on this device. Changes last until you close the app.');
+          if (failing.size === 0) showMessage(currentWords().frame.notSaved);
           failing.add(saver);
         }
       }

@@ -9,6 +9,7 @@ import {
 } from '@/lib/theme/palette';
 import { createRecord } from './record';
 import { showMessage } from './messages';
+import { currentWords } from './words';
 
 export const theme = createRecord<ThemeSetting>('theme', {
   schema: v.object({
@@ -36,7 +37,7 @@ export function resetPalette(): void {
   // A second tap must not take the way back from the first.
   if (!hasColours(before)) return;
   theme.update({ custom: {} });
-  showMessage('Colours reset', {
+  showMessage(currentWords().theme.wasReset, {
     onUndo: () => theme.update({ custom: before.custom, startsFrom: before.startsFrom }),
   });
 }

@@ -12,7 +12,7 @@ import { subtotalOf } from '@/lib/expression/decimal';
 import type { Outcome } from '@/lib/expression/evaluate';
 import { figurePlain, figureText, type Figure } from '@/lib/expression/figure';
 import { EMPTY_LINE } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/faults';
+import type { Words } from '@/constants/words/en';
 import { isLine, lineEntries } from '@/lib/expression/schema';
 import { memoizeLast } from '@/lib/memoize';
 import { addLineDrifts, addPhase } from '@/lib/migrations';
@@ -23,6 +23,7 @@ import { convertUnit, withCategory, withUnit } from '@/lib/units';
 import { createLineEditor } from './lineEditor';
 import { createLineRecord } from './lineRecord';
 import { readValue } from './readout';
+import { outcomeText } from './words';
 
 const pairEntries = { fromUnit: v.picklist(UNIT_IDS), toUnit: v.picklist(UNIT_IDS) };
 const isPairOf = (category: string, { fromUnit, toUnit }: UnitPair): boolean =>
@@ -58,8 +59,8 @@ const measureIn = (id: UnitId, { input, fromUnit }: UnitState): Outcome<Figure> 
 /** The value in the chosen unit, which the display and the readout share. */
 export const resultOf = memoizeLast((state: UnitState) => measureIn(state.toUnit, state));
 
-export const textInUnit = (id: UnitId, state: UnitState): string =>
-  outcomeText(measureIn(id, state), figureText);
+export const textInUnit = (id: UnitId, state: UnitState, words: Words): string =>
+  outcomeText(id === state.toUnit ? resultOf(state) : measureIn(id, state), figureText, words);
 
 export function plainInUnit(id: UnitId, state: UnitState): string | undefined {
   const { value } = measureIn(id, state);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createStore } from 'zustand';
+import type { Words } from '@/constants/words/en';
 import { speaker } from '@/device/speech/speaker';
 import type { Trouble } from '@/device/speech/types';
 import { addNoticeLanguages } from '@/lib/migrations';
@@ -7,6 +8,7 @@ import { LANGUAGE_CODES, LANGUAGES, type LanguageCode } from '@/lib/readout/lang
 import { createRecord } from './record';
 import { voice } from './voice';
 import { showMessage } from './messages';
+import { currentWords } from './words';
 
 /** The languages whose missing voice the user has been told of. */
 export const voiceNotice = createRecord<{ shownFor: LanguageCode[] }>('voiceNotice', {
@@ -23,14 +25,8 @@ export const voiceStatus = createStore<{
   toldOf?: Trouble;
 }>(() => ({}));
 
-export function troubleText(trouble: Trouble, code: LanguageCode): string {
-  const name = LANGUAGES[code].englishName;
-  return {
-    missing: `This device has no ${name} voice, so another is used. Add one in its speech settings.`,
-    failing: `The ${name} voice is not working, so another is used for now.`,
-    silent: 'No voice is working. Check this device’s speech settings.',
-  }[trouble];
-}
+export const troubleText = (trouble: Trouble, code: LanguageCode, words: Words): string =>
+  words.voice[trouble](words.voice.languages[code]);
 
 /** Finds out whether the chosen language has a voice, which starts the engine. */
 export async function checkVoice(): Promise<void> {
@@ -55,5 +51,5 @@ export async function noticeTrouble(asked = false): Promise<void> {
     if (trouble === toldOf && !(asked && trouble === 'silent')) return;
     voiceStatus.setState({ toldOf: trouble });
   }
-  showMessage(troubleText(trouble, language));
+  showMessage(troubleText(trouble, language, currentWords()));
 }

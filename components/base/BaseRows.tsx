@@ -3,7 +3,7 @@ import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Spoken } from '@/components/display/Spoken';
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/layout';
+import { divided, Row } from '@/components/ui/layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
@@ -12,7 +12,9 @@ import { base, plainInBase, readInBase } from '@/state/base';
 import { copy } from '@/state/clipboard';
 import { BaseValue } from './BaseValue';
 
-const ResultRow = styled(Row)<{ $chosen: boolean }>`
+const ResultRow = styled(Row)<{ $first: boolean; $chosen: boolean }>`
+  ${divided}
+  min-height: ${({ theme }) => theme.sizes.listRow}px;
   flex-grow: 1;
   padding-left: ${SPACE.md}px;
   background-color: ${({ theme, $chosen }) => ($chosen ? theme.colours.tint : theme.colours.card)};
@@ -24,12 +26,12 @@ const Name = styled(Caption)`
 
 /** The value in each base. The rows scroll once wrapped values make them too tall. */
 export function BaseRows(): ReactNode {
-  const { colours } = useTheme();
+  const { colours, sizes, words } = useTheme();
   const chosen = useStore(base, (state) => state.base);
   return (
     <ListCard>
-      {RADIXES.map((radix) => (
-        <ResultRow key={radix} $chosen={radix === chosen}>
+      {RADIXES.map((radix, index) => (
+        <ResultRow key={radix} $first={index === 0} $chosen={radix === chosen}>
           <Spoken testID={`base-row-${radix}`} read={(inOtherMode) => readInBase(radix, inOtherMode)}>
             <Name>{RADIX_NAME[radix]}</Name>
             <BaseValue radix={radix} ground={radix === chosen ? colours.tint : colours.card} />
@@ -37,7 +39,8 @@ export function BaseRows(): ReactNode {
           <IconButton
             testID={`base-copy-${radix}`}
             icon="copy-outline"
-            label={`Copy ${RADIX_NAME[radix]} value`}
+            label={words.base.copy(RADIX_NAME[radix])}
+            style={{ height: sizes.listRow, marginVertical: -1 }}
             onPress={() => copy(plainInBase(radix, base.getState()))}
           />
         </ResultRow>

@@ -3,14 +3,13 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Figures } from '@/components/display/Figures';
-import { LiveText } from '@/components/display/LiveText';
 import { Value } from '@/components/display/Value';
-import { FadingScroll } from '@/components/ui/FadingScroll';
+import { Scroll } from '@/components/ui/Scroll';
 import { RUN_LENGTH, toRuns } from '@/lib/expression/layout';
 import type { Radix } from '@/lib/expression/notation';
+import { memoizeLast } from '@/lib/memoize';
 import { emWidth } from '@/lib/theme/textWidth';
-import { base, textInBase } from '@/state/base';
-import { derive } from '@/state/derive';
+import { base, textInBase, type BaseState } from '@/state/base';
 
 const LEAST_SIZE = 13;
 /** A longer value would push the other rows far away if it wrapped, so it scrolls sideways. */
@@ -29,39 +28,40 @@ const styles = StyleSheet.create({
   }),
 });
 
+function Runs({ textOf, size }: { textOf(state: BaseState): string; size: number }): ReactNode {
+  const { colours } = useTheme();
+  return toRuns(useStore(base, textOf)).map(({ start, text }) => (
+    <View key={start} style={styles.run}>
+      <Figures bold text={text} size={size} colour={colours.text} />
+    </View>
+  ));
+}
+
 /** The value in one base. It shrinks, then wraps, then scrolls, and is never cut. */
 export function BaseValue({ radix, ground }: { radix: Radix; ground: string }): ReactNode {
   const { colours, sizes } = useTheme();
-  const value = useMemo(() => derive(base, (state) => textInBase(radix, state)), [radix]);
-  const runs = useMemo(
-    () => derive(value, (text) => (text.length > MOST_WRAPPED ? toRuns(text) : undefined)),
-    [value],
-  );
-  const runCount = useStore(runs, (current) => current?.length);
+  const textOf = useMemo(() => memoizeLast((state: BaseState) => textInBase(radix, state)), [radix]);
+  const scrolls = useStore(base, (state) => textOf(state).length > MOST_WRAPPED);
   const testID = `base-value-${radix}`;
-  const leastSize = LEAST_SIZE * sizes.fontScale;
+  const leastSize = Math.floor(LEAST_SIZE * sizes.fontScale);
 
-  if (!runCount) {
-    return (
-      <Value testID={testID} store={value} select={String} size={sizes.rowFigure} leastSize={leastSize} />
-    );
-  }
-  return (
-    <FadingScroll
-      groundAt={() => ground}
+  return scrolls ? (
+    <Scroll
       testID={testID}
-      horizontal
-      tabIndex={0}
+      sideways={{ left: ground, right: ground }}
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      {Array.from({ length: runCount }, (_, index) => (
-        <View key={index} style={styles.run}>
-          <Figures bold size={leastSize} colour={colours.text}>
-            <LiveText store={runs} select={(current) => current?.[index]?.text ?? ''} />
-          </Figures>
-        </View>
-      ))}
-    </FadingScroll>
+      <Runs textOf={textOf} size={leastSize} />
+    </Scroll>
+  ) : (
+    <Value
+      testID={testID}
+      store={base}
+      select={textOf}
+      size={sizes.listFigure}
+      leastSize={leastSize}
+      colour={colours.text}
+    />
   );
 }

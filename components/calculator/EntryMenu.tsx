@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { PageScroll } from '@/components/ui/FadingScroll';
+import { useTheme } from 'styled-components/native';
+import { PageScroll } from '@/components/ui/Scroll';
 import { Menu } from '@/components/ui/Menu';
 import { Body } from '@/components/ui/text';
+import { SPACE } from '@/constants/tokens';
 import { valuePlain } from '@/lib/expression/figure';
-import { expressionText, resultOf, type HistoryEntry } from '@/lib/history';
+import { expressionText, resultOf, sumPlain, type HistoryEntry } from '@/lib/history';
 import { readAloud, reuseExpression } from '@/state/calculator';
 import { copy } from '@/state/clipboard';
 
@@ -22,44 +24,49 @@ const breakable = (text: string): string =>
 
 /** An entry's whole expression, and what can be done with it. */
 export function EntryMenu({ entry, onDelete, onClose }: Props): ReactNode {
+  const { history, tools } = useTheme().words;
   return (
-    <>
-      <PageScroll tabIndex={0}>
-        <Body testID="menu-detail" $tone="muted">
-          {breakable(expressionText(entry))}
-        </Body>
-      </PageScroll>
+    <PageScroll contentContainerStyle={{ gap: SPACE.sm }}>
+      <Body testID="menu-detail" $tone="muted">
+        {breakable(expressionText(entry))}
+      </Body>
       <Menu
         items={[
           {
             testID: 'history-use',
-            label: 'Use expression',
+            label: history.use,
             icon: 'create-outline',
             edits: true,
-            run: () => reuseExpression(entry),
+            onPress: () => reuseExpression(entry),
           },
           {
             testID: 'history-copy',
-            label: 'Copy',
+            label: tools.copy,
             icon: 'copy-outline',
-            run: () => copy(valuePlain(resultOf(entry))),
+            onPress: () => copy(valuePlain(resultOf(entry))),
+          },
+          {
+            testID: 'history-copy-sum',
+            label: history.copySum,
+            icon: 'receipt-outline',
+            onPress: () => copy(sumPlain(entry)),
           },
           {
             testID: 'history-speak',
-            label: 'Read aloud',
+            label: tools.readAloud,
             icon: 'volume-high-outline',
-            run: () => readAloud(entry),
+            onPress: () => readAloud(entry),
           },
           {
             testID: 'history-delete',
-            label: 'Delete',
+            label: history.delete,
             icon: 'trash-outline',
             destroys: true,
-            run: () => onDelete(entry),
+            onPress: () => onDelete(entry),
           },
         ]}
         onClose={onClose}
       />
-    </>
+    </PageScroll>
   );
 }

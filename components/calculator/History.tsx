@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
-import { DisplayButton } from '@/components/display/DisplayButtons';
+import { Tool } from '@/components/frame/Tool';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Body } from '@/components/ui/text';
@@ -15,7 +15,7 @@ type Page = 'list' | 'clear' | HistoryEntry;
 
 /** The list or, with no room for a row of it, a button that opens it. One sheet shows all that follows. */
 export function History(): ReactNode {
-  const { showsHistory } = useTheme().sizes;
+  const { sizes, words } = useTheme();
   const [page, setPage] = useState<Page>();
   const [focusDue, setFocusDue] = useState<string>();
   const close = useCallback(() => setPage(undefined), []);
@@ -40,25 +40,25 @@ export function History(): ReactNode {
   const list = <HistoryList focusDue={focusDue} onUse={close} onOpen={open} />;
   return (
     <>
-      {showsHistory ? (
+      {sizes.showsHistory ? (
         list
       ) : (
-        <DisplayButton
+        <Tool
           testID="history-open"
           icon="time-outline"
-          label="History"
+          label={words.history.title}
           onPress={() => open('list')}
         />
       )}
       {page === 'list' ? (
-        <Sheet tall title="History" onClose={close}>
+        <Sheet tall title={words.history.title} onClose={close}>
           {list}
         </Sheet>
       ) : page === 'clear' ? (
-        <Sheet title="Clear history?" onClose={close}>
-          <Body $tone="muted">This removes every saved calculation. It cannot be undone.</Body>
-          <Button testID="history-clear-confirm" look="danger" label="Clear history" onPress={clear} />
-          <Button label="Cancel" onPress={close} />
+        <Sheet title={words.history.clearQuestion} onClose={close}>
+          <Body $tone="muted">{words.history.clearWarning}</Body>
+          <Button testID="history-clear-confirm" look="danger" label={words.history.clear} onPress={clear} />
+          <Button label={words.frame.cancel} onPress={close} />
         </Sheet>
       ) : (
         page && (

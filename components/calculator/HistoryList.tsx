@@ -1,13 +1,12 @@
 import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
-import { FadingScroll, type Scroller } from '@/components/ui/FadingScroll';
+import { CardRows } from '@/components/ui/ListCard';
+import type { Scroller } from '@/components/ui/Scroll';
 import { Card, divided } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
-import { useExtent } from '@/components/ui/useExtent';
 import { useFocusWhen } from '@/components/ui/useFocusWhen';
-import { HISTORY_SIZE } from '@/constants/limits';
 import { SPACE, TOUCH } from '@/constants/tokens';
 import type { HistoryEntry } from '@/lib/history';
 import { isSecondTap } from '@/state/calculator';
@@ -43,13 +42,12 @@ interface Props {
   onOpen(page: HistoryEntry | 'clear'): void;
 }
 
-function Rows({ width, focusDue, onUse, onOpen }: Props & { width: number }): ReactNode {
+function Rows({ focusDue, onUse, onOpen }: Props): ReactNode {
   // The answer shows first, and its row straight after.
   return useDeferredValue(useStore(history)).map((entry) => (
     <HistoryRow
       key={entry.id}
       entry={entry}
-      width={width}
       takesFocus={entry.id === focusDue}
       onUse={onUse}
       onMenu={onOpen}
@@ -59,8 +57,8 @@ function Rows({ width, focusDue, onUse, onOpen }: Props & { width: number }): Re
 
 /** Takes the height that there is, and scrolls within it. */
 export const HistoryList = memo(function HistoryList(props: Props): ReactNode {
+  const { words } = useTheme();
   const isEmpty = useStore(history, (entries) => entries.length === 0);
-  const [width, onLayout] = useExtent('width');
   const empty = useFocusWhen(isEmpty && props.focusDue === NO_ENTRY);
   const list = useRef<Scroller>(null);
 
@@ -76,18 +74,19 @@ export const HistoryList = memo(function HistoryList(props: Props): ReactNode {
     <Strip testID="history">
       {isEmpty ? (
         <Empty ref={empty} accessible tabIndex={-1}>
-          <Label $size={14} $tone="muted">{`Your last ${HISTORY_SIZE} calculations appear here.`}</Label>
+          <Label $size={14} $tone="muted">
+            {words.history.empty}
+          </Label>
         </Empty>
       ) : (
-        // The first row's hairline lies under the card's border.
-        <FadingScroll ref={list} style={{ flex: 1, marginTop: -1 }} onLayout={onLayout}>
-          <Rows width={width} {...props} />
+        <CardRows ref={list} snapToInterval={TOUCH}>
+          <Rows {...props} />
           <LastRow testID="history-clear" onPress={() => isSecondTap() || props.onOpen('clear')}>
             <Label $size={14} $bold $tone="accentText">
-              Clear history
+              {words.history.clear}
             </Label>
           </LastRow>
-        </FadingScroll>
+        </CardRows>
       )}
     </Strip>
   );

@@ -6,84 +6,70 @@ import { divided, Row } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
 import { Label } from '@/components/ui/text';
 import { useFocusWhen } from '@/components/ui/useFocusWhen';
-import { TOUCH } from '@/constants/tokens';
+import { SPACE, TOUCH } from '@/constants/tokens';
 import { valueText } from '@/lib/expression/figure';
 import { expressionText, resultOf, type HistoryEntry } from '@/lib/history';
 import { emWidth, fitSize } from '@/lib/theme/textWidth';
 import { reuseResult } from '@/state/calculator';
 
-/** Two lines fit a row, at any font size. */
-const LINE_HEIGHT = 20;
+/** What a long result leaves for its expression. */
+const LEAST_EXPRESSION = 72;
 
 const Line = styled(Row)<{ $first?: boolean }>`
   ${divided}
   height: ${TOUCH}px;
 `;
 
-/** One line while both parts fit. Otherwise the result wraps under the expression, and is never cut. */
 const Target = styled(Tap)`
   flex: 1;
   align-self: stretch;
+  padding-left: ${SPACE.md}px;
   flex-direction: row;
-  flex-wrap: wrap;
-  align-items: baseline;
-  justify-content: flex-end;
+  align-items: center;
 `;
 
-const Expression = styled(Label)`
-  max-width: 100%;
-  line-height: ${LINE_HEIGHT}px;
-`;
+const Expression = styled(Label).attrs({ $size: 14, $tone: 'muted' as const })``;
 
 interface Props {
   entry: HistoryEntry;
-  width: number;
   takesFocus: boolean;
-  onUse?(): void;
+  onUse(): void;
   onMenu(entry: HistoryEntry): void;
 }
 
-export const HistoryRow = memo(function HistoryRow({
-  entry,
-  width,
-  takesFocus,
-  onUse,
-  onMenu,
-}: Props): ReactNode {
-  const { colours, sizes } = useTheme();
+export const HistoryRow = memo(function HistoryRow({ entry, takesFocus, onUse, onMenu }: Props): ReactNode {
+  const { colours, sizes, words } = useTheme();
   const target = useFocusWhen(takesFocus);
   const result = valueText(resultOf(entry));
-  const ending = ` = ${result}`;
+  const room = sizes.content - SPACE.md - LEAST_EXPRESSION - TOUCH;
   return (
     <Line>
       <Target
         ref={target}
         edits
         testID="history-entry"
-        accessibilityHint="Inserts this result"
-        style={{ alignContent: 'center' }}
+        accessibilityHint={words.history.insertsResult}
         onPress={() => {
           reuseResult(entry);
-          onUse?.();
+          onUse();
         }}
-        longPress={{ label: 'More actions', run: () => onMenu(entry) }}
+        longPress={{ label: words.history.more, run: () => onMenu(entry) }}
       >
-        <Expression $size={14} $tone="muted" numberOfLines={1}>
+        <Expression numberOfLines={1} style={{ flexShrink: 1 }}>
           {expressionText(entry)}
         </Expression>
+        <Expression style={{ flexGrow: 1, flexShrink: 0 }}>{' = '}</Expression>
         <Figures
           bold
-          lineHeight={LINE_HEIGHT}
-          size={fitSize(emWidth(ending), width - TOUCH, 10, 15 * sizes.fontScale)}
+          text={result}
+          size={fitSize(emWidth(result), room, 10, Math.floor(18 * sizes.fontScale))}
           colour={colours.text}
-        >
-          {ending}
-        </Figures>
+        />
       </Target>
       <IconButton
         testID="history-more"
         icon="ellipsis-vertical"
-        label={`More actions for ${result}`}
+        label={words.history.moreFor(result)}
         colour={colours.muted}
         size={16}
         onPress={() => onMenu(entry)}

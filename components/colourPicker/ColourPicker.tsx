@@ -8,6 +8,7 @@ import Picker, {
   type ColorFormatsObject,
   type ColorPickerRef,
 } from 'reanimated-color-picker';
+import { useTheme } from 'styled-components/native';
 import { RADIUS, SPACE } from '@/constants/tokens';
 
 export interface ColourPickerProps {
@@ -24,6 +25,7 @@ const VIVID = 60;
 
 /** The only module that brings in reanimated and gesture-handler. Load it on demand. */
 export function ColourPicker({ start, onChange, onComplete }: ColourPickerProps): ReactNode {
+  const words = useTheme().words.theme;
   const picker = useRef<ColorPickerRef>(null);
   const hue = useRef(colord(start).toHsv().h);
 
@@ -51,8 +53,12 @@ export function ColourPicker({ start, onChange, onComplete }: ColourPickerProps)
           onChangeJS={(colour) => onChange(picked(colour))}
           onCompleteJS={(colour) => onComplete(picked(colour))}
         >
-          <Panel1 style={{ height: 160, borderRadius: RADIUS.md }} />
-          <HueSlider style={{ borderRadius: RADIUS.pill }} />
+          <Panel1
+            accessibilityLabel={words.shade}
+            accessibilityHint={words.shadeHint}
+            style={{ height: 160, borderRadius: RADIUS.md }}
+          />
+          <HueSlider accessibilityLabel={words.hue} style={{ borderRadius: RADIUS.pill }} />
         </Picker>
       </GestureHandlerRootView>
     </View>

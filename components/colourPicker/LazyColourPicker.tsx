@@ -1,5 +1,6 @@
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { Fallible } from '@/components/ui/Fallible';
 import { Notice } from '@/components/ui/Notice';
 import type { ColourPickerProps } from './ColourPicker';
@@ -12,11 +13,10 @@ export const loadColourPicker = async (): Promise<{ default: ComponentType<Colou
 const ColourPicker = lazy(loadColourPicker);
 
 export function LazyColourPicker(props: ColourPickerProps): ReactNode {
+  const words = useTheme().words.theme;
   return (
-    <Fallible
-      fallback={<Notice tone="warning" text="The picker could not be loaded. Type a hex code instead." />}
-    >
-      <Suspense fallback={<ActivityIndicator aria-label="Loading the picker" />}>
+    <Fallible fallback={<Notice tone="warning" text={words.noPicker} />}>
+      <Suspense fallback={<ActivityIndicator aria-label={words.loadingPicker} />}>
         <ColourPicker {...props} />
       </Suspense>
     </Fallible>

@@ -3,9 +3,8 @@ import { RefreshControl } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { WhileInFront } from '@/components/frame/WhileInFront';
-import { KeypadScreen } from '@/components/keypad/KeypadScreen';
+import { BlockScroll, KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CONVERTER_KEYS } from '@/components/keypad/layouts';
-import { PageScroll } from '@/components/ui/FadingScroll';
 import { Picker } from '@/components/ui/Picker';
 import type { CurrencyCode } from '@/constants/currencies';
 import { pickerOrder } from '@/lib/currencyRows';
@@ -16,11 +15,12 @@ import { PrimaryRow, SecondaryRow } from './CurrencyRows';
 import { RatesFooter } from './RatesFooter';
 
 function CurrencyPicker({ replaced, onClose }: { replaced: CurrencyCode; onClose(): void }): ReactNode {
+  const { words } = useTheme();
   const recent = useStore(currency, (state) => state.recent);
   return (
     <Picker
-      title="Choose a currency"
-      options={pickerOrder(recent).map(currencyOption)}
+      title={words.currency.choose}
+      options={pickerOrder(recent).map((code) => currencyOption(code, words))}
       chosen={replaced}
       onChoose={(code) => chooseCurrency(replaced, code)}
       onClose={onClose}
@@ -29,7 +29,7 @@ function CurrencyPicker({ replaced, onClose }: { replaced: CurrencyCode; onClose
 }
 
 const Rows = memo(function Rows({ onPick }: { onPick(code: CurrencyCode): void }): ReactNode {
-  const { colours, sizes } = useTheme();
+  const { colours } = useTheme();
   const primary = useStore(currency, (state) => state.primary);
   const secondaries = useStore(currency, (state) => state.secondaries);
   const [pulled, setPulled] = useState(false);
@@ -41,17 +41,16 @@ const Rows = memo(function Rows({ onPick }: { onPick(code: CurrencyCode): void }
   }
 
   return (
-    <PageScroll
+    <BlockScroll
       testID="currency-rows"
-      contentContainerStyle={{ gap: sizes.gap }}
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={pull} tintColor={colours.accentText} />}
     >
       <PrimaryRow code={primary} onPick={onPick} />
       {secondaries.map((code, row) => (
-        <SecondaryRow key={row} code={code} onPick={onPick} />
+        <SecondaryRow key={row} primary={primary} code={code} onPick={onPick} />
       ))}
       <RatesFooter />
-    </PageScroll>
+    </BlockScroll>
   );
 });
 

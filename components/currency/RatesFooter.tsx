@@ -9,7 +9,7 @@ import { Fill, Row } from '@/components/ui/layout';
 import { Label } from '@/components/ui/text';
 import { RATES_CREDIT } from '@/constants/provider';
 import { SPACE, TOUCH } from '@/constants/tokens';
-import { describeRates, needsWarning } from '@/lib/rates';
+import { fetchTime, needsWarning } from '@/lib/rates';
 import { rates, rateStatus, refreshRates } from '@/state/rates';
 import { useNow } from './useNow';
 
@@ -29,23 +29,25 @@ const Underlined = styled(Label)`
 
 /** How old the rates are, or that there are none. */
 export function RatesFooter(): ReactNode {
-  const { colours } = useTheme();
+  const { colours, words } = useTheme();
   const snapshot = useStore(rates);
   const { fetching, failed, connected } = useStore(rateStatus);
   const now = useNow();
   const offline = failed || !connected;
-  const spinner = fetching && <ActivityIndicator aria-label="Downloading rates" color={colours.accentText} />;
+  const spinner = fetching && (
+    <ActivityIndicator aria-label={words.currency.downloading} color={colours.accentText} />
+  );
 
   if (!snapshot) {
     return (
       <Footer $gap={SPACE.sm}>
         <Fill>
           <Label testID="currency-footer" $size={14}>
-            {fetching && !offline ? 'Downloading exchange rates…' : 'Connect once to download exchange rates'}
+            {fetching && !offline ? words.currency.downloading : words.currency.connectOnce}
           </Label>
         </Fill>
         {spinner}
-        <Button testID="currency-retry" look="solid" label="Retry" onPress={refreshRates} />
+        <Button testID="currency-retry" look="solid" label={words.currency.retry} onPress={refreshRates} />
       </Footer>
     );
   }
@@ -54,7 +56,7 @@ export function RatesFooter(): ReactNode {
     <Footer>
       <Fill>
         <Label testID="currency-footer" $size={12} $tone={needsWarning(snapshot, now) ? 'warning' : 'muted'}>
-          {describeRates(snapshot, offline, now)}
+          {words.currency[offline ? 'offline' : 'updated'](fetchTime(snapshot, now, words.tag))}
         </Label>
         <Credit href={RATES_CREDIT.url} target="_blank" rel="noreferrer">
           <Underlined $size={12} $tone="accentText">
@@ -63,7 +65,12 @@ export function RatesFooter(): ReactNode {
         </Credit>
       </Fill>
       {spinner}
-      <IconButton testID="currency-refresh" icon="refresh" label="Refresh rates" onPress={refreshRates} />
+      <IconButton
+        testID="currency-refresh"
+        icon="refresh"
+        label={words.currency.refresh}
+        onPress={refreshRates}
+      />
     </Footer>
   );
 }

@@ -1,28 +1,29 @@
-import type { ReactNode } from 'react';
-import { Animated, useWindowDimensions } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
-import { Row } from '@/components/ui/layout';
-import { Body, Label } from '@/components/ui/text';
+import { Label } from '@/components/ui/text';
+import { useExtent } from '@/components/ui/useExtent';
+import type { KeypadTab } from '@/constants/tabs';
 import { SPACE } from '@/constants/tokens';
-import { percentNote } from '@/lib/expression/percentNote';
-import { fitSize } from '@/lib/theme/textWidth';
+import { layOut } from '@/lib/expression/layout';
+import type { Line } from '@/lib/expression/line';
+import { memoizeLast } from '@/lib/memoize';
+import { fitDisplay, mostRows, rowHeightAt } from '@/lib/theme/displayFit';
+import { emsThatFit, emWidth } from '@/lib/theme/textWidth';
 import type { LineEditor } from '@/state/lineEditor';
-import { SpeakButton } from './DisplayButtons';
 import { DisplayCard, Outline } from './DisplayCard';
-import { ExpressionLine } from './ExpressionLine';
+import { ExpressionLine, INSET } from './ExpressionLine';
+import { percentText } from './percentText';
 import { useFailureCue } from './useFailureCue';
 
-const INSET = 14;
+const MOST_NOTE_ROWS = 2;
 
-const Tools = styled(Row)`
-  height: ${({ theme }) => theme.sizes.display.tools}px;
-  padding: 0 ${SPACE.xs}px 0 ${SPACE.sm}px;
-`;
-
-const ResultRow = styled(Row)`
-  margin: 0 ${INSET}px ${SPACE.xs}px;
-`;
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  note: { marginHorizontal: INSET, textAlign: 'right' },
+  answer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginHorizontal: INSET },
+});
 
 /** A unit's name after a number. */
 export const Suffix = styled(Label).attrs(({ theme }) => ({
@@ -32,72 +33,83 @@ export const Suffix = styled(Label).attrs(({ theme }) => ({
   flex-shrink: 0;
 `;
 
-const ExpressionSuffix = styled(Suffix)`
-  margin-right: ${INSET}px;
-`;
-
-const NOTE_HEIGHT = 15;
-/** A little over the font's mean, in em. */
-const CHARACTER_WIDTH = 0.56;
-
-/** It takes its line from the result's row, so that nothing else moves. */
-function Note({ tab, text }: { tab: string; text: string }): ReactNode {
-  const { colours, sizes } = useTheme();
-  const width = useWindowDimensions().width - 2 * (sizes.gutter + INSET);
-  return (
-    <Body
-      testID={`${tab}-note`}
-      allowFontScaling={false}
-      $size={fitSize(text.length * CHARACTER_WIDTH, width, 9, 12)}
-      $colour={colours.display.text}
-      style={{ marginHorizontal: INSET, lineHeight: NOTE_HEIGHT, textAlign: 'right' }}
-    >
-      {text}
-    </Body>
-  );
-}
-
 interface Props {
-  tab: string;
+  tab: KeypadTab;
   editor: LineEditor;
   testID?: string;
-  /** The controls before the speaker button. */
-  tools: ReactNode;
-  /** How much taller the expression may grow, if it wraps. */
-  growth?: number;
+  /** A row of controls above the expression. */
+  controls?: ReactNode;
   /** A label after the expression. */
   suffix?: string;
-  /** The result, at the font size that its row holds. */
-  children(font: number): ReactNode;
+  /** In place of the note on a percentage. */
+  note?: string;
+  /** The answer, at the font size that there is room for. */
+  children?(font: number): ReactNode;
 }
 
-/** The card with an expression, its result and their controls. It shakes when `=` fails. */
-export function Display({ tab, editor, testID, tools, growth, suffix, children }: Props): ReactNode {
-  const { colours, sizes } = useTheme();
+/** The card with a tab's expression and answer. It shakes when `=` fails, and renders again only when its rows change. */
+export function Display({
+  tab,
+  editor,
+  testID,
+  controls,
+  suffix,
+  note: ownNote,
+  children,
+}: Props): ReactNode {
+  const { colours, sizes, words } = useTheme();
   const { shift, outlined } = useFailureCue(editor.failures);
-  const note = useStore(editor.record, ({ input }) => {
-    const on = percentNote(input);
-    return on
-      ? `${on.percentage} is ${on.share}. For ${on.percentage} ${on.isAdded ? 'more' : 'off'}, use ${on.form}`
-      : '';
-  });
-  const { result } = sizes.display;
-  const height = result.height - (note ? NOTE_HEIGHT : 0);
+  const [width, onLayout] = useExtent('width', sizes.content);
+  const measures = sizes.displays[tab];
+  const wraps = mostRows(measures) > 1;
+  const layoutOf = useMemo(() => {
+    const box = { width: width - 2 * INSET, size: measures.font, leastSize: measures.leastFont, wraps };
+    return memoizeLast((line: Line) => layOut(line, editor.notation(), box));
+  }, [editor, width, measures, wraps]);
+
+  const noteEms = emsThatFit(sizes.content - 2 * INSET, sizes.note);
+  const note = useStore(editor.record, ({ input }) => ownNote ?? percentText(input, noteEms, words));
+  const noteRows = Math.min(Math.ceil(emWidth(note) / noteEms), MOST_NOTE_ROWS);
+  const rows = useStore(editor.record, (line) => (wraps ? layoutOf(line).runs.length : 1));
+  const fit = fitDisplay(measures, rows, noteRows * rowHeightAt(sizes.note));
+
   return (
     <Animated.View testID={`${tab}-display`} style={{ transform: [{ translateX: shift }] }}>
-      <DisplayCard testID={testID}>
-        <Tools>
-          {tools}
-          <SpeakButton tab={tab} editor={editor} />
-        </Tools>
-        <Row>
-          <ExpressionLine tab={tab} editor={editor} growth={growth} {...sizes.display.expression} />
-          {suffix !== undefined && <ExpressionSuffix>{suffix}</ExpressionSuffix>}
-        </Row>
-        {note !== '' && <Note tab={tab} text={note} />}
-        <ResultRow $gap={SPACE.xs} style={{ height }}>
-          {children(Math.floor((result.font * height) / result.height))}
-        </ResultRow>
+      <DisplayCard
+        testID={testID}
+        style={{
+          height: fit.height + (controls ? sizes.control : 0),
+          paddingVertical: measures.padding,
+          justifyContent: 'flex-end',
+        }}
+      >
+        {controls}
+        <View style={styles.line}>
+          <ExpressionLine
+            tab={tab}
+            editor={editor}
+            layoutOf={layoutOf}
+            wraps={wraps}
+            height={fit.line}
+            onLayout={onLayout}
+          />
+          {suffix !== undefined && (
+            <Suffix style={{ marginLeft: -SPACE.sm, marginRight: INSET }}>{suffix}</Suffix>
+          )}
+        </View>
+        {note !== '' && (
+          <Label
+            testID={`${tab}-note`}
+            allowFontScaling={false}
+            numberOfLines={noteRows}
+            $size={sizes.note}
+            $colour={colours.display.text}
+            style={styles.note}
+          >
+            {note}
+          </Label>
+        )}
+        {children && <View style={[styles.answer, { height: fit.answerRow }]}>{children(fit.answer)}</View>}
       </DisplayCard>
       {outlined && <Outline testID="failure-cue" $width={4} $colour={colours.danger} />}
     </Animated.View>

@@ -14,7 +14,7 @@ export const Outline = styled.View<{ $width: number; $colour: string }>`
   bottom: 0;
   left: 0;
   border: ${({ $width, $colour }) => `${$width}px solid ${$colour}`};
-  border-radius: ${({ theme }) => theme.sizes.display.radius}px;
+  border-radius: ${({ theme }) => theme.sizes.displayRadius}px;
   pointer-events: none;
 `;
 
@@ -22,7 +22,7 @@ export const Outline = styled.View<{ $width: number; $colour: string }>`
 export function DisplayCard({ style, children, ...rest }: ViewProps): ReactNode {
   const { colours, sizes } = useTheme();
   const { gradient, border } = colours.display;
-  const shape = { borderRadius: sizes.display.radius, overflow: 'hidden' } as const;
+  const shape = { borderRadius: sizes.displayRadius, overflow: 'hidden' } as const;
   return (
     <LinearGradient colors={gradient} start={START} end={END} style={[shape, style]} {...rest}>
       {children}

@@ -1,25 +1,38 @@
 import type { ReactNode } from 'react';
-import { Menu } from '@/components/ui/Menu';
+import { useTheme } from 'styled-components/native';
+import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
+import type { Words } from '@/constants/words/en';
 import type { LineEditor } from '@/state/lineEditor';
 
-export const EDIT_ACTIONS = {
-  paste: { label: 'Paste', icon: 'clipboard-outline', edits: true },
-  copy: { label: 'Copy result', icon: 'copy-outline' },
-  undo: { label: 'Undo', icon: 'arrow-undo-outline', edits: true },
-} as const;
+/** What both the header and the expression's menu offer. Each test ID starts with `place`. */
+export const editActions = (
+  place: string,
+  editor: LineEditor,
+  { tools }: Words,
+): Record<'paste' | 'copy' | 'undo', MenuItem> => ({
+  paste: {
+    testID: `${place}-paste`,
+    label: tools.paste,
+    icon: 'clipboard-outline',
+    edits: true,
+    onPress: editor.pasteClipboard,
+  },
+  copy: { testID: `${place}-copy`, label: tools.copyResult, icon: 'copy-outline', onPress: editor.copy },
+  undo: {
+    testID: `${place}-undo`,
+    label: tools.undo,
+    icon: 'arrow-undo-outline',
+    edits: true,
+    onPress: editor.undo,
+  },
+});
 
 export function EditMenu({ editor, onClose }: { editor: LineEditor; onClose(): void }): ReactNode {
+  const { words } = useTheme();
   return (
-    <Sheet title="Expression" onClose={onClose}>
-      <Menu
-        items={[
-          { testID: 'edit-paste', ...EDIT_ACTIONS.paste, run: editor.pasteClipboard },
-          { testID: 'edit-copy', ...EDIT_ACTIONS.copy, run: editor.copy },
-          { testID: 'edit-undo', ...EDIT_ACTIONS.undo, run: editor.undo },
-        ]}
-        onClose={onClose}
-      />
+    <Sheet title={words.display.expression} onClose={onClose}>
+      <Menu items={Object.values(editActions('edit', editor, words))} onClose={onClose} />
     </Sheet>
   );
 }

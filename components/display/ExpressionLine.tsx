@@ -1,92 +1,57 @@
-import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
-import { SIDE_FADE } from '@/components/ui/Fade';
-import { FadingScroll, type Scroller } from '@/components/ui/FadingScroll';
-import { Tap, type TapProps } from '@/components/ui/Tap';
-import { useExtent } from '@/components/ui/useExtent';
+import { FADE_WIDTH } from '@/components/ui/Fade';
+import { Scroll, type Scroller } from '@/components/ui/Scroll';
+import { Tap } from '@/components/ui/Tap';
+import type { KeypadTab } from '@/constants/tabs';
 import { SPACE } from '@/constants/tokens';
-import { layOut, positionAt, progressAt } from '@/lib/expression/layout';
+import { positionAt, progressAt, type LineLayout } from '@/lib/expression/layout';
 import type { Line } from '@/lib/expression/line';
-import { memoizeLast } from '@/lib/memoize';
+import { rowHeightAt } from '@/lib/theme/displayFit';
 import type { LineEditor } from '@/state/lineEditor';
 import { EditMenu } from './EditMenu';
-import { LineRows, rowHeightAt } from './LineRows';
+import { LineRows } from './LineRows';
 
-const LEAST_SIZE = 18;
-/** On a large screen the line shrinks only to this share of its size. */
-const LEAST_SHARE = 0.6;
-/** Inside the scroll view, so that its fades reach the card's sides. */
-const PADDING = SPACE.lg;
+/** From the card's sides to its text. It lies inside the scroll view, so that the fades reach the sides. */
+export const INSET = SPACE.lg;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  rows: { alignItems: 'flex-end' },
-  line: { flexDirection: 'row' },
   target: {
     flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingHorizontal: PADDING,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingHorizontal: INSET,
     userSelect: 'none',
   },
+  onAnswer: { justifyContent: 'flex-end' },
+  rows: { alignItems: 'flex-end' },
+  runs: { flexDirection: 'row' },
 });
 
-/** A screen reader names the line by its text, if it has any. Android would keep a label that became undefined. */
-function Target({ editor, ...rest }: TapProps & { editor: LineEditor }): ReactNode {
-  const isEmpty = useStore(editor.record, (line) => line.input === '');
-  return <Tap edits aria-label={isEmpty ? 'Empty expression' : ''} style={styles.target} {...rest} />;
-}
-
-type TextBoxProps = ComponentProps<typeof View> & { tab: string; editor: LineEditor; ref: Ref<View> };
-
-/** No larger than its text. */
-function TextBox({ tab, editor, ...rest }: TextBoxProps): ReactNode {
-  const isSelected = useStore(editor.record, (line) => line.phase === 'selected');
-  return <View collapsable={false} testID={isSelected ? `${tab}-selection` : undefined} {...rest} />;
-}
-
-interface Props {
-  tab: string;
+interface LineProps {
+  tab: KeypadTab;
   editor: LineEditor;
-  height: number;
-  /** The font size while the line fits. */
-  font: number;
-  /** How much taller it may grow. With room for a second row it wraps; otherwise it scrolls sideways. */
-  growth?: number;
+  layoutOf(line: Line): LineLayout;
+  /** If not, it scrolls sideways. */
+  wraps: boolean;
 }
 
-/** The expression with its cursor. A tap moves the cursor, and a long press opens a menu. */
-export function ExpressionLine({ tab, editor, height, font, growth }: Props): ReactNode {
-  const { colours, sizes } = useTheme();
-  const [width, onLayout] = useExtent('width');
-  const [hasMenu, setHasMenu] = useState(false);
-  const scroller = useRef<Scroller>(null);
+/** A tap on the text moves the cursor, and a long press anywhere opens a menu. */
+const Target = memo(function Target({
+  tab,
+  editor,
+  layoutOf,
+  wraps,
+  onMenu,
+}: LineProps & { onMenu(isOpen: true): void }): ReactNode {
+  const { colours, words } = useTheme();
   const text = useRef<View>(null);
-
-  const leastSize = Math.floor(Math.min(Math.max(LEAST_SIZE * sizes.fontScale, font * LEAST_SHARE), font));
-  const rowHeight = rowHeightAt(leastSize);
-  const rows = growth === undefined ? 1 : Math.floor((height + growth) / rowHeight);
-  const wraps = rows > 1;
-  const layoutOf = useMemo(() => {
-    const box = { width: width - 2 * PADDING, size: font, leastSize, wraps };
-    return memoizeLast((line: Line) => layOut(line, editor.notation(), box));
-  }, [editor, width, font, leastSize, wraps]);
-
-  // The cursor stays clear of the fades, and rows stay whole.
-  const margin = wraps ? rowHeight * (rows > 2 ? 1.5 : 0.5) : SIDE_FADE + SPACE.sm;
-  useEffect(() => {
-    function reveal(): void {
-      const layout = layoutOf(editor.record.getState());
-      const position = editor.highlight.getState().amount?.[1] ?? layout.cursor;
-      scroller.current?.reveal(progressAt(layout, position), margin);
-    }
-    reveal();
-    const stops = [editor.record.subscribe(reveal), editor.highlight.subscribe(reveal)];
-    return () => stops.forEach((stop) => stop());
-  }, [editor, layoutOf, margin]);
+  const state = useStore(editor.record, ({ input, phase }) =>
+    input === '' ? 'empty' : phase === 'selected' && phase,
+  );
 
   function moveCursor({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     // The keyboard and TalkBack press with no position, which means the end.
@@ -98,36 +63,69 @@ export function ExpressionLine({ tab, editor, height, font, growth }: Props): Re
   }
 
   return (
+    <Tap
+      edits
+      testID={`${tab}-edit`}
+      // Otherwise its text names it. Android would keep a label that became undefined.
+      aria-label={state === 'empty' ? words.display.emptyExpression : ''}
+      accessibilityHint={words.display.editsExpression}
+      style={[styles.target, wraps && styles.onAnswer]}
+      onPress={moveCursor}
+      // Without this, VoiceOver would touch the middle of the line.
+      onAccessibilityTap={() => editor.moveTo(Infinity)}
+      longPress={{ label: words.display.editMenu, run: () => onMenu(true) }}
+    >
+      <View
+        ref={text}
+        testID={state === 'selected' ? `${tab}-selection` : undefined}
+        collapsable={false}
+        style={wraps ? styles.rows : styles.runs}
+      >
+        <LineRows editor={editor} layoutOf={layoutOf} colour={colours.display.text} />
+      </View>
+    </Tap>
+  );
+});
+
+type Props = LineProps & Pick<ViewProps, 'onLayout'> & { height: number };
+
+/** The expression, scrolled to its cursor or to the number that is highlighted. */
+export const ExpressionLine = memo(function ExpressionLine({ height, onLayout, ...line }: Props): ReactNode {
+  const { tab, editor, layoutOf, wraps } = line;
+  const { colours, sizes } = useTheme();
+  const [hasMenu, setHasMenu] = useState(false);
+  const scroller = useRef<Scroller>(null);
+  const rowHeight = rowHeightAt(sizes.displays[tab].leastFont);
+
+  // Rows stay whole, and the cursor stays clear of the fades.
+  const margin = wraps ? rowHeight * (height >= 3 * rowHeight ? 1.5 : 0.5) : FADE_WIDTH + SPACE.sm;
+  useEffect(() => {
+    function reveal(): void {
+      const layout = layoutOf(editor.record.getState());
+      const position = editor.highlight.getState().amount?.[1] ?? layout.cursor;
+      scroller.current?.reveal(progressAt(layout, position), margin);
+    }
+    reveal();
+    const stops = [editor.record.subscribe(reveal), editor.highlight.subscribe(reveal)];
+    return () => stops.forEach((stop) => stop());
+  }, [editor, layoutOf, margin]);
+
+  return (
     <>
-      <FadingScroll
+      <Scroll
         key={String(wraps)}
         ref={scroller}
         testID={`${tab}-expression`}
-        horizontal={!wraps}
-        showsHorizontalScrollIndicator={false}
-        showsVerticalScrollIndicator={false}
-        style={{ flex: 1, minHeight: height, maxHeight: Math.max(height, rows * rowHeight) }}
-        contentContainerStyle={styles.content}
-        groundAt={(edge) => colours.display.edges[edge]}
+        sideways={wraps ? undefined : colours.display.edges}
+        snapToInterval={wraps ? rowHeight : undefined}
         ink={colours.display.control}
-        pointsAside={wraps}
+        style={{ flex: 1, height }}
+        contentContainerStyle={styles.content}
         onLayout={onLayout}
       >
-        <Target
-          editor={editor}
-          testID={`${tab}-edit`}
-          accessibilityHint="Edits the expression"
-          onPress={moveCursor}
-          // Without this, VoiceOver would touch the middle of the line.
-          onAccessibilityTap={() => editor.moveTo(Infinity)}
-          longPress={{ label: 'Paste, copy or undo', run: () => setHasMenu(true) }}
-        >
-          <TextBox ref={text} tab={tab} editor={editor} style={wraps ? styles.rows : styles.line}>
-            <LineRows editor={editor} layoutOf={layoutOf} colour={colours.display.text} />
-          </TextBox>
-        </Target>
-      </FadingScroll>
+        <Target {...line} onMenu={setHasMenu} />
+      </Scroll>
       {hasMenu && <EditMenu editor={editor} onClose={() => setHasMenu(false)} />}
     </>
   );
-}
+});

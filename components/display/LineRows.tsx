@@ -6,12 +6,7 @@ import type { Line } from '@/lib/expression/line';
 import type { Span } from '@/lib/expression/operands';
 import { inkOn } from '@/lib/theme/shades';
 import type { LineEditor } from '@/state/lineEditor';
-import { Figures } from './Figures';
-import { MARK_RADIUS, Marked } from './Marked';
-
-const LINE_HEIGHT = 1.28;
-
-export const rowHeightAt = (size: number): number => Math.ceil(size * LINE_HEIGHT);
+import { Figures, MARK_RADIUS } from './Figures';
 
 const styles = StyleSheet.create({
   cursor: { position: 'absolute', top: 2, bottom: 2, width: 2, marginRight: -1.5, borderRadius: 1 },
@@ -38,13 +33,15 @@ interface RowProps {
 }
 
 const Row = memo(function Row({ text, size, colour, isSelected, cursor, marked }: RowProps): ReactNode {
-  const ink = isSelected ? inkOn(colour) : colour;
   return (
     <View>
       {isSelected && <View style={[styles.selection, { backgroundColor: colour }]} />}
-      <Figures size={size} lineHeight={rowHeightAt(size)} colour={ink}>
-        {marked ? <Marked testID="spoken-number" text={text} span={marked} ink={ink} /> : text}
-      </Figures>
+      <Figures
+        text={text}
+        size={size}
+        colour={isSelected ? inkOn(colour) : colour}
+        mark={marked && { span: marked, testID: 'spoken-number' }}
+      />
       {cursor !== undefined && <Cursor fromRight={cursor} colour={colour} />}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { Fallible } from '@/components/ui/Fallible';
 import { centred } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
@@ -25,7 +25,7 @@ const Outline = styled.View`
 export function AdPlaceholder(): ReactNode {
   return (
     <Outline>
-      <Caption $size={10}>Ad</Caption>
+      <Caption $size={10}>{useTheme().words.frame.ad}</Caption>
     </Outline>
   );
 }
@@ -33,7 +33,7 @@ export function AdPlaceholder(): ReactNode {
 /** A corner of fixed height for a banner. A banner that is empty or throws leaves it blank. */
 export function AdSlot({ children }: { children?: ReactNode }): ReactNode {
   return (
-    <Strip testID="ad-slot" role="complementary" aria-label="Advertisement">
+    <Strip testID="ad-slot" role="complementary" aria-label={useTheme().words.frame.advertisement}>
       <Fallible>{children}</Fallible>
     </Strip>
   );

@@ -5,6 +5,7 @@ import { Themed } from '@/components/theme/Themed';
 import { Button } from '@/components/ui/Button';
 import { Body } from '@/components/ui/text';
 import { SPACE } from '@/constants/tokens';
+import { currentWords } from '@/state/words';
 
 const Page = styled.View`
   flex: 1;
@@ -21,14 +22,15 @@ const Line = styled(Body)`
 
 /** Stands in for a screen that failed to draw. Under a tab's route, the other tabs still work. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { frame } = currentWords();
   return (
     <Themed tab="calculator">
       <Page role="main">
         <Line role="heading" $size={20} $bold>
-          This screen could not be shown
+          {frame.broken}
         </Line>
-        <Line $tone="muted">Your history and settings are safe.</Line>
-        <Button testID="error-retry" look="solid" icon="refresh" label="Try again" onPress={retry} />
+        <Line $tone="muted">{frame.dataIsSafe}</Line>
+        <Button testID="error-retry" look="solid" icon="refresh" label={frame.tryAgain} onPress={retry} />
       </Page>
     </Themed>
   );

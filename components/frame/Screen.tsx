@@ -4,11 +4,10 @@ import { Platform, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Themed } from '@/components/theme/Themed';
-import type { TabName } from '@/constants/tabs';
 import { RADIUS } from '@/constants/tokens';
 import { dropMessage } from '@/state/messages';
 import { stopListening } from '@/state/speech';
-import { Header } from './Header';
+import { Header, type HeaderProps } from './Header';
 import { WhileInFront } from './WhileInFront';
 
 const Page = styled.View`
@@ -37,27 +36,27 @@ const tidyOnLeaving = () => (): void => {
   dropMessage();
 };
 
-const Backdrop = memo(function Backdrop({ tab }: { tab: TabName }): ReactNode {
+const Backdrop = memo(function Backdrop(header: HeaderProps): ReactNode {
   return (
     <>
       {CIRCLES.map((place) => (
         <Circle key={place.top} style={place} />
       ))}
-      <Header tab={tab} />
+      <Header {...header} />
       <WhileInFront run={tidyOnLeaving} />
     </>
   );
 });
 
 /** The frame of every tab: its theme, backdrop and header. */
-export function Screen({ tab, children }: { tab: TabName; children: ReactNode }): ReactNode {
+export function Screen({ tab, tools, children }: HeaderProps & { children: ReactNode }): ReactNode {
   const { left, right } = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
   return (
     <Themed tab={tab}>
       <Page role="main" style={[{ paddingLeft: left, paddingRight: right }, !isFocused && PUT_AWAY]}>
-        <Backdrop tab={tab} />
+        <Backdrop tab={tab} tools={tools} />
         {children}
       </Page>
     </Themed>

@@ -7,7 +7,7 @@ import { useTabColours } from '@/components/theme/Themed';
 import { Icon } from '@/components/ui/Icon';
 import { centred } from '@/components/ui/layout';
 import { Tap } from '@/components/ui/Tap';
-import { Body } from '@/components/ui/text';
+import { IconCaption } from '@/components/ui/text';
 import { TAB_NAMES, TABS, type TabName } from '@/constants/tabs';
 import { AdPlaceholder, AdSlot } from './AdSlot';
 
@@ -35,9 +35,9 @@ const Target = styled(Tap)`
 
 /** iOS has no role for a tab: there it is a button in a tab bar. */
 const Tab = memo(function Tab({ name, selected }: { name: TabName; selected: boolean }): ReactNode {
-  const { sizes } = useTheme();
+  const { sizes, words } = useTheme();
   const colours = useTabColours(selected ? name : 'calculator');
-  const { title, href, icon } = TABS[name];
+  const { href, icon } = TABS[name];
   const colour = selected ? colours.accentText : colours.muted;
   return (
     <Target
@@ -47,9 +47,9 @@ const Tab = memo(function Tab({ name, selected }: { name: TabName; selected: boo
       onPress={() => router.navigate(href)}
     >
       <Icon name={selected ? icon : `${icon}-outline`} colour={colour} size={sizes.cramped ? 18 : 22} />
-      <Body $size={11} $bold={selected} $colour={colour} maxFontSizeMultiplier={1.1} numberOfLines={1}>
-        {title}
-      </Body>
+      <IconCaption $bold={selected} $colour={colour}>
+        {words.tabs[name]}
+      </IconCaption>
     </Target>
   );
 });

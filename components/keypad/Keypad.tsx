@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import type { PadKey } from '@/lib/expression/line';
 import { allows } from '@/lib/expression/notation';
 import { isDigit } from '@/lib/expression/tokens';
-import { LANGUAGES } from '@/lib/readout/languages';
 import type { LineEditor } from '@/state/lineEditor';
 import { styleOf, voice } from '@/state/voice';
 import { faceOf } from './faces';
@@ -19,7 +18,7 @@ const Pad = styled.View`
 /** A keypad of four rows has the room for taller keys. */
 const KeyRow = styled.View<{ $tall: boolean }>`
   flex-direction: row;
-  height: ${({ theme: { sizes }, $tall }) => ($tall ? sizes.row : sizes.key) + sizes.keyGap}px;
+  height: ${({ theme: { sizes }, $tall }) => ($tall ? sizes.tallKey : sizes.key) + sizes.keyGap}px;
 `;
 
 const Cell = styled.View<{ $share: number }>`
@@ -35,11 +34,12 @@ interface Props {
 }
 
 export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
+  const { words } = useTheme();
   const notation = useStore(editor.record, editor.notation);
   const { tag, symbols, keyNames } = useStore(voice, (setting) => styleOf(setting).language);
   const names: Partial<Record<PadKey, string>> = { ...symbols, ...keyNames };
   return (
-    <Pad {...(tag !== LANGUAGES.en.tag && { lang: tag })} testID={`${tab}-keypad`} {...input.pad}>
+    <Pad {...(tag !== words.tag && { lang: tag })} testID={`${tab}-keypad`} {...input.pad}>
       {layout.map((row) => (
         <KeyRow key={row[0]} $tall={layout.length <= 4}>
           {[...new Set(row)].map((key) => {
@@ -57,7 +57,7 @@ export function Keypad({ tab, editor, layout, input }: Props): ReactNode {
                   aria-disabled={disabled}
                   disabled={disabled}
                   tabIndex={disabled ? -1 : 0}
-                  {...input.key(key)}
+                  {...input.key(key, words)}
                 />
               </Cell>
             );

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import type { NativeTouchEvent, View, ViewProps } from 'react-native';
+import type { Words } from '@/constants/words/en';
 import type { PadKey } from '@/lib/expression/line';
 import type { LineEditor } from '@/state/lineEditor';
 import { createFingers, HOLDS, type Fingers } from './fingers';
@@ -10,7 +11,7 @@ type Bindings = ViewProps & { ref?: Ref<View> };
 /** Connects a keypad and each of its keys to the platform's events. */
 export interface KeypadInput {
   pad: Bindings;
-  key(key: PadKey): Bindings;
+  key(key: PadKey, words: Words): Bindings;
   /** Takes the user's input, while this keypad's tab is in front. Returns how to stop. */
   listen(): () => void;
 }
@@ -67,7 +68,7 @@ export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInp
       };
     },
     pad: { collapsable: false, ref: (view) => void (pad = view) },
-    key: (key) => ({
+    key: (key, words) => ({
       ref: (view) => fingers.attach(key, view),
       // Half the widest gap between keys, so that no touch falls between two.
       hitSlop: 4,
@@ -79,7 +80,7 @@ export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInp
         fingers.down(touch.identifier, touch, key);
       },
       ...((key === 'left' || key === 'right') && {
-        accessibilityActions: [{ name: 'longpress', label: 'Step by number' }],
+        accessibilityActions: [{ name: 'longpress', label: words.display.stepByNumber }],
         onAccessibilityAction: () => editor.press(HOLDS[key]?.key ?? key),
       }),
       // VoiceOver activates through this, and TalkBack and keyboards through a click.

@@ -20,10 +20,10 @@ export const CONVERTER_KEYS: Layout = [
 ];
 
 export const BASE_KEYS: Layout = [
-  ['7', '8', '9', 'F', 'clear', 'backspace'],
-  ['4', '5', '6', 'E', '(', ')'],
-  ['1', '2', '3', 'D', '×', '÷'],
-  ['0', 'A', 'B', 'C', '+', '−'],
+  ['7', '8', '9', '÷', 'clear', 'backspace'],
+  ['4', '5', '6', '×', 'A', 'B'],
+  ['1', '2', '3', '−', 'C', 'D'],
+  ['0', '(', ')', '+', 'E', 'F'],
 ];
 
 interface Box {

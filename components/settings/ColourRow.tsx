@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { Field } from '@/components/ui/Field';
 import { Fill, Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
@@ -10,14 +10,6 @@ import { readHexColour, type PaletteField } from '@/lib/theme/palette';
 import { giveHaptic } from '@/state/settings';
 import { setColour } from '@/state/theme';
 import { ColourSheet } from './ColourSheet';
-
-const TITLES: Record<PaletteField, string> = {
-  background: 'Background',
-  displayText: 'Display text',
-  numberKey: 'Number keys',
-  operatorKey: 'Operator keys',
-  accent: 'Accent',
-};
 
 const Swatch = styled(Tap)`
   width: ${TOUCH}px;
@@ -40,7 +32,8 @@ interface Draft {
 export function ColourRow({ field, colour }: { field: PaletteField; colour: string }): ReactNode {
   const [draft, setDraft] = useState<Draft>();
   const [picking, setPicking] = useState(false);
-  const title = TITLES[field];
+  const words = useTheme().words.theme;
+  const title = words.fields[field];
   if (draft && draft.over !== colour) setDraft(undefined);
 
   function apply(): void {
@@ -56,7 +49,7 @@ export function ColourRow({ field, colour }: { field: PaletteField; colour: stri
       <Row $gap={SPACE.md}>
         <Swatch
           testID={`palette-pick-${field}`}
-          aria-label={`Pick a colour: ${title}`}
+          aria-label={words.pick(title)}
           style={{ backgroundColor: colour }}
           onPress={() => setPicking(true)}
         />
@@ -65,7 +58,7 @@ export function ColourRow({ field, colour }: { field: PaletteField; colour: stri
         </Fill>
         <HexField
           testID={`palette-${field}`}
-          aria-label={`${title}, hex colour`}
+          aria-label={words.hexField(title)}
           autoCapitalize="characters"
           enterKeyHint="done"
           value={draft?.text ?? colour}
@@ -74,12 +67,7 @@ export function ColourRow({ field, colour }: { field: PaletteField; colour: stri
           onBlur={apply}
         />
       </Row>
-      {draft?.refused && (
-        <Notice
-          tone="danger"
-          text={`“${draft.text.slice(0, 24)}” is not a hex colour. Use 3 or 6 digits, such as #F00 or #FF0000.`}
-        />
-      )}
+      {draft?.refused && <Notice tone="danger" text={words.notHex(draft.text.slice(0, 24))} />}
       {picking && <ColourSheet field={field} title={title} onClose={() => setPicking(false)} />}
     </>
   );

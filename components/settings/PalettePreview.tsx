@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { DisplayCard } from '@/components/display/DisplayCard';
 import { KeyCap } from '@/components/keypad/KeyCap';
 import { Themed } from '@/components/theme/Themed';
@@ -29,7 +29,7 @@ const Keys = styled.View`
 export function PalettePreview({ setting }: { setting: ThemeSetting }): ReactNode {
   return (
     <Themed tab="calculator" setting={setting}>
-      <Page testID="palette-preview" accessible role="img" aria-label="Preview of the palette">
+      <Page testID="palette-preview" accessible role="img" aria-label={useTheme().words.theme.preview}>
         <SampleDisplay>
           <Label $size={24} $bold $colour={paletteOf(setting).displayText} aria-hidden>
             1,234.5

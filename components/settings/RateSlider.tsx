@@ -14,14 +14,14 @@ const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A screen reader adjusts the view around the slider, since VoiceOver cannot adjust the library's own. */
 export function RateSlider({ rate, onChange }: RateSliderProps): ReactNode {
-  const { colours } = useTheme();
+  const { colours, words } = useTheme();
   return (
     <View
       testID="setting-rate"
       accessible
       accessibilityRole="adjustable"
-      aria-label="Speed"
-      aria-valuetext={`${rate} times`}
+      aria-label={words.voice.speed}
+      aria-valuetext={words.voice.times(rate)}
       accessibilityActions={ADJUSTMENTS}
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         onChange(rate + (actionName === 'increment' ? RATE.step : -RATE.step))

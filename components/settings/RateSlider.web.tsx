@@ -6,13 +6,13 @@ import type { RateSliderProps } from './RateSlider';
 
 /** The browser's own slider, as the library's web version takes no keyboard. */
 export function RateSlider({ rate, onChange }: RateSliderProps): ReactNode {
-  const { colours } = useTheme();
+  const { colours, words } = useTheme();
   return (
     <input
       type="range"
       data-testid="setting-rate"
-      aria-label="Speed"
-      aria-valuetext={`${rate} times`}
+      aria-label={words.voice.speed}
+      aria-valuetext={words.voice.times(rate)}
       style={{ height: TOUCH, margin: 0, accentColor: colours.accentText }}
       min={RATE.least}
       max={RATE.most}

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Choices } from '@/components/ui/Choices';
 import { Body } from '@/components/ui/text';
@@ -14,8 +15,6 @@ import { checkVoice, troubleText, voiceStatus } from '@/state/voiceCheck';
 import { RateSlider } from './RateSlider';
 import { ActionRow, Block, Section, SettingRow, SwitchRow } from './rows';
 
-const MODE_NAMES = { fluent: 'Fluent', char: 'By character' };
-
 function changeRate(position: number): void {
   // A native slider reports its steps as floats, such as 1.2000000476837158.
   const rate = clamp(Number(position.toFixed(1)), RATE.least, RATE.most);
@@ -25,51 +24,52 @@ function changeRate(position: number): void {
 }
 
 export function ReadoutSection(): ReactNode {
+  const { words } = useTheme();
   const setting = useStore(voice);
   const trouble = useStore(voiceStatus, (status) => status.language === setting.language && status.trouble);
   useEffect(() => void checkVoice(), [setting.language]);
   return (
-    <Section title="Voice readout">
+    <Section title={words.tools.voiceReadout}>
       <SwitchRow
         first
         testID="setting-voice-keys"
         icon="keypad-outline"
-        title="Read keys"
-        detail="Says each key as you press it"
+        title={words.voice.keys}
+        detail={words.voice.keysDetail}
         on={setting.onKeys}
         onChange={(onKeys) => changeVoice({ onKeys })}
       />
       <SwitchRow
         testID="setting-voice-results"
         icon="volume-high-outline"
-        title="Read results"
-        detail="Says the answer after ="
+        title={words.voice.results}
+        detail={words.voice.resultsDetail}
         on={setting.onResults}
         onChange={(onResults) => changeVoice({ onResults })}
       />
       <Block>
         <Body $size={13} $tone="muted">
-          To check a sum, tap Read. At a wrong amount, press the left arrow and type the right one.
+          {words.voice.howToCheck}
         </Body>
         {Platform.OS === 'ios' && (
           <Body $size={13} $tone="muted">
-            If you hear nothing, check the volume and the silent switch.
+            {words.voice.silentSwitch}
           </Body>
         )}
       </Block>
-      <SettingRow icon="chatbubble-outline" title="Mode">
+      <SettingRow icon="chatbubble-outline" title={words.voice.mode}>
         <Choices
-          label="Readout mode"
+          label={words.voice.modeChoice}
           testID="setting-mode"
           values={MODES}
           chosen={setting.mode}
-          nameOf={(mode) => MODE_NAMES[mode]}
+          nameOf={(mode) => words.voice.modes[mode]}
           onChoose={(mode) => changeVoice({ mode })}
         />
       </SettingRow>
-      <SettingRow icon="language-outline" title="Language">
+      <SettingRow icon="language-outline" title={words.voice.language}>
         <Choices
-          label="Readout language"
+          label={words.voice.languageChoice}
           testID="setting-language"
           values={LANGUAGE_CODES}
           chosen={setting.language}
@@ -78,17 +78,17 @@ export function ReadoutSection(): ReactNode {
         />
         {trouble && (
           <Body testID="setting-voice-missing" $size={13} $tone="warning">
-            {troubleText(trouble, setting.language)}
+            {troubleText(trouble, setting.language, words)}
           </Body>
         )}
       </SettingRow>
-      <SettingRow icon="speedometer-outline" title={`Speed ${setting.rate.toFixed(1)}×`}>
+      <SettingRow icon="speedometer-outline" title={words.voice.speedAt(setting.rate.toFixed(1))}>
         <RateSlider rate={setting.rate} onChange={changeRate} />
       </SettingRow>
       <ActionRow
         testID="setting-voice-sample"
         icon="play"
-        title={`Hear ${valueText(SAMPLE)}`}
+        title={words.voice.sample(valueText(SAMPLE))}
         detail={sampleWords(styleOf(setting))}
         onPress={saySample}
       />

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Screen } from '@/components/frame/Screen';
 import { Choices } from '@/components/ui/Choices';
-import { PageScroll } from '@/components/ui/FadingScroll';
+import { PageScroll } from '@/components/ui/Scroll';
 import { centred } from '@/components/ui/layout';
 import { SPACE } from '@/constants/tokens';
 import { CURRENCY_DECIMALS, settings } from '@/state/settings';
@@ -19,25 +19,26 @@ const Column = styled.View`
 `;
 
 function GeneralSection(): ReactNode {
+  const words = useTheme().words.general;
   const { haptics, currencyDecimals } = useStore(settings);
   return (
-    <Section title="General">
+    <Section title={words.title}>
       <SwitchRow
         first
         testID="setting-haptics"
         icon="phone-portrait-outline"
-        title="Haptics"
-        detail="Vibrates on keys and buttons"
+        title={words.haptics}
+        detail={words.hapticsDetail}
         on={haptics}
         onChange={(on) => settings.update({ haptics: on })}
       />
-      <SettingRow icon="cash-outline" title="Currency decimals">
+      <SettingRow icon="cash-outline" title={words.decimals}>
         <Choices
-          label="Currency decimals"
+          label={words.decimals}
           testID="setting-decimals"
           values={CURRENCY_DECIMALS}
           chosen={currencyDecimals}
-          nameOf={(places) => `${places} places`}
+          nameOf={words.places}
           onChoose={(places) => settings.update({ currencyDecimals: places })}
         />
       </SettingRow>

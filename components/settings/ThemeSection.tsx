@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Choices } from '@/components/ui/Choices';
@@ -12,13 +13,10 @@ import { ColourRow } from './ColourRow';
 import { PalettePreview } from './PalettePreview';
 import { Block, Section } from './rows';
 
-const MODES = {
-  light: { name: 'Light', icon: 'sunny-outline' },
-  dark: { name: 'Dark', icon: 'moon-outline' },
-  custom: { name: 'Custom', icon: 'color-palette-outline' },
-} as const;
+const ICONS = { light: 'sunny-outline', dark: 'moon-outline', custom: 'color-palette-outline' } as const;
 
 function PaletteEditor({ setting }: { setting: ThemeSetting }): ReactNode {
+  const words = useTheme().words.theme;
   const palette = paletteOf(setting);
   // Reset also empties the fields of text that was never applied.
   const [resets, setResets] = useState(0);
@@ -27,12 +25,12 @@ function PaletteEditor({ setting }: { setting: ThemeSetting }): ReactNode {
       {/* Above the notices, which would move it from under a finger as a field lost focus. */}
       <Row>
         <Fill>
-          <Body $bold>Your colours</Body>
+          <Body $bold>{words.yourColours}</Body>
         </Fill>
         <Button
           testID="palette-reset"
           icon="refresh"
-          label="Reset"
+          label={words.reset}
           onPress={() => {
             resetPalette();
             setResets(resets + 1);
@@ -41,11 +39,7 @@ function PaletteEditor({ setting }: { setting: ThemeSetting }): ReactNode {
       </Row>
       <PalettePreview setting={setting} />
       {!isReadable(palette.displayText, palette.background) && (
-        <Notice
-          testID="palette-warning"
-          tone="warning"
-          text="The display text is hard to read on this background."
-        />
+        <Notice testID="palette-warning" tone="warning" text={words.hardToRead} />
       )}
       {PALETTE_FIELDS.map((field) => (
         <ColourRow key={`${field}${resets}`} field={field} colour={palette[field]} />
@@ -55,18 +49,19 @@ function PaletteEditor({ setting }: { setting: ThemeSetting }): ReactNode {
 }
 
 export function ThemeSection(): ReactNode {
+  const words = useTheme().words.theme;
   const setting = useStore(theme);
   const { mode } = setting;
   return (
-    <Section title="Theme">
+    <Section title={words.title}>
       <Block $first>
         <Choices
-          label="Theme"
+          label={words.title}
           testID="setting-theme"
           values={THEME_MODES}
           chosen={mode}
-          nameOf={(option) => MODES[option].name}
-          iconOf={(option) => MODES[option].icon}
+          nameOf={(option) => words.modes[option]}
+          iconOf={(option) => ICONS[option]}
           onChoose={chooseTheme}
         />
       </Block>

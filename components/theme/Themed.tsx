@@ -9,6 +9,7 @@ import { buildColours, type Colours } from '@/lib/theme/colours';
 import type { ThemeSetting } from '@/lib/theme/palette';
 import { buildSizes } from '@/lib/theme/sizes';
 import { theme } from '@/state/theme';
+import { currentWords } from '@/state/words';
 
 /** A tab's colours serve its screen and the tab bar, and are worked out once for each setting. */
 const coloursOf = memoizeEach((tab: TabName) =>
@@ -29,12 +30,14 @@ export function Themed({ tab, setting, children }: Props): ReactNode {
   const chosen = useStore(theme, (saved) => setting ?? saved);
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const words = currentWords();
   const value = useMemo(
     () => ({
       colours: coloursOf(tab)(chosen),
       sizes: buildSizes(width, height - top - bottom, fontScale),
+      words,
     }),
-    [chosen, tab, width, height, top, bottom, fontScale],
+    [chosen, tab, width, height, top, bottom, fontScale, words],
   );
   return <ThemeProvider theme={value}>{children}</ThemeProvider>;
 }

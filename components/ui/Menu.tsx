@@ -11,7 +11,7 @@ export interface MenuItem {
   icon: IconName;
   edits?: boolean;
   destroys?: boolean;
-  run(): void;
+  onPress(): void;
 }
 
 /** A sheet's actions. Choosing one closes the sheet. */
@@ -19,7 +19,7 @@ export function Menu({ items, onClose }: { items: readonly MenuItem[]; onClose()
   const { colours } = useTheme();
   return (
     <Card>
-      {items.map(({ testID, label, icon, edits, destroys, run }, index) => (
+      {items.map(({ testID, label, icon, edits, destroys, onPress }, index) => (
         <ListRow
           key={testID}
           testID={testID}
@@ -27,7 +27,7 @@ export function Menu({ items, onClose }: { items: readonly MenuItem[]; onClose()
           $first={index === 0}
           onPress={() => {
             onClose();
-            run();
+            onPress();
           }}
         >
           <Icon name={icon} colour={destroys ? colours.danger : colours.accentText} />

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTheme } from 'styled-components/native';
 import { search, type Option } from '@/lib/search';
-import { PageScroll } from './FadingScroll';
+import { PageScroll } from './Scroll';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Card, Fill } from './layout';
@@ -21,7 +21,7 @@ interface Props<T> {
 
 /** A sheet with a searchable list. */
 export function Picker<T extends string>({ title, options, chosen, onChoose, onClose }: Props<T>): ReactNode {
-  const { colours } = useTheme();
+  const { colours, words } = useTheme();
   const [query, setQuery] = useState('');
   const found = search(options, query);
   // The sheet starts to slide in with its top rows. The rest are drawn on the way.
@@ -36,8 +36,8 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
     <Sheet tall title={title} onClose={onClose}>
       <Field
         testID="picker-search"
-        aria-label="Search"
-        placeholder="Search"
+        aria-label={words.picker.search}
+        placeholder={words.picker.search}
         autoCapitalize="none"
         enterKeyHint="search"
         onChangeText={setQuery}
@@ -45,7 +45,7 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
       />
       <PageScroll keyboardShouldPersistTaps="handled">
         {found.length === 0 ? (
-          <Body $tone="muted">Nothing matches. Try a code or part of a name.</Body>
+          <Body $tone="muted">{words.picker.noMatch}</Body>
         ) : (
           <Card role="radiogroup" aria-label={title}>
             {found.slice(0, drawn).map(({ id, label, name, flag }, index) => (

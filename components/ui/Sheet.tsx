@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Modal, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { RADIUS, SCRIM, SPACE } from '@/constants/tokens';
 import { holdAnnouncements } from '@/device/screenReader';
 import { IconButton } from './IconButton';
@@ -53,6 +53,7 @@ const keepInside = (event: GestureResponderEvent): void => event.stopPropagation
 
 /** A bottom sheet, open for as long as it is mounted. Never put one inside another: iOS can freeze as they close. */
 export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
+  const { words } = useTheme();
   const { bottom } = useSafeAreaInsets();
   // The finger that opened the sheet by a long press can lift off the scrim, which is no tap on it.
   const scrimPressed = useRef(false);
@@ -81,7 +82,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
             <Title role="heading" aria-level={2} $size={17} $bold numberOfLines={2}>
               {title}
             </Title>
-            <IconButton testID="sheet-close" icon="close" label="Close" onPress={onClose} />
+            <IconButton testID="sheet-close" icon="close" label={words.frame.close} onPress={onClose} />
           </Row>
           {children}
         </Panel>

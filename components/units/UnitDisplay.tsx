@@ -2,46 +2,42 @@ import { useState, type ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Display, Suffix } from '@/components/display/Display';
-import { DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
-import { EDIT_ACTIONS } from '@/components/display/EditMenu';
+import { AT_ROW_END, DisplayButton, DisplayPill } from '@/components/display/DisplayButtons';
+import { editActions } from '@/components/display/EditMenu';
 import { Spoken } from '@/components/display/Spoken';
 import { Value } from '@/components/display/Value';
 import { Row } from '@/components/ui/layout';
 import { Picker } from '@/components/ui/Picker';
+import { SPACE } from '@/constants/tokens';
 import { UNITS, type UnitPair } from '@/constants/units';
-import { outcomeText } from '@/lib/expression/faults';
-import { figureText } from '@/lib/expression/figure';
 import { unitOption } from '@/lib/search';
 import { unitsOf } from '@/lib/units';
-import { chooseUnit, readMeasure, resultOf, swapUnits, units, unitsEditor } from '@/state/units';
+import { chooseUnit, readMeasure, resultOf, swapUnits, textInUnit, units, unitsEditor } from '@/state/units';
 
-const SIDES = {
-  fromUnit: { testID: 'units-from', title: 'Convert from' },
-  toUnit: { testID: 'units-to', title: 'Convert to' },
-} as const;
+const TEST_IDS = { fromUnit: 'units-from', toUnit: 'units-to' };
 
 /** Of one width whatever its unit, so that the swap button stays under the finger. */
 const UnitPill = styled(DisplayPill)`
-  width: 120px;
+  flex: 1;
 `;
 
 function UnitChoice({ side }: { side: keyof UnitPair }): ReactNode {
   const id = useStore(units, (state) => state[side]);
   const [picking, setPicking] = useState(false);
-  const { testID, title } = SIDES[side];
+  const { words } = useTheme();
   const { label, category } = UNITS[id];
   return (
     <>
       <UnitPill
-        testID={testID}
+        testID={TEST_IDS[side]}
         text={label}
-        aria-label={`${title} ${label}`}
+        aria-label={words.units[side].chosen(label)}
         onPress={() => setPicking(true)}
       />
       {picking && (
         <Picker
-          title={title}
-          options={unitsOf(category).map(unitOption)}
+          title={words.units[side].title}
+          options={unitsOf(category).map((unit) => unitOption(unit, words))}
           chosen={id}
           onChoose={(chosen) => chooseUnit(side, chosen)}
           onClose={() => setPicking(false)}
@@ -52,7 +48,7 @@ function UnitChoice({ side }: { side: keyof UnitPair }): ReactNode {
 }
 
 export function UnitDisplay(): ReactNode {
-  const { colours } = useTheme();
+  const { colours, words } = useTheme();
   const from = useStore(units, (state) => state.fromUnit);
   const to = useStore(units, (state) => state.toUnit);
   const hasValue = useStore(units, (state) => !resultOf(state).fault);
@@ -60,10 +56,15 @@ export function UnitDisplay(): ReactNode {
     <Display
       tab="units"
       editor={unitsEditor}
-      tools={
-        <Row style={{ flex: 1 }}>
+      controls={
+        <Row style={{ paddingHorizontal: SPACE.sm }}>
           <UnitChoice side="fromUnit" />
-          <DisplayButton testID="units-swap" icon="swap-horizontal" label="Swap units" onPress={swapUnits} />
+          <DisplayButton
+            testID="units-swap"
+            icon="swap-horizontal"
+            label={words.units.swap}
+            onPress={swapUnits}
+          />
           <UnitChoice side="toUnit" />
         </Row>
       }
@@ -71,22 +72,17 @@ export function UnitDisplay(): ReactNode {
     >
       {(font) => (
         <>
-          <Spoken read={readMeasure}>
+          <Spoken read={readMeasure} style={{ gap: SPACE.sm }}>
             <Value
               testID="units-result"
               store={units}
-              select={(state) => outcomeText(resultOf(state), figureText)}
+              select={(state) => textInUnit(state.toUnit, state, words)}
               size={font}
               colour={colours.display.text}
             />
+            {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
           </Spoken>
-          {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
-          <DisplayButton
-            testID="units-copy"
-            {...EDIT_ACTIONS.copy}
-            style={{ marginLeft: -6, marginRight: -10 }}
-            onPress={unitsEditor.copy}
-          />
+          <DisplayButton style={AT_ROW_END} {...editActions('units', unitsEditor, words).copy} />
         </>
       )}
     </Display>

@@ -5,28 +5,33 @@ import { Value } from '@/components/display/Value';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Label } from '@/components/ui/text';
-import { TOUCH } from '@/constants/tokens';
+import { useExtent } from '@/components/ui/useExtent';
 import { UNITS } from '@/constants/units';
 import { unitsOf } from '@/lib/units';
 import { copy } from '@/state/clipboard';
 import { plainInUnit, textInUnit, units } from '@/state/units';
 
 const UnitRow = styled(ListRow)`
-  min-height: ${TOUCH}px;
+  padding-top: 0;
+  padding-bottom: 0;
 `;
 
 /** The value in every unit of the category. A tap copies one. */
 export function UnitList(): ReactNode {
-  const { sizes } = useTheme();
+  const { colours, sizes, words } = useTheme();
   const category = useStore(units, (state) => state.category);
   const toUnit = useStore(units, (state) => state.toUnit);
+  // The rows stretch, so that only whole ones show.
+  const [height, onLayout] = useExtent('height', sizes.listRow);
+  const minHeight = Math.max(sizes.listRow, height / (Math.floor(height / sizes.listRow) || 1));
   return (
-    <ListCard key={category}>
+    <ListCard key={category} snapToInterval={minHeight} onLayout={onLayout}>
       {unitsOf(category).map((id, index) => (
         <UnitRow
           key={id}
           testID={`units-row-${id}`}
-          accessibilityHint="Copies this value"
+          accessibilityHint={words.units.copiesValue}
+          style={{ minHeight }}
           $first={index === 0}
           $chosen={id === toUnit}
           onPress={() => copy(plainInUnit(id, units.getState()))}
@@ -37,7 +42,8 @@ export function UnitList(): ReactNode {
           <Value
             testID={`units-value-${id}`}
             store={units}
-            select={(state) => textInUnit(id, state)}
+            select={(state) => textInUnit(id, state, words)}
+            colour={colours.text}
             size={16 * sizes.fontScale}
           />
         </UnitRow>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CONVERTER_KEYS } from '@/components/keypad/layouts';
@@ -10,27 +11,28 @@ import { chooseCategory, units, unitsEditor } from '@/state/units';
 import { UnitDisplay } from './UnitDisplay';
 import { UnitList } from './UnitList';
 
-const CHIPS: Record<Category, { name: string; icon: IconName }> = {
-  length: { name: 'Length', icon: 'resize-outline' },
-  speed: { name: 'Speed', icon: 'speedometer-outline' },
-  weight: { name: 'Weight', icon: 'barbell-outline' },
-  volume: { name: 'Volume', icon: 'beaker-outline' },
-  area: { name: 'Area', icon: 'grid-outline' },
+const ICONS: Record<Category, IconName> = {
+  length: 'resize-outline',
+  speed: 'speedometer-outline',
+  weight: 'barbell-outline',
+  volume: 'beaker-outline',
+  area: 'grid-outline',
 };
 
 /** On a narrower screen the icons give way, so that all five chips stay in view. */
 const WIDTH_FOR_ICONS = 480;
 
 function CategoryChoice(): ReactNode {
+  const { words } = useTheme();
   const { width } = useWindowDimensions();
   return (
     <Choices
-      label="Category"
+      label={words.units.category}
       testID="units-category"
       values={CATEGORIES}
       chosen={useStore(units, (state) => state.category)}
-      nameOf={(category) => CHIPS[category].name}
-      iconOf={width >= WIDTH_FOR_ICONS ? (category) => CHIPS[category].icon : undefined}
+      nameOf={(category) => words.units.categories[category]}
+      iconOf={width >= WIDTH_FOR_ICONS ? (category) => ICONS[category] : undefined}
       onChoose={chooseCategory}
     />
   );

@@ -2,8 +2,16 @@ import { MAX_EXPONENT } from '@/constants/limits';
 import { memoizeLast } from '@/lib/memoize';
 import { add, divide, multiply, negate, readAmount, type Amount } from './amount';
 import { evaluate, type Arithmetic, type Outcome, type Workings } from './evaluate';
+import { numberSpans } from './operands';
 import { pieceAmount } from './pieces';
-import { isPiece, tokenize, withoutPendingTail, type Tokens } from './tokens';
+import {
+  isBetweenTerms,
+  isPiece,
+  tokenize,
+  waitsForOperand,
+  withoutPendingTail,
+  type Tokens,
+} from './tokens';
 
 const DECIMALS: Arithmetic<Amount> = {
   read: (operand) => (isPiece(operand) ? pieceAmount(operand) : readAmount(operand)),
@@ -36,3 +44,11 @@ export const outcomeOf = memoizeLast((input: string): Outcome<Amount> => calcula
 export const subtotalOf = memoizeLast((input: string): Outcome<Amount> =>
   calculate(withoutPendingTail(tokenize(input))),
 );
+
+/** The total so far, if two or more numbers are followed by a `+` or `−` that waits for the next. */
+export function runningTotal(input: string): Amount | undefined {
+  const tokens = tokenize(input);
+  if (!waitsForOperand(tokens)) return undefined;
+  const isAdding = isBetweenTerms(tokens, withoutPendingTail(tokens).length);
+  return isAdding && numberSpans(tokens).length > 1 ? subtotalOf(input).value : undefined;
+}

@@ -1,12 +1,12 @@
 import { PRECISION } from '@/constants/limits';
 import { UNREADABLE_TEXT } from '@/lib/paste/reasons';
-import { FAULT_TEXT } from './faults';
+import { ENGLISH } from '@/constants/words/en';
 import { groupDigits } from './figure';
 import type { Notation } from './notation';
 
 /** What the screen says for each reason. Each `#` takes one of the refusal's details. */
 const REFUSAL_TEXT = {
-  ...FAULT_TEXT,
+  ...ENGLISH.reasons,
   ...UNREADABLE_TEXT,
   secondPoint: 'This number already has a decimal point',
   needsNumber: '“#” needs a number before it',

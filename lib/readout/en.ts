@@ -29,7 +29,6 @@ const counted = (named: Named, one: boolean): string => `# ${one ? named.name : 
 
 export const english: Language = {
   label: 'English',
-  englishName: 'English',
   tag: 'en-US',
   voices: [/^eng?-usa?\b/, /^eng?\b/],
   regionMatters: false,

@@ -50,7 +50,7 @@ const action = fc.oneof(
   fc.nat(20).map((position) => (line) => moveTo(line, position)),
 );
 
-describe.each(Object.values(LANGUAGES))('in $englishName', (language) => {
+describe.each(Object.values(LANGUAGES))('in $tag', (language) => {
   const { symbols, words } = language;
   const count = (line, operator) => shownLine(line).split(operator).length;
 

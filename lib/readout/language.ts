@@ -36,7 +36,6 @@ type Phrase = 'percent' | 'power' | 'items' | 'total' | 'thatIs' | 'faultAfter' 
 export interface Language {
   /** Its own name for itself. */
   label: string;
-  englishName: string;
   /** The tag that the speech engine is asked for. */
   tag: string;
   /** Patterns for the tags of voices that can read it, best first. Tags are lower case, with hyphens. */

@@ -36,7 +36,6 @@ function spellWhole(digits: string, counting: boolean): string {
 /** Mandarin as it is spoken in Taiwan. */
 export const chinese: Language = {
   label: '中文',
-  englishName: 'Chinese',
   tag: 'zh-TW',
   // The Chinese voices of Hong Kong and Macau speak Cantonese.
   voices: [/^(zho?|cmn)\b.*-twn?\b/, /^cmn\b|^zho?\b(?!.*-(hkg?|mo|mac|yue)\b)/],

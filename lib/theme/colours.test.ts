@@ -15,7 +15,12 @@ function unreadable(colours, displayTextCounts) {
     ),
     ...[colours.solid, ...Object.values(colours.keys)].map(({ label, fill }) => [label, fill]),
     ...display.gradient.map((stop) => [display.control, stop]),
-    ...(displayTextCounts ? display.gradient.map((stop) => [display.text, stop]) : []),
+    ...(displayTextCounts
+      ? display.gradient.flatMap((stop) => [
+          [display.text, stop],
+          [display.pale, stop],
+        ])
+      : []),
   ];
   return pairs.filter(([text, ground]) => contrast(text, ground) < 4.5);
 }
@@ -24,6 +29,13 @@ test.each(['light', 'dark', 'custom'])('all text reads in %s, on every tab', (mo
   for (const { accent } of Object.values(TABS)) {
     expect(unreadable(buildColours({ mode, custom: FIRST_PALETTE }, accent), true)).toEqual([]);
   }
+});
+
+test.each(Object.keys(TABS))('on %s, operator keys stand out in Dark at least as they do in Light', (tab) => {
+  const [light, dark] = ['light', 'dark']
+    .map((mode) => buildColours({ mode }, TABS[tab].accent).keys)
+    .map(({ operator, number }) => contrast(operator.fill, number.fill));
+  expect(dark).toBeGreaterThanOrEqual(light);
 });
 
 test('any palette is taken exactly, and leaves all other text readable', () => {

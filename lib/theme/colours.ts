@@ -1,6 +1,6 @@
 import { DANGER, DARK, LIGHT, NAVY, SLATE, WARNING, type Surfaces } from '@/constants/tokens';
 import { paletteOf, type Palette, type ThemeSetting } from './palette';
-import { BLACK, blend, inkOn, isLighter, readableOn, standsOut, wash, WHITE, withOpacity } from './shades';
+import { BLACK, blend, inkOn, isLighter, readableOn, standsOut, wash, WHITE } from './shades';
 
 export interface Swatch {
   fill: string;
@@ -27,10 +27,12 @@ export interface Colours extends Surfaces {
   display: {
     gradient: readonly [string, string, string];
     text: string;
+    /** For a preview. A custom palette's text is taken exactly, so it has no paler shade. */
+    pale: string;
     control: string;
     border?: string;
     /** What the expression fades into at each side. */
-    edges: Record<'top' | 'bottom' | 'left' | 'right', string>;
+    edges: Record<'left' | 'right', string>;
   };
   keys: Record<KeyKind, Swatch>;
 }
@@ -50,8 +52,7 @@ function swatch(fill: string, label: string, edge: string = inkOn(fill)): Swatch
 }
 
 function edgesOf([first, middle, last]: Colours['display']['gradient']): Colours['display']['edges'] {
-  const shade = withOpacity(blend(first, middle, 0.6), 0.85);
-  return { top: shade, bottom: shade, left: blend(first, middle, 0.15), right: blend(last, middle, 0.15) };
+  return { left: blend(first, middle, 0.15), right: blend(last, middle, 0.15) };
 }
 
 /** The card leans away from its text, so text that reads on the background reads on the card too. */
@@ -62,10 +63,18 @@ function customDisplay({ background, displayText }: Palette): Colours['display']
   return {
     gradient,
     text: displayText,
+    pale: displayText,
     edges: edgesOf(gradient),
     control: readableOn(displayText, ...gradient),
     border: blend(background, inkOn(background), 0.15),
   };
+}
+
+function accentDisplay(accent: string): Colours['display'] {
+  const pale = blend(WHITE, accent, 0.25);
+  const end = readableOn(accent, pale);
+  const gradient = [NAVY, blend(NAVY, end, 0.6), end] as const;
+  return { gradient, edges: edgesOf(gradient), text: WHITE, pale, control: WHITE };
 }
 
 /** All the colours of one tab, given its own accent. */
@@ -81,13 +90,13 @@ export function buildColours(setting: ThemeSetting, tabAccent: string): Colours 
   const tint = wash(card, marker, 0.14);
   const asText = (colour: string): string => readableOn(colour, page, card, glow, tint);
   const solid = palette ? swatch(marker, inkOn(marker)) : swatch(readableOn(accent, WHITE), WHITE);
-  const gradient = [NAVY, blend(NAVY, solid.fill, 0.65), solid.fill] as const;
+  const isDark = inkOn(page) === WHITE;
   const plain = (fill: string): Swatch => swatch(fill, inkOn(fill) === BLACK ? LIGHT.text : DARK.text);
 
   return {
     ...surfaces,
     text: asText(text),
-    isDark: inkOn(page) === WHITE,
+    isDark,
     border: blend(card, text, 0.12),
     muted: asText(SLATE),
     danger: asText(DANGER),
@@ -97,12 +106,14 @@ export function buildColours(setting: ThemeSetting, tabAccent: string): Colours 
     glow,
     tint,
     solid,
-    display: palette
-      ? customDisplay(palette)
-      : { gradient, edges: edgesOf(gradient), text: WHITE, control: WHITE },
+    display: palette ? customDisplay(palette) : accentDisplay(accent),
     keys: {
       number: plain(palette?.numberKey ?? card),
-      operator: swatch(palette?.operatorKey ?? wash(page, accent, 0.14), accent, accent),
+      operator: swatch(
+        palette?.operatorKey ?? (isDark ? wash(card, accent, 0.38) : wash(page, accent, 0.14)),
+        accent,
+        accent,
+      ),
       clear: swatch(palette?.numberKey ?? wash(card, DANGER, 0.1), DANGER, DANGER),
       equals: palette ? swatch(accent, inkOn(accent)) : solid,
     },

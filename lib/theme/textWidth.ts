@@ -12,7 +12,16 @@ const OTHERS = new Map(
     '%': 0.765,
     '-': 0.443,
     ' ': 0.255,
+    '…': 0.74,
     e: 0.584,
+    f: 0.44,
+    i: 0.26,
+    l: 0.26,
+    m: 0.86,
+    r: 0.39,
+    s: 0.52,
+    t: 0.46,
+    w: 0.79,
     A: 0.632,
     B: 0.663,
     C: 0.643,
@@ -22,12 +31,15 @@ const OTHERS = new Map(
   }),
 );
 
+/** From here on come Chinese characters and their punctuation, which the system's font draws 1 em wide. */
+const FULL_WIDTH_FROM = '\u2E80';
+
 /** Covers the bold weight's wider punctuation, and rounding to pixels. */
 const SLACK = 1.03;
 
 export function emWidth(text: string): number {
   let width = 0;
-  for (const character of text) width += OTHERS.get(character) ?? FIGURE;
+  for (const character of text) width += OTHERS.get(character) ?? (character < FULL_WIDTH_FROM ? FIGURE : 1);
   return width;
 }
 
@@ -44,4 +56,34 @@ export function fitSize(ems: number, width: number, least: number, most: number)
   const largest = Math.floor(width / (ems * SLACK));
   if (width <= 0 || largest >= most) return most;
   return Math.max(least, largest < STEPPED_FROM ? largest : largest - (largest % STEP));
+}
+
+/** Breaks a text at its spaces into as few rows as fit, with as many groups in each as in the next. */
+export function inEvenRows(text: string, roomEms: number): string {
+  if (emWidth(text) <= roomEms) return text;
+  const groups = text.split(' ');
+  const fitting = Math.floor((roomEms + emWidth(' ')) / (Math.max(...groups.map(emWidth)) + emWidth(' ')));
+  const count = Math.ceil(groups.length / Math.max(1, fitting));
+  const startOf = (row: number): number => Math.floor((row * groups.length) / count);
+  return Array.from({ length: count }, (_, row) =>
+    groups.slice(startOf(row), startOf(row + 1)).join(' '),
+  ).join('\n');
+}
+
+const LEAST_WORDS = 10;
+/** The share of a row that wrapped words fill. */
+const FILLED = 0.9;
+
+/** The largest type, up to `most`, at which a sentence fits a box. */
+export function fitParagraph(
+  text: string,
+  width: number,
+  height: number,
+  most: number,
+): { size: number; lineHeight: number } {
+  const heightAt = (size: number): number =>
+    Math.ceil((emWidth(text) * size) / (width * FILLED)) * (size + 2);
+  let size = most;
+  while (size > LEAST_WORDS && heightAt(size) > height) size--;
+  return { size, lineHeight: size + 2 };
 }

@@ -30,7 +30,7 @@ test('Base notes a dropped remainder, shows errors, converts on a change of base
   await tap('base-select-16');
   await restart('/base');
   await tap('base-copy-10');
-  expect([text('base-expression'), text('base-note'), phone.clipboard]).toEqual(['−FF', '', '-255']);
+  expect([text('base-expression'), texts('base-note'), phone.clipboard]).toEqual(['−FF', [], '-255']);
 });
 
 test('check 11: 10 ping is 33.05785 m²', async () => {

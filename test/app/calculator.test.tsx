@@ -57,8 +57,22 @@ test('the menu copies and deletes, and opens by a screen-reader action too', asy
   await tap('history-copy');
   expect(phone.clipboard).toBe('-1234.5');
   await openMenu();
+  await tap('history-copy-sum');
+  expect(phone.clipboard).toBe('0-1234.5=-1234.5');
+  await openMenu();
   await tap('history-delete');
   expect(texts('history-entry')).toEqual(['1+1 = 2']);
+});
+
+test.each([
+  ['120 + 85 + 1290 +', ['So far 1,495']],
+  ['2 × 3 − (', ['So far 6']],
+  ['120 +', []],
+  ['120 + 85 ×', []],
+  ['1 ÷ 0 +', []],
+])('%s has no result, and the subtotal %j', async (script, subtotal) => {
+  await type(script);
+  expect([text('calculator-result'), texts('calculator-subtotal')]).toEqual(['', subtotal]);
 });
 
 test('Clear asks first', async () => {

@@ -24,7 +24,7 @@ const lines = () => [text('calculator-expression'), text('calculator-result')];
 test('a tap on any wrapped row puts the cursor under the finger', async () => {
   await launch();
   await paste('111+222+333+444+555+666+777');
-  layOutTo('calculator-expression', 180, 72);
+  layOutTo('calculator-expression', 196, 72);
   const rows = ['111+222+333', '+444+555+666', '+777'];
   for (const row of rows) expect(screen.getByText(row)).toBeOnTheScreen();
 

@@ -107,8 +107,7 @@ export async function longPress(view) {
 
 export async function paste(copied, tab = 'calculator') {
   phone.clipboard = copied;
-  await longPress(byId(`${tab}-edit`));
-  await tap('edit-paste');
+  await tap(`${tab}-paste`);
 }
 
 export async function undo(tab) {

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
+import { ENGLISH } from '@/constants/words/en';
 import { calculate } from '@/lib/expression/decimal';
 import { press } from '@/lib/expression/editor';
 import { valueText } from '@/lib/expression/figure';
 import { layOut } from '@/lib/expression/layout';
 import { EMPTY_LINE } from '@/lib/expression/line';
-import { outcomeText } from '@/lib/expression/faults';
 import { DECIMAL } from '@/lib/expression/notation';
 import { tokenize } from '@/lib/expression/tokens';
 import { keysOf } from './cases';
@@ -22,7 +22,10 @@ export const shownLine = (line, notation = DECIMAL) =>
     .runs.map((run) => run.text)
     .join('');
 
-export const shownResult = (line) => outcomeText(calculate(tokenize(line.input)), valueText);
+export function shownResult(line) {
+  const { value, fault } = calculate(tokenize(line.input));
+  return fault ? ENGLISH.reasons[fault] : valueText(value);
+}
 
 /** Digits with many zeros, which is where spelling and rounding go wrong. */
 export const digits = (minLength, maxLength) =>

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ENGLISH } from '@/constants/words/en';
 import { createDeviceSpeaker } from '@/device/speech/deviceSpeaker';
 import { speaker } from '@/device/speech/speaker';
 import {
@@ -64,4 +65,4 @@ export function play(script) {
 }
 
 /** The Calculator's expression and result. */
-export const shown = () => [shownLine(calculator.getState()), resultText(calculator.getState())];
+export const shown = () => [shownLine(calculator.getState()), resultText(calculator.getState(), ENGLISH)];

@@ -1,0 +1,11 @@
+import { ENGLISH, type Words } from '@/constants/words/en';
+import type { Outcome } from '@/lib/expression/evaluate';
+
+export const currentWords = (): Words => ENGLISH;
+
+/** An outcome's value, written by `write`, or its fault's message. */
+export const outcomeText = <T>(
+  { value, fault }: Outcome<T>,
+  write: (value: T) => string,
+  words: Words,
+): string => (fault ? words.reasons[fault] : write(value));
