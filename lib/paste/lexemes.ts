@@ -1,73 +1,34 @@
-import type { Notation } from '@/lib/expression/notation';
-import { tooLong, type Refusal } from '@/lib/expression/refusals';
-import type { Tokens } from '@/lib/expression/tokens';
-import { cannotPaste } from './cannotPaste';
-import { DECIMAL_NUMBER } from './decimalNumbers';
-import { INTEGER_NUMBER } from './integerNumbers';
-import { markAt, type Mark } from './marks';
+import type { Token } from '@/lib/expression/tokens';
+import type { Mark } from './marks';
 
-/** A number or a symbol of pasted text. */
+/** The smallest part of a pasted text that means something. A break is a tab or a line break. */
 export interface Lexeme {
-  /** `n` for a number; otherwise the symbol as the display writes it. */
-  kind: string;
+  kind: 'number' | 'mark' | 'symbol' | 'word' | 'break';
   text: string;
-  /** Whether a mark stands beside this number. */
-  isMarked?: boolean;
+  /** What parts it from the lexeme before. */
+  gap?: 'space' | 'break';
+  /** A symbol as the display writes it, if an expression can hold it. */
+  token?: Token;
+  mark?: Mark;
 }
 
-export type NumberReader = (number: Lexeme) => Tokens | Refusal;
+export type Lexemes = readonly Lexeme[];
 
-export interface Lexed {
-  text: string;
-  lexemes: Lexeme[];
-  marks: Mark[];
-  /** The lexemes' kinds in a row: `$5 x (2+1)` is `n×(n+n)`. */
-  shape: string;
-}
+export const isNumeral = (lexeme?: Lexeme): boolean => lexeme?.kind === 'number';
 
-const SYMBOL = /[-−–+*x×/÷()%]/iy;
-const KINDS: Record<string, string> = { '-': '−', '–': '−', '*': '×', x: '×', X: '×', '/': '÷' };
-const WORD = /(?:[a-z]+|[^\s\d]){1,20}/iy;
+/** A word, whether or not it names a currency or a unit. */
+export const isWordOrMark = (lexeme?: Lexeme): boolean => lexeme?.kind === 'word' || lexeme?.kind === 'mark';
 
-function matchAt(pattern: RegExp, text: string, position: number): string | undefined {
-  pattern.lastIndex = position;
-  return pattern.exec(text)?.[0];
-}
+/** A hyphen or a dash, which unlike a minus sign has other uses. */
+export const isDash = (lexeme?: Lexeme): boolean => lexeme?.token === '−' && lexeme.text !== '−';
 
-/** Splits a text into numbers, symbols and marks, or refuses the first thing that is none of them, or more than `most`. */
-export function lex(text: string, notation: Notation, most: number): Lexed | Refusal {
-  const { integer } = notation;
-  const lexemes: Lexeme[] = [];
-  const marks: Mark[] = [];
-  let followsMark = false;
-  for (let at = 0; at < text.length;) {
-    if (text[at] === ' ' || text[at] === '\n') {
-      at++;
-      continue;
-    }
-    const number = matchAt(integer ? INTEGER_NUMBER : DECIMAL_NUMBER, text, at);
-    const written = number ?? matchAt(SYMBOL, text, at);
-    if (written && !(integer && written === '%')) {
-      lexemes.push({
-        kind: number ? 'n' : (KINDS[written] ?? written),
-        text: written,
-        isMarked: followsMark,
-      });
-      followsMark &&= /^[-−(]$/.test(written);
-      if (lexemes.length > most) return tooLong(notation);
-      at += written.length;
-      continue;
-    }
-    const mark = integer ? undefined : markAt(text, at);
-    if (!mark)
-      return integer
-        ? cannotPaste(text, 'notWhole')
-        : cannotPaste(matchAt(WORD, text, at) ?? text, 'notANumber');
-    if (marks.push(mark) > most) return tooLong(notation);
-    const previous = lexemes.at(-1);
-    if (previous?.kind === 'n') previous.isMarked = true;
-    else followsMark = true;
-    at += mark.text.length;
-  }
-  return { text, lexemes, marks, shape: lexemes.map(({ kind }) => kind).join('') };
-}
+export const marksOf = (marked: readonly { mark?: Mark }[]): Mark[] =>
+  marked.flatMap(({ mark }) => mark ?? []);
+
+/** On one line, to be quoted. */
+export const textOf = (lexemes: Lexemes): string =>
+  lexemes.map(({ gap, text }, index) => (gap && index > 0 ? ` ${text}` : text)).join('');
+
+/** The numbers and symbols in a row, with `?` for what no sum holds: `$5 x (2+1)` is `n×(n+n)`. */
+export const shapeOf = (lexemes: Lexemes): string =>
+  lexemes.map((lexeme) => (isNumeral(lexeme) ? 'n' : lexeme.mark ? '' : (lexeme.token ?? '?'))).join('');

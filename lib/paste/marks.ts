@@ -1,61 +1,119 @@
-import { CURRENCIES, CURRENCY_CODES, type CurrencyCode } from '@/constants/currencies';
+import { CURRENCIES, CURRENCY_CODES, LOOKALIKE_CURRENCIES, type CurrencyCode } from '@/constants/currencies';
 import { UNIT_IDS, UNITS, type UnitId } from '@/constants/units';
+import type { Refusal } from '@/lib/expression/refusals';
 import { memoizeLast } from '@/lib/memoize';
 import { fold, spellingsOf } from '@/lib/names';
+import { cannotPaste } from './cannotPaste';
+import { LETTER } from './letters';
+import { matchAt } from './matchAt';
 
-/** What pasted text says that its numbers count, with all that this could mean here. */
+/**
+ * What pasted text says that its numbers count, with all that this could mean here.
+ * A currency that the app lacks has no meanings.
+ */
 export interface Mark {
   text: string;
   currencies: readonly CurrencyCode[];
   units: readonly UnitId[];
 }
 
-const LONGEST_MARK = 24;
-/** Signs of currencies that the app lacks. */
-const OTHER_SIGN = /[\u20A0-\u20BF]/;
+/**
+ * A country's letters apart from its dollar sign, or after it: `US $`, and the French `$ US`.
+ * A single letter after a word belongs to that, as in `Vitamin C $5`.
+ */
+const COUNTRY_DOLLAR = /(?:[A-Z]|(?<![A-Za-z] ))[A-Z] \$|\$ ?[A-Z]{2}(?![A-Za-z])/y;
+/** A currency that the app lacks: by its sign, by its name, or by a country's letters on a sign, as in `AR$`. */
+const OTHER_CURRENCY = new RegExp(
+  [
+    String.raw`[\u058F\u060B\u09F3\u17DB\u20A0-\u20C1\uFDFC]`,
+    `(?:${LOOKALIKE_CURRENCIES.join('|')})(?![A-Za-z])(?: ?[$£])?`,
+    String.raw`(?![KM][$£])[A-Z]{1,3}[$£](?= ?-?\d)`,
+  ].join('|'),
+  'y',
+);
 /** Chinese counts any money in these, as in 美金100元. */
-export const COUNTER = /^[元圓塊块]$/;
+const COUNTER = /^[元圓圆塊块]$/;
 
-const meanings = memoizeLast(() => {
-  const known = new Map<string, { currencies: CurrencyCode[]; units: UnitId[] }>();
-  const meaningsOf = (spellings: string[]): { currencies: CurrencyCode[]; units: UnitId[] }[] =>
-    [...new Set(spellings.map(fold))].map((key) => {
+/** Each spelling's meanings. Every start of a spelling is a key too, so that a search knows when to stop. */
+const spellings = memoizeLast(() => {
+  const known = new Map<string, { currencies: CurrencyCode[]; units: UnitId[] } | undefined>();
+  const meaningsOf = (names: string[]): { currencies: CurrencyCode[]; units: UnitId[] }[] =>
+    [...new Set(names.map(fold))].map((key) => {
+      for (let end = key.length - 1; end > 0 && !known.has(key.slice(0, end)); end--)
+        known.set(key.slice(0, end), undefined);
       const meaning = known.get(key) ?? { currencies: [], units: [] };
       known.set(key, meaning);
       return meaning;
     });
+  const withDots = (name: string): string[] =>
+    ['$1 ', '$1.', '$1. '].map((short) => name.replace(/\b(sq|fl) /, short));
+
   for (const code of CURRENCY_CODES)
     for (const { currencies } of meaningsOf([code, ...spellingsOf(CURRENCIES[code])])) currencies.push(code);
   for (const id of UNIT_IDS)
-    for (const { units } of meaningsOf([UNITS[id].label, ...spellingsOf(UNITS[id])])) units.push(id);
+    for (const { units } of meaningsOf([UNITS[id].label, ...spellingsOf(UNITS[id])].flatMap(withDots)))
+      units.push(id);
   return known;
 });
 
-/** The longest mark that starts at a position. */
-export function markAt(text: string, position: number): Mark | undefined {
-  // Only a unit's power, as in m2, is a digit.
-  const reach = /^\D*[23]?/.exec(text.slice(position, position + LONGEST_MARK))?.[0].length ?? 0;
-  for (let end = position + reach; end > position; end--) {
-    const written = text.slice(position, end);
-    const meaning = meanings().get(fold(written));
-    // It does not end within a word or a number, though `x` may follow for times. 5M is no length.
-    if (meaning && !/^([a-z][a-wyz]|\d\d)/i.test(text.slice(end - 1, end + 1)) && !/^[MGT]$/.test(written))
-      return { text: written, ...meaning };
-  }
-  const sign = text.charAt(position);
-  return OTHER_SIGN.test(sign) ? { text: sign, currencies: [], units: [] } : undefined;
+/** Whether a position is within a word or a number. An `x` may follow a mark, for times. */
+function isWithinRun(text: string, position: number): boolean {
+  const [last, next] = [text.charAt(position - 1), text.charAt(position)];
+  if (/\d/.test(last)) return /\d/.test(next);
+  return LETTER.test(last) && LETTER.test(/x/i.test(next) ? text.charAt(position + 1) : next);
 }
 
-/** What several marks mean together, as in `$25 CAD`; undefined if they disagree. */
-export function agreed(marks: readonly Mark[]): Mark | undefined {
-  const [first, ...others] = marks;
-  if (!first || others.every(({ text }) => text === first.text)) return first;
-  const currencies = first.currencies.filter((code) =>
-    others.every((other) => other.currencies.includes(code)),
-  );
-  if (currencies.length > 0)
-    return { text: currencies.length === 1 ? currencies.join() : first.text, currencies, units: [] };
-  const named = marks.filter(({ text }) => !COUNTER.test(text));
-  const rest = named.length < marks.length ? agreed(named) : undefined;
-  return rest?.currencies.length ? rest : undefined;
+function longestSpelling(text: string, position: number): Mark | undefined {
+  const known = spellings();
+  let mark: Mark | undefined;
+  for (let end = position + 1; end <= text.length; end++) {
+    const written = text.slice(position, end);
+    const key = fold(written);
+    if (!known.has(key)) break;
+    const meaning = known.get(key);
+    // 5M is no length.
+    if (meaning && !isWithinRun(text, end) && !/^[MGT]$/.test(written)) mark = { text: written, ...meaning };
+  }
+  return mark;
+}
+
+export const otherCurrency = (text: string): Mark => ({ text, currencies: [], units: [] });
+
+/** The mark that starts at a position. `unit` is the one that a bare number would be taken in. */
+export function markAt(text: string, position: number, unit?: UnitId): Mark | undefined {
+  const dollar = matchAt(COUNTRY_DOLLAR, text, position);
+  const country = dollar && spellings().get(fold(`${dollar.replace(/[ $]/g, '')}$`));
+  if (country) return { text: dollar, ...country };
+
+  const mark = longestSpelling(text, position);
+  // Hong Kong measures floors in 呎, and means square feet.
+  if (mark?.text === '呎' && unit && UNITS[unit].category === 'area') return { ...mark, units: ['ft2'] };
+  const other = mark ? undefined : matchAt(OTHER_CURRENCY, text, position);
+  return other ? otherCurrency(other) : mark;
+}
+
+/** Whether a mark can be a currency, if only one that the app lacks. */
+export const isMoney = (mark?: Mark): boolean =>
+  mark !== undefined && (mark.currencies.length > 0 || mark.units.length === 0);
+
+/** What several marks can all mean, as `$` and `CAD` can. */
+export function commonMark(marks: readonly Mark[]): { mark?: Mark } | Refusal {
+  let [mark] = marks;
+  for (const other of marks) {
+    if (!mark || other.text === mark.text) continue;
+    const currencies = mark.currencies.filter((code) => other.currencies.includes(code));
+    const units = mark.units.filter((id) => other.units.includes(id));
+    if (currencies.length + units.length === 0) return cannotPaste(mark.text, 'mixedMarks', other.text);
+    const isNarrower =
+      other.currencies.length + other.units.length < mark.currencies.length + mark.units.length;
+    mark = { text: isNarrower ? other.text : mark.text, currencies, units };
+  }
+  return { mark };
+}
+
+/** What the marks of one amount mean together. A counter gives way to a currency that it cannot be. */
+export function ownMark(marks: readonly Mark[]): { mark?: Mark } | Refusal {
+  const common = commonMark(marks);
+  if ('mark' in common || !marks.every(isMoney)) return common;
+  return commonMark(marks.filter(({ text }) => !COUNTER.test(text)));
 }

@@ -4,7 +4,7 @@ import { Decimal } from '@/lib/expression/amount';
 /** Largest first. */
 const POWERS = Object.entries({ 億: 8, 亿: 8, 萬: 4, 万: 4, 千: 3, 百: 2 });
 
-export const SCALE_SIGNS = POWERS.map(([sign]) => sign).join('');
+export const SCALE_SIGN = new RegExp(`[${POWERS.map(([sign]) => sign).join('')}]`);
 
 /** `above` is the power of the sign that this text follows. */
 function valueOf(text: string, above?: number): DecimalJs | undefined {
@@ -18,11 +18,14 @@ function valueOf(text: string, above?: number): DecimalJs | undefined {
   }
 
   const [sign, power] = scale;
+  // By 1億5千 people mostly mean 1億5千萬.
+  if (above === 8 && power < 4) return undefined;
   const split = text.indexOf(sign);
   const head = valueOf(text.slice(0, split));
+  if (!head) return undefined;
   const tail = split === text.length - 1 ? new Decimal(0) : valueOf(text.slice(split + 1), power);
-  if (!head?.isInteger() && !tail?.isZero()) return undefined;
-  return tail?.lt(`1e${power}`) ? head?.times(`1e${power}`).plus(tail) : undefined;
+  if (!head.isInteger() && !tail?.isZero()) return undefined;
+  return tail?.lt(`1e${power}`) ? head.times(`1e${power}`).plus(tail) : undefined;
 }
 
 /** Writes out a number such as `1.2萬` or `1億2千萬`; undefined if it has no one meaning. */

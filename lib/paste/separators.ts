@@ -1,3 +1,6 @@
+/** A pattern for digits with any of the marks that may group them or start their fraction. */
+export const SEPARATED_DIGITS = String.raw`(?:[.,]?\d+(?:[., \u00A0']\d+)*)`;
+
 const THOUSANDS = /^[1-9]\d{0,2}(_\d{3})+$/;
 const INDIAN = /^[1-9]\d?(_\d{2})+_\d{3}$/;
 
