@@ -11,7 +11,7 @@ export interface AmountParts {
 
 const isPlainCurrency = ({ mark, text }: Lexeme): boolean => isMoney(mark) && !EVERYDAY_NAME.test(text);
 
-/** Of the everyday names, only the rand's stands before its number. */
+/** Of the everyday names, only the rand's and the franc's stand before their number. */
 function leads(lexeme: Lexeme, next?: Lexeme): boolean {
   const { token, text } = lexeme;
   return (
@@ -19,7 +19,7 @@ function leads(lexeme: Lexeme, next?: Lexeme): boolean {
     token === '−' ||
     token === '(' ||
     isPlainCurrency(lexeme) ||
-    (text === 'R' && !next?.mark)
+    (/^(?:R|Fr)$/.test(text) && !next?.mark)
   );
 }
 

@@ -29,17 +29,20 @@ export interface FoundAmount extends AmountParts {
   isPercent: boolean;
 }
 
-/** Whether an operator ties the amount to something that is not there: `×3`, `$5 +`, `−about $5`. */
+/** A star is as often a footnote's. */
+const isSumSymbol = ({ token, text }: Lexeme): boolean => token !== undefined && text !== '*';
+
+/** A minus that starts a word, unlike a hyphen within one, may be the amount's sign. */
+function signsWord({ token, gap }: Lexeme, index: number, words: Lexemes): boolean {
+  return token === '−' && (gap !== undefined || !isWordOrMark(words[index - 1])) && !words[index + 1]?.gap;
+}
+
+/** Whether the symbols around an amount are a sum's, not a sentence's: `×3`, `$5 +`, `2)`, `−about $5`. */
 function isPartOfSum({ before, after }: AmountParts): boolean {
-  const last = after.at(-1);
-  const waits = (isOperator(last?.token) && last?.text !== '*') || last?.token === '(';
-  const closesNothing = before.length === 0 && after[0]?.token === ')';
-  return (
-    waits ||
-    closesNothing ||
-    isOperator(before.at(-1)?.token) ||
-    (before[0]?.token === '−' && !before[1]?.gap)
-  );
+  const around = [...before, ...after];
+  const isWordless = around.some(isSumSymbol) && !around.some(isWordOrMark);
+  const waits = after.slice(-1).some((last) => isSumSymbol(last) && last.token !== ')');
+  return isWordless || waits || before.some(signsWord) || isOperator(before.at(-1)?.token);
 }
 
 /** Words may lead up to an amount if they end in a colon, or if it has a currency or a unit. */
@@ -64,7 +67,8 @@ function strayAfter({ before, core, after }: AmountParts, numeral: Numeral): Ref
   const isPrice = numeral.mark ? isMoney(numeral.mark) : SCALE_SIGN.test(numeral.text);
   if (isMoney(core.at(-1)?.mark)) return undefined;
   // 5! may be a factorial.
-  if (after[0]?.text === '!' && !numeral.mark && before.length === 0) return cannotPaste('!', 'notANumber');
+  if (after[0]?.text === '!' && before.length === 0 && /^\d+$/.test(textOf(core)))
+    return cannotPaste('!', 'notANumber');
 
   let depth = before[0]?.token === '(' ? 1 : 0;
   const outside = depth;
@@ -81,12 +85,6 @@ function strayAfter({ before, core, after }: AmountParts, numeral: Numeral): Ref
   }
   return undefined;
 }
-
-/** After an amount, any currency is its own, and so is a unit in a bracket. */
-const marksAfter = (after: Lexemes): Mark[] => [
-  ...marksNamed(after).filter(isMoney),
-  ...bracketsIn(after).flatMap(marksNamed),
-];
 
 /**
  * Finds the amount in a text or a cell; undefined if it is not one amount. A list gives the marks
@@ -115,8 +113,9 @@ export function findAmount(
     unknownBracket(label);
   if (changed) return changed;
 
-  const named = isBare ? labelMarks(label) : marksNamed(label);
-  const marks = [...own, ...named, ...marksAfter(after), ...(inherited ?? [])];
+  // After an amount, a unit is its own only in a bracket, and a currency anywhere.
+  const named = [label, ...bracketsIn(after)].flatMap(isBare ? labelMarks : marksNamed);
+  const marks = [...own, ...named, ...marksNamed(after).filter(isMoney), ...(inherited ?? [])];
   const numeral = numeralAt(lexemes, lexemes.findIndex(isNumeral), marks);
   if (isRefusal(numeral)) return numeral;
   const stray = strayAfter(parts, numeral) ?? strayBefore(parts, numeral);

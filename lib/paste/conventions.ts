@@ -34,7 +34,7 @@ const isWholePrice = ({ text, mark }: Numeral): boolean => writes(mark, 'whole')
 function showsDecimalComma(numeral: Numeral): boolean {
   const digits = DIGITS.exec(numeral.text)?.[0] ?? '';
   if (isGroupedBy(digits, '.')) return isWholePrice(numeral) || digits.split('.').length > 2;
-  return COMMA_DASH.test(numeral.text) || (/,\d+$/.test(digits) && !isGroupedBy(digits, ','));
+  return (COMMA_DASH.test(numeral.text) || /,\d+$/.test(digits)) && !isGroupedBy(digits, ',');
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Token } from '@/lib/expression/tokens';
-import type { Mark } from './marks';
+import { isMoney, type Mark } from './marks';
 
 /** The smallest part of a pasted text that means something. A break is a tab or a line break. */
 export interface Lexeme {
@@ -21,6 +21,8 @@ export const isWordOrMark = (lexeme?: Lexeme): boolean => lexeme?.kind === 'word
 
 /** A hyphen or a dash, which unlike a minus sign has other uses. */
 export const isDash = (lexeme?: Lexeme): boolean => lexeme?.token === '−' && lexeme.text !== '−';
+
+export const hasMoney = (lexemes: Lexemes): boolean => lexemes.some(({ mark }) => isMoney(mark));
 
 export const marksOf = (marked: readonly { mark?: Mark }[]): Mark[] =>
   marked.flatMap(({ mark }) => mark ?? []);

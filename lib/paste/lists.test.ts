@@ -83,6 +83,7 @@ test.each([
   ['Costs 2026\n1\n2\n7', 'notAnAmount', ['Costs 2026']],
   ['120\n85\n10%', 'notAnAmount', ['10%']],
   ['120\n×\n3\n5', 'notAnAmount', ['×']],
+  ['1\n#N/A\n2\n7', 'notAnAmount', ['#N/A']],
   ['1\n2+3\n7', 'notAnAmount', ['2+3']],
   ['2027/1/7\n2027/1/8', 'dateOrPhone', ['2027/1/7']],
   ['- 120\n- 85\n- 30', 'dashOrMinus', ['- 120']],

@@ -5,7 +5,7 @@ import { allOrRefusal, cannotPaste } from './cannotPaste';
 import { areBulleted, type Cell } from './cells';
 import { dateOrPhone, paddedTerm } from './dates';
 import { inheritedMarks } from './headings';
-import { isDash, shapeOf, textOf } from './lexemes';
+import { isDash, shapeOf, textOf, type Lexemes } from './lexemes';
 import type { Mark } from './marks';
 import { readNumbers, valueOf } from './numbers';
 import type { Pasted, Target } from './pasted';
@@ -13,15 +13,16 @@ import { tableOf, type Table } from './table';
 import { endsInTotal, namedTotal } from './totals';
 import { isQualifier, marksNamed, tooManyWords } from './words';
 
+/** Among the amounts, an operator makes a sum of them, and `#N/A` or `###` hides one. */
+const cannotBeSkipped = (lexemes: Lexemes): boolean =>
+  lexemes[0]?.text === '#' || (isOperator(shapeOf(lexemes)) && !lexemes.some(isDash));
+
 /** Refuses what the cells without a number show to be no list. */
 function strayWords({ figures, heading, names, isRow }: Table): Refusal | undefined {
   const [first] = figures;
   if (isRow && names.some(({ row }) => row === first?.row)) return refusal('rowWithWords');
-  const operator = names.find(
-    ({ lexemes, column }) =>
-      column === first?.column && isOperator(shapeOf(lexemes)) && !lexemes.some(isDash),
-  );
-  if (operator) return cannotPaste(textOf(operator.lexemes), 'notAnAmount');
+  const stray = names.find(({ lexemes, column }) => column === first?.column && cannotBeSkipped(lexemes));
+  if (stray) return cannotPaste(textOf(stray.lexemes), 'notAnAmount');
   return [...heading, ...names].map(({ lexemes }) => tooManyWords(lexemes)).find(Boolean);
 }
 

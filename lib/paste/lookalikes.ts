@@ -1,25 +1,24 @@
 import type { Tokens } from '@/lib/expression/tokens';
-import { isDash, isNumeral, shapeOf, type Lexemes } from './lexemes';
-import { isMoney } from './marks';
+import { hasMoney, isDash, isNumeral, shapeOf, type Lexemes } from './lexemes';
 import { valueOf } from './numbers';
 import type { Unreadable } from './reasons';
 
-const hasPrice = (lexemes: Lexemes): boolean => lexemes.some(({ mark }) => isMoney(mark));
+const rises = ([low, high]: readonly Tokens[]): boolean => !!low && !!high && valueOf(low).lt(valueOf(high));
 
 /** Whether a price has a percentage beside it that nothing adds or multiplies: `$84.99 -15%`, `20% off $40`. */
 export function hasDiscountBadge(lexemes: Lexemes): boolean {
   const shape = shapeOf(lexemes).replace(/[?()]/g, '');
-  if (hasPrice(lexemes)) return /^n−?n%$|^−?n%n$/.test(shape);
+  if (hasMoney(lexemes)) return /^n−?n%$|^−?n%n$/.test(shape);
   const [, minus, percentage] = lexemes;
   return shape === 'n−n%' && minus?.gap !== undefined && !percentage?.gap;
 }
 
 /** Whether a difference is really a range: it rises, and has a dash, a mark or a scale, or is `10-20%`. */
-function isRange(lexemes: Lexemes, shape: string, [low = [], high = []]: readonly Tokens[]): boolean {
+function isRange(lexemes: Lexemes, shape: string, numbers: readonly Tokens[]): boolean {
   const isTight = lexemes.slice(1).every(({ gap }) => !gap);
   const isShaped = /^n−n$|^n%−n%$/.test(shape) || (shape === 'n−n%' && isTight);
   if (!isShaped || !lexemes.some(isDash)) return false;
-  return lexemes.some(({ text }) => /[^\s\d.,-]/.test(text)) && valueOf(low).lt(valueOf(high));
+  return lexemes.some(({ text }) => /[^\s\d.,-]/.test(text)) && rises(numbers);
 }
 
 /** What else a sum could mean, where accounts or shops write its symbols for something else. */
@@ -27,7 +26,8 @@ export function otherMeaning(lexemes: Lexemes, numbers: readonly Tokens[]): Unre
   const shape = shapeOf(lexemes);
   if (isRange(lexemes, shape, numbers)) return 'range';
   if (shape.includes('(n)')) return 'asideOrNegative';
-  // 3/$5, or 3/100元.
-  const isCount = isNumeral(lexemes[0]) && lexemes[1]?.text === '/';
-  return shape === 'n÷n' && isCount && hasPrice(lexemes) ? 'priceForSeveral' : undefined;
+  // 3/$5 and 3/100元, but not 1200/3元.
+  const isCount =
+    isNumeral(lexemes[0]) && lexemes[1]?.text === '/' && (isNumeral(lexemes.at(-1)) || rises(numbers));
+  return shape === 'n÷n' && isCount && hasMoney(lexemes) ? 'priceForSeveral' : undefined;
 }

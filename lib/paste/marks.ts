@@ -1,7 +1,7 @@
 import { CURRENCIES, CURRENCY_CODES, LOOKALIKE_CURRENCIES, type CurrencyCode } from '@/constants/currencies';
 import { UNIT_IDS, UNITS, type UnitId } from '@/constants/units';
 import type { Refusal } from '@/lib/expression/refusals';
-import { memoizeLast } from '@/lib/memoize';
+import { memoizeEach, memoizeLast } from '@/lib/memoize';
 import { fold, spellingsOf } from '@/lib/names';
 import { cannotPaste } from './cannotPaste';
 import { LETTER } from './letters';
@@ -31,6 +31,8 @@ const OTHER_CURRENCY = new RegExp(
   ].join('|'),
   'y',
 );
+/** A word of a unit's name that may take a dot: `sq. ft`. */
+const SHORTENED = /\b(sq|fl) /;
 /** Chinese counts any money in these, as in 美金100元. */
 const COUNTER = /^[元圓圆塊块]$/;
 
@@ -46,7 +48,7 @@ const spellings = memoizeLast(() => {
       return meaning;
     });
   const withDots = (name: string): string[] =>
-    ['$1 ', '$1.', '$1. '].map((short) => name.replace(/\b(sq|fl) /, short));
+    SHORTENED.test(name) ? ['$1 ', '$1.', '$1. '].map((short) => name.replace(SHORTENED, short)) : [name];
 
   for (const code of CURRENCY_CODES)
     for (const { currencies } of meaningsOf([code, ...spellingsOf(CURRENCIES[code])])) currencies.push(code);
@@ -63,13 +65,16 @@ function isWithinRun(text: string, position: number): boolean {
   return LETTER.test(last) && LETTER.test(/x/i.test(next) ? text.charAt(position + 1) : next);
 }
 
+const foldCharacter = memoizeEach(fold);
+
 function longestSpelling(text: string, position: number): Mark | undefined {
   const known = spellings();
   let mark: Mark | undefined;
+  let key = '';
   for (let end = position + 1; end <= text.length; end++) {
-    const written = text.slice(position, end);
-    const key = fold(written);
+    key += foldCharacter(text.charAt(end - 1));
     if (!known.has(key)) break;
+    const written = text.slice(position, end);
     const meaning = known.get(key);
     // 5M is no length.
     if (meaning && !isWithinRun(text, end) && !/^[MGT]$/.test(written)) mark = { text: written, ...meaning };

@@ -18,7 +18,11 @@ export function signOf({ before, core, after }: AmountParts, radix: Radix): Toke
   if (shape === '−n') {
     const [first, second] = core;
     const clings = first?.gap && !second?.gap;
-    return isInSentence && isDash(first) && !clings ? cannotPaste(textOf(core), 'dashOrMinus') : ['−'];
+    // In India a label may end in `:-`.
+    const endsLabel = before.length > 0 && !first?.gap && second?.gap;
+    return isDash(first) && ((isInSentence && !clings) || endsLabel)
+      ? cannotPaste(textOf(core), 'dashOrMinus')
+      : ['−'];
   }
   // Accounts put brackets around a negative amount, or a minus after its cents.
   if (shape === '(n)' && radix === 10)

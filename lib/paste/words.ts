@@ -1,6 +1,6 @@
 import { refusal, type Refusal } from '@/lib/expression/refusals';
 import { cannotPaste } from './cannotPaste';
-import { isNumeral, isWordOrMark, textOf, type Lexeme, type Lexemes } from './lexemes';
+import { hasMoney, isNumeral, isWordOrMark, textOf, type Lexeme, type Lexemes } from './lexemes';
 import { isMoney, otherCurrency, type Mark } from './marks';
 import {
   CHANGING_WORD,
@@ -12,6 +12,7 @@ import {
   SCALE_WORD,
   SMALL_CHANGE,
   SUFFIX,
+  UNIT_PREFIX,
 } from './vocabulary';
 
 /** On each side of an amount. */
@@ -48,7 +49,7 @@ function isScaleLetter({ text, mark }: Lexeme, index: number, lexemes: Lexemes):
   if (!SCALE_LETTER.test(text)) return false;
   if (isMoney(previous?.mark) || (isMoney(next?.mark) && !next?.gap)) return true;
   const isPlaced = isNumeral(previous) || previous?.text === 'in' || isAloneInBracket(lexemes, index);
-  return isPlaced && (!mark || lexemes.some((other) => isMoney(other.mark)));
+  return isPlaced && (!mark || hasMoney(lexemes));
 }
 
 function isChangingWord({ text, mark }: Lexeme, index: number, lexemes: Lexemes): boolean {
@@ -57,6 +58,17 @@ function isChangingWord({ text, mark }: Lexeme, index: number, lexemes: Lexemes)
   // Before a name, Dr is a doctor.
   if (DEBIT.test(text)) return followsMoney || (next?.kind !== 'word' && next?.text !== '.');
   return !mark && (CHANGING_WORD.test(text) || (followsMoney && SMALL_CHANGE.test(text)));
+}
+
+/** Refuses a unit that is only part of the one meant: `sq yd`, `ft/s`, `時速100公里`. A price may be for any unit. */
+function partOfUnit(lexemes: Lexemes): Refusal | undefined {
+  if (hasMoney(lexemes)) return undefined;
+  const words = lexemes.filter((lexeme) => isWordOrMark(lexeme) || lexeme.text === '/');
+  const part = words.find(
+    ({ mark }, index) =>
+      mark && (UNIT_PREFIX.test(words[index - 1]?.text ?? '') || PER.test(words[index + 1]?.text ?? '')),
+  );
+  return part && cannotPaste(part.text, 'partOfUnit');
 }
 
 /** Refuses the first word that makes an amount other than its digits say. */
@@ -68,7 +80,7 @@ export function changeIn(lexemes: Lexemes): Refusal | undefined {
     if (SCALE_WORD.test(text) || isScaleLetter(lexeme, index, lexemes)) return cannotPaste(text, 'scaleWord');
     if (isChangingWord(lexeme, index, lexemes)) return cannotPaste(text, 'changingWord');
   }
-  return undefined;
+  return partOfUnit(lexemes);
 }
 
 export function scaleWithin(label: Lexemes): Refusal | undefined {
