@@ -1,3 +1,5 @@
 import { getLocales } from 'expo-localization';
 
 export const deviceLanguage = (): string | null => getLocales()[0].languageCode;
+
+export const hasDecimalComma = (): boolean => getLocales()[0].decimalSeparator === ',';

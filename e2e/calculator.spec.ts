@@ -26,6 +26,12 @@ test('check 3: 0.1+0.2 is 0.3', async ({ app }) => {
   await expectLines(app, '0.1+0.2=', '0.3');
 });
 
+test('a spreadsheet’s column pastes as its sum', async ({ app }) => {
+  await app.paste('Item\tPrice\r\nTea\t120\r\n\r\n"Cake, large"\t"1,285"\r\n');
+  await expectLines(app, '120+1,285', '1,405');
+  await expect(app.id('toast')).toHaveText('Pasted 2 amounts');
+});
+
 test('a pasted megabyte is refused and loses nothing', async ({ app }) => {
   await app.type('12');
   await app.paste('9'.repeat(1_000_000));

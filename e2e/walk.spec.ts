@@ -16,6 +16,7 @@ const PASTES = [
   '25坪',
   '(45.00)',
   '*2',
+  '120\n85\n7',
 ];
 
 /** Runs in the page: uses one random control for each number, most often a key. */

@@ -174,6 +174,18 @@ test.each([
   },
 );
 
+test('a pasted column of 100 amounts is one step of undo, and is checked like a typed one', async () => {
+  const amounts = Array.from({ length: 100 }, (_, index) => `${1001 + index}.25`);
+  await open('7 + 8 =', { onKeys: true });
+  editor.paste(`Amount\r\n${amounts.join('\r\n')}\r\n`);
+  expect(await answerTo('')).toBe('one hundred items, total one hundred five thousand seventy-five');
+  await readPast('1077.25');
+  await type('← 5');
+  expect(input()).toBe(amounts.join('+').replace('1077.25', '5'));
+  await type('U U');
+  expect(shown()).toEqual(['7+8=', '15']);
+});
+
 test('the screen stays awake for a reading, and no longer', async () => {
   await open(`${BILL} S`);
   expect(phone.awake.size).toBe(1);

@@ -1,5 +1,4 @@
 import { writeClipboard } from '@/device/clipboard';
-import { refusal, refusalText } from '@/lib/expression/refusals';
 import { showMessage } from './messages';
 import { tell } from './readout';
 import { currentWords } from './words';
@@ -11,6 +10,6 @@ export async function copy(text: string | undefined): Promise<void> {
     return tell(({ language }) => language.words.copied);
   }
   const reason = text === undefined ? 'noResult' : 'notCopied';
-  showMessage(refusalText(refusal(reason)), { isRead: true, isRefusal: true });
+  showMessage(currentWords().reasons[reason], { isRead: true, isPassing: true });
   tell(({ language }) => language.reasons[reason]);
 }

@@ -72,6 +72,7 @@ export const currencyEditor = createLineEditor({
   record: currency,
   result: (state) => (style) => resultWords(style, state),
   counted: ({ primary }) => ({ currency: primary }),
+  surroundings: ({ secondaries }) => ({ secondaries }),
   counting: (state, { currency: code }) => code && withCurrency(state, state.primary, code),
   plain: (state) => plainIn(state.primary, state),
 });

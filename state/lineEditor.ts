@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { readClipboard } from '@/device/clipboard';
+import { hasDecimalComma } from '@/device/locale';
 import { isArrow, moveTo, select } from '@/lib/expression/cursor';
 import { press, refuse } from '@/lib/expression/editor';
 import { endsNumber, withEarlierRemovals } from '@/lib/expression/hold';
@@ -10,6 +11,7 @@ import type { Span } from '@/lib/expression/operands';
 import { refusal, type Refusal } from '@/lib/expression/refusals';
 import { createTrail } from '@/lib/expression/undo';
 import { paste } from '@/lib/paste/paste';
+import type { Surroundings } from '@/lib/paste/pasted';
 import type { Phrasing } from '@/lib/readout/style';
 import { copy } from './clipboard';
 import { signal } from './feedback';
@@ -31,6 +33,8 @@ interface Tab<T extends Line> {
   /** For a converter: what its line counts, and the fields that make it count what was pasted. */
   counted?(state: T): Counted;
   counting?(state: T, counted: Counted): Partial<T> | undefined;
+  /** What else bears on how a paste is taken. */
+  surroundings?(state: T): Surroundings;
   /** How long the user may be away before the line is old work. */
   errandMs?: number;
   /** The edit that a key makes, where the tab has a rule of its own. */
@@ -137,7 +141,15 @@ export function createLineEditor<T extends Line>(tab: Tab<T>): TabEditor<T> {
       const counted = tab.counted?.(earlier);
       commit(earlier, { type: 'undone', ...(!shallow(counted, tab.counted?.(now)) && counted) });
     },
-    paste: (text) => editor.edit((line, rules) => paste(line, text, rules, tab.counted?.(record.getState()))),
+    paste(text) {
+      const state = record.getState();
+      const surroundings = {
+        ...tab.counted?.(state),
+        ...tab.surroundings?.(state),
+        decimalComma: hasDecimalComma(),
+      };
+      commitEdit(paste(state, text, notation(), surroundings));
+    },
     async pasteClipboard() {
       const text = await readClipboard();
       if (text) editor.paste(text);

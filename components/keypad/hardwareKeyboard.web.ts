@@ -1,3 +1,4 @@
+import { hasDecimalComma } from '@/device/locale';
 import type { Key, Line } from '@/lib/expression/line';
 import { refusal } from '@/lib/expression/refusals';
 import type { LineEditor } from '@/state/lineEditor';
@@ -18,7 +19,7 @@ const NAMED_KEYS: Record<string, Key> = {
 
 /** Some layouts put a comma on the number pad's point, whatever the locale. */
 const isDecimalComma = ({ key, code }: KeyboardEvent): boolean =>
-  key === ',' && (code === 'NumpadDecimal' || (0.5).toLocaleString(navigator.language).includes(','));
+  key === ',' && (code === 'NumpadDecimal' || hasDecimalComma());
 
 function keyOf(event: KeyboardEvent, isInteger: boolean): Key | undefined {
   const typed = isDecimalComma(event) ? '.' : event.key.normalize('NFKC').toUpperCase();

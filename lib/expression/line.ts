@@ -47,7 +47,7 @@ export interface SideEffects {
   clears?: boolean;
 }
 
-/** What a converter's line counts. In an event, only what has changed. */
+/** What a converter's line counts. */
 export interface Counted {
   currency?: CurrencyCode;
   unit?: UnitId;

@@ -1,7 +1,7 @@
+import type { Reason } from '@/lib/expression/refusals';
 import type { Tokens } from '@/lib/expression/tokens';
 import { hasMoney, isDash, isNumeral, shapeOf, type Lexemes } from './lexemes';
 import { valueOf } from './numbers';
-import type { Unreadable } from './reasons';
 
 const rises = ([low, high]: readonly Tokens[]): boolean => !!low && !!high && valueOf(low).lt(valueOf(high));
 
@@ -22,7 +22,7 @@ function isRange(lexemes: Lexemes, shape: string, numbers: readonly Tokens[]): b
 }
 
 /** What else a sum could mean, where accounts or shops write its symbols for something else. */
-export function otherMeaning(lexemes: Lexemes, numbers: readonly Tokens[]): Unreadable | undefined {
+export function otherMeaning(lexemes: Lexemes, numbers: readonly Tokens[]): Reason | undefined {
   const shape = shapeOf(lexemes);
   if (isRange(lexemes, shape, numbers)) return 'range';
   if (shape.includes('(n)')) return 'asideOrNegative';

@@ -7,6 +7,8 @@ import type { Mark } from './marks';
 /** What a bare number will be taken in, and whether the phone's decimal mark is the comma. */
 export interface Surroundings {
   currency?: CurrencyCode;
+  /** Those of Currency's other rows. */
+  secondaries?: readonly CurrencyCode[];
   unit?: UnitId;
   decimalComma?: boolean;
 }

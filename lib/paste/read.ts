@@ -1,4 +1,3 @@
-import type { CurrencyCode } from '@/constants/currencies';
 import type { Notation } from '@/lib/expression/notation';
 import { isRefusal, refusal, tooLong, type Refusal } from '@/lib/expression/refusals';
 import { readOneAmount } from './amounts';
@@ -11,8 +10,6 @@ import { readList } from './lists';
 import type { Pasted, Surroundings, Target } from './pasted';
 import { readSum } from './sums';
 import { tidy } from './tidy';
-
-export type { Pasted, Surroundings };
 
 /** Room for a full expression's amounts, each with an item's name. A longer text is refused unread. */
 const MOST_CHARACTERS = 50_000;
@@ -41,13 +38,10 @@ function readLexemes(lexemes: Lexemes, target: Target): Pasted | Refusal {
 export function readPasted(
   copied: string,
   notation: Notation,
-  surroundings?: Surroundings | CurrencyCode,
+  surroundings?: Surroundings,
 ): Pasted | Refusal {
   if (copied.length > MOST_CHARACTERS) return tooLong(notation);
-  const target = {
-    ...(typeof surroundings === 'string' ? { currency: surroundings } : surroundings),
-    notation,
-  };
+  const target = { ...surroundings, notation };
   const pasted = readLexemes(withoutEquals(lex(tidy(copied), target)), target);
   return !isRefusal(pasted) && pasted.tokens.length > notation.maxLength ? tooLong(notation) : pasted;
 }

@@ -23,7 +23,7 @@ export function choiceWords(style: SpeechStyle, choice: Choice): string {
   return choice.radix ? radixes[choice.radix] : nameIn(phraseFor(style, choice, false) ?? '');
 }
 
-/** An amount's words, with the currency, unit or base that it has changed to. */
+/** An amount's words, with the currency, unit or base that it counts. */
 export function countedWords(style: SpeechStyle, amount: string, counted: Counted): string {
   const phrase = phraseFor(style, counted, amount === digitWord(style, '1'));
   return phrase

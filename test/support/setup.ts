@@ -18,7 +18,7 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag) => void mockPhone.awake.delete(tag),
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-localization', () => ({ getLocales: () => [mockPhone.locale] }));
 jest.mock('expo-haptics', () => {
   const play = async (effect) => void mockPhone.haptics.push(effect);
   return {

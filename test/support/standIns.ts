@@ -54,7 +54,9 @@ export const engine = {
   },
 };
 
-export const phone = {};
+const LOCALE = { languageCode: 'en', decimalSeparator: '.' };
+
+export const phone = { locale: LOCALE };
 
 export function resetStandIns() {
   Object.assign(rateSource, { behaviour: 'fail', calls: 0 });
@@ -67,6 +69,7 @@ export function resetStandIns() {
     failsIn: () => false,
   });
   Object.assign(phone, {
+    locale: LOCALE,
     connected: true,
     clipboard: '',
     haptics: [],
