@@ -6,8 +6,8 @@ export type Category = (typeof CATEGORIES)[number];
 export interface Unit extends Named {
   category: Category;
   label: string;
-  /** What it is, where its name does not say. */
-  gloss?: string;
+  /** Whether the label is in words, which are translated, as a symbol is not. */
+  isWord?: true;
   /** The factor to the SI unit: m, m/s, kg, m³ or m². */
   toBase: string;
 }
@@ -74,6 +74,7 @@ const LIST = {
     name: 'metre per second',
     plural: 'metres per second',
     chinese: '每秒#公尺',
+    chineseName: '公尺/秒',
   },
   kmh: {
     category: 'speed',
@@ -82,6 +83,7 @@ const LIST = {
     name: 'kilometre per hour',
     plural: 'kilometres per hour',
     chinese: '每小時#公里',
+    chineseName: '公里/小時',
     signs: ['kph', 'kmh', 'km/hr', '每小时公里'],
   },
   mph: {
@@ -91,11 +93,13 @@ const LIST = {
     name: 'mile per hour',
     plural: 'miles per hour',
     chinese: '每小時#英里',
+    chineseName: '英里/小時',
     signs: ['每小时英里'],
   },
   knot: {
     category: 'speed',
     label: 'knot',
+    isWord: true,
     toBase: '0.5144444444444444444444444444444444',
     name: 'knot',
     chinese: '#節',
@@ -113,6 +117,7 @@ const LIST = {
   jin: {
     category: 'weight',
     label: 'jin 台斤',
+    isWord: true,
     toBase: '0.6',
     name: 'jin',
     plural: 'jin',
@@ -142,6 +147,7 @@ const LIST = {
   liang: {
     category: 'weight',
     label: 'liang 台兩',
+    isWord: true,
     toBase: '0.0375',
     name: 'liang',
     plural: 'liang',
@@ -170,6 +176,7 @@ const LIST = {
   'floz-us': {
     category: 'volume',
     label: 'US fl oz',
+    isWord: true,
     toBase: '0.0000295735295625',
     name: 'US fluid ounce',
     chinese: '#美制液量盎司',
@@ -178,6 +185,7 @@ const LIST = {
   'cup-us': {
     category: 'volume',
     label: 'US cup',
+    isWord: true,
     toBase: '0.0002365882365',
     name: 'US customary cup',
     chinese: '#美制杯',
@@ -186,6 +194,7 @@ const LIST = {
   'gal-us': {
     category: 'volume',
     label: 'US gal',
+    isWord: true,
     toBase: '0.003785411784',
     name: 'US gallon',
     chinese: '#美制加侖',
@@ -194,6 +203,7 @@ const LIST = {
   'gal-uk': {
     category: 'volume',
     label: 'UK gal',
+    isWord: true,
     toBase: '0.00454609',
     name: 'imperial gallon',
     chinese: '#英制加侖',
@@ -211,6 +221,7 @@ const LIST = {
   ping: {
     category: 'area',
     label: 'ping 坪',
+    isWord: true,
     toBase: '3.305785',
     name: 'ping',
     plural: 'ping',
@@ -246,6 +257,7 @@ const LIST = {
   acre: {
     category: 'area',
     label: 'acre',
+    isWord: true,
     toBase: '4046.8564224',
     name: 'acre',
     chinese: '#英畝',
@@ -254,6 +266,7 @@ const LIST = {
   fen: {
     category: 'area',
     label: 'fen 分',
+    isWord: true,
     toBase: '969.917',
     name: 'fen',
     plural: 'fen',
@@ -263,6 +276,7 @@ const LIST = {
   jia: {
     category: 'area',
     label: 'jia 甲',
+    isWord: true,
     toBase: '9699.17',
     name: 'jia',
     plural: 'jia',

@@ -28,9 +28,9 @@ export function unitOption(id: UnitId, words: Words): Option<UnitId> {
   const unit = UNITS[id];
   return {
     id,
-    label: unit.label,
+    label: words.unitLabel(unit),
     name: words.nameOf(unit),
-    keywords: [...spellingsOf(unit), unit.gloss ?? ''],
+    keywords: [...spellingsOf(unit), unit.label, unit.gloss ?? ''],
   };
 }
 

@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="en-US">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
@@ -28,7 +28,7 @@
     </style>
   </head>
   <body>
-    <noscript>SaySum needs JavaScript.</noscript>
+    <noscript>SaySum needs JavaScript. SaySum 需要 JavaScript。</noscript>
     <div id="root"></div>
   </body>
 </html>

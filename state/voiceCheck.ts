@@ -26,7 +26,7 @@ export const voiceStatus = createStore<{
 }>(() => ({}));
 
 export const troubleText = (trouble: Trouble, code: LanguageCode, words: Words): string =>
-  words.voice[trouble](words.voice.languages[code]);
+  words.voice[trouble](LANGUAGES[code].names[words.code]);
 
 /** Finds out whether the chosen language has a voice, which starts the engine. */
 export async function checkVoice(): Promise<void> {

@@ -11,6 +11,7 @@ import { useAppFonts } from '@/components/theme/useAppFonts';
 import { Fill } from '@/components/ui/layout';
 import { ScreenShield } from '@/components/ui/TapShield';
 import { TAB_NAMES, TABS } from '@/constants/tabs';
+import { declareLanguage } from '@/device/locale';
 import { orLog } from '@/device/log';
 import { AFTER_START_MS, loadRecords, recordsLoaded, startServices } from '@/state/startup';
 import { SystemBars } from './SystemBars';
@@ -22,7 +23,8 @@ void SplashScreen.preventAutoHideAsync();
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
 function RunningApp(): ReactNode {
-  const { colours } = useTheme();
+  const { colours, words } = useTheme();
+  useEffect(() => declareLanguage(words.tag), [words]);
   useEffect(() => {
     void SplashScreen.hideAsync();
     return startServices();

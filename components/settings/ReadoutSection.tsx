@@ -73,7 +73,9 @@ export function ReadoutSection(): ReactNode {
           testID="setting-language"
           values={LANGUAGE_CODES}
           chosen={setting.language}
-          nameOf={(code) => LANGUAGES[code].label}
+          nameOf={(code) =>
+            words.voice.languageChip(LANGUAGES[code].label, LANGUAGES[code].names[words.code])
+          }
           onChoose={(language) => changeVoice({ language })}
         />
         {trouble && (

@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { useStore } from 'zustand';
 import { TABS, type TabName } from '@/constants/tabs';
+import { useDeviceLanguage } from '@/device/locale';
 import { memoizeEach, memoizeLast } from '@/lib/memoize';
 import { buildColours, type Colours } from '@/lib/theme/colours';
 import type { ThemeSetting } from '@/lib/theme/palette';
 import { buildSizes } from '@/lib/theme/sizes';
 import { theme } from '@/state/theme';
-import { currentWords } from '@/state/words';
+import { wordsFor } from '@/state/words';
 
 /** A tab's colours serve its screen and the tab bar, and are worked out once for each setting. */
 const coloursOf = memoizeEach((tab: TabName) =>
@@ -30,7 +31,7 @@ export function Themed({ tab, setting, children }: Props): ReactNode {
   const chosen = useStore(theme, (saved) => setting ?? saved);
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const words = currentWords();
+  const words = wordsFor(useDeviceLanguage());
   const value = useMemo(
     () => ({
       colours: coloursOf(tab)(chosen),

@@ -65,9 +65,11 @@ export function Picker<T extends string>({ title, options, chosen, onChoose, onC
                 )}
                 <Fill>
                   <Body $bold>{label}</Body>
-                  <Body $size={13} $tone="muted">
-                    {name}
-                  </Body>
+                  {name !== label && (
+                    <Body $size={13} $tone="muted">
+                      {name}
+                    </Body>
+                  )}
                 </Fill>
                 {id === chosen && <Icon name="checkmark-circle" colour={colours.accentText} />}
               </ListRow>

@@ -25,7 +25,7 @@ function UnitChoice({ side }: { side: keyof UnitPair }): ReactNode {
   const id = useStore(units, (state) => state[side]);
   const [picking, setPicking] = useState(false);
   const { words } = useTheme();
-  const { label, category } = UNITS[id];
+  const label = words.unitLabel(UNITS[id]);
   return (
     <>
       <UnitPill
@@ -37,7 +37,7 @@ function UnitChoice({ side }: { side: keyof UnitPair }): ReactNode {
       {picking && (
         <Picker
           title={words.units[side].title}
-          options={unitsOf(category).map((unit) => unitOption(unit, words))}
+          options={unitsOf(UNITS[id].category).map((unit) => unitOption(unit, words))}
           chosen={id}
           onChoose={(chosen) => chooseUnit(side, chosen)}
           onClose={() => setPicking(false)}
@@ -68,7 +68,7 @@ export function UnitDisplay(): ReactNode {
           <UnitChoice side="toUnit" />
         </Row>
       }
-      suffix={UNITS[from].label}
+      suffix={words.unitLabel(UNITS[from])}
     >
       {(font) => (
         <>
@@ -80,7 +80,7 @@ export function UnitDisplay(): ReactNode {
               size={font}
               colour={colours.display.text}
             />
-            {hasValue && <Suffix>{UNITS[to].label}</Suffix>}
+            {hasValue && <Suffix>{words.unitLabel(UNITS[to])}</Suffix>}
           </Spoken>
           <DisplayButton style={AT_ROW_END} {...editActions('units', unitsEditor, words).copy} />
         </>

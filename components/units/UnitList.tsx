@@ -37,7 +37,7 @@ export function UnitList(): ReactNode {
           onPress={() => copy(plainInUnit(id, units.getState()))}
         >
           <Label $size={14} $tone="muted">
-            {UNITS[id].label}
+            {words.listedUnit(UNITS[id])}
           </Label>
           <Value
             testID={`units-value-${id}`}

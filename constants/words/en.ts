@@ -2,8 +2,11 @@ import { HISTORY_SIZE, PRECISION } from '../limits';
 import type { Named } from '../names';
 import type { Unit } from '../units';
 
+export type InterfaceLanguage = 'en' | 'zh';
+
 /** Every word of the interface. A sentence is whole here, and is never joined from parts elsewhere. */
 export const ENGLISH = {
+  code: 'en' as InterfaceLanguage,
   /** For dates and times, and the web page's `lang`. */
   tag: 'en-US',
   nameOf: ({ name, gloss }: Named): string => gloss ?? name.charAt(0).toUpperCase() + name.slice(1),
@@ -147,7 +150,7 @@ export const ENGLISH = {
     modes: { fluent: 'Fluent', char: 'By character' },
     language: 'Language',
     languageChoice: 'Readout language',
-    languages: { en: 'English', zh: 'Chinese' },
+    languageChip: (ownName: string, _name: string): string => ownName,
     speed: 'Speed',
     speedAt: (rate: string): string => `Speed ${rate}×`,
     times: (rate: number): string => `${rate} times`,

@@ -28,6 +28,7 @@ const counted = (named: Named, one: boolean): string => `# ${one ? named.name : 
 
 export const english: Language = {
   label: 'English',
+  names: { en: 'English', zh: '英文' },
   tag: 'en-US',
   voices: [/^eng?-usa?\b/, /^eng?\b/],
   regionMatters: false,

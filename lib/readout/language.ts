@@ -1,5 +1,6 @@
 import type { CurrencyCode } from '@/constants/currencies';
 import type { Category, UnitId } from '@/constants/units';
+import type { InterfaceLanguage } from '@/constants/words/en';
 import type { PadKey } from '@/lib/expression/line';
 import type { Radix } from '@/lib/expression/notation';
 import type { Reason } from '@/lib/expression/refusals';
@@ -36,6 +37,8 @@ type Phrase = 'percent' | 'power' | 'items' | 'total' | 'thatIs' | 'faultAfter' 
 export interface Language {
   /** Its own name for itself. */
   label: string;
+  /** What the interface calls it. */
+  names: Record<InterfaceLanguage, string>;
   /** The tag that the speech engine is asked for. */
   tag: string;
   /** Patterns for the tags of voices that can read it, best first. Tags are lower case, with hyphens. */

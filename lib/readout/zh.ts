@@ -1,7 +1,7 @@
 import { CURRENCIES } from '@/constants/currencies';
+import { chineseNameIn } from '@/constants/names';
 import { UNITS } from '@/constants/units';
 import { groupDigits } from '@/lib/expression/figure';
-import { chineseNameIn } from '@/lib/names';
 import type { Language } from './language';
 
 const DIGITS = [...'零一二三四五六七八九'];
@@ -35,6 +35,7 @@ function spellWhole(digits: string, counting: boolean): string {
 /** Mandarin as it is spoken in Taiwan. */
 export const chinese: Language = {
   label: '中文',
+  names: { en: 'Chinese', zh: '中文' },
   tag: 'zh-TW',
   // The Chinese voices of Hong Kong and Macau speak Cantonese.
   voices: [/^(zho?|cmn)\b.*-twn?\b/, /^cmn\b|^zho?\b(?!.*-(hkg?|mo|mac|yue)\b)/],

@@ -14,7 +14,7 @@ import {
   type,
   undo,
 } from '@/test/support/app';
-import { engine, FIXED_SNAPSHOT, phone, rateSource } from '@/test/support/standIns';
+import { engine, FIXED_SNAPSHOT, locale, phone, rateSource } from '@/test/support/standIns';
 
 describe('Currency', () => {
   const primary = () => screen.getAllByTestId(/^currency-row-/)[0].props.testID.slice(-3);
@@ -173,7 +173,7 @@ test.each([
 );
 
 test('on a phone whose decimal mark is the comma, a lone mark before three digits is refused', async () => {
-  phone.locale = { languageCode: 'de', decimalSeparator: ',' };
+  locale.setState({ languageCode: 'de', decimalSeparator: ',' });
   await launch();
   await paste('2,375');
   expect([text('calculator-expression'), text('toast')]).toEqual(['', expect.stringContaining('ambiguous')]);

@@ -37,3 +37,9 @@ test('the Android activity can be resized, and outlives the changes that would e
     ),
   );
 });
+
+test('both systems offer English and Traditional Chinese for this app alone', () => {
+  expect(generated('ios/SaySum/Info.plist')).toMatch(/CFBundleLocalizations[^]+?>en<[^]+?>zh-Hant</);
+  expect(generated('android/app/src/main/AndroidManifest.xml')).toContain('@xml/locales_config');
+  expect(generated('android/app/src/main/res/xml/locales_config.xml')).toMatch(/"en"[^]+"zh-TW"/);
+});

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState, Dimensions } from 'react-native';
 import {
   engine as mockEngine,
+  locale as mockLocale,
   phone as mockPhone,
   rateSource as mockRateSource,
   resetStandIns,
@@ -18,7 +19,10 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: async (tag) => void mockPhone.awake.delete(tag),
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('expo-localization', () => ({ getLocales: () => [mockPhone.locale] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [mockLocale.getState()],
+  useLocales: () => [jest.requireActual('zustand').useStore(mockLocale)],
+}));
 jest.mock('expo-haptics', () => {
   const play = async (effect) => void mockPhone.haptics.push(effect);
   return {

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 export const FIXED_SNAPSHOT = {
   base: 'USD',
   rates: { USD: '1', TWD: '32', JPY: '150' },
@@ -54,11 +56,12 @@ export const engine = {
   },
 };
 
-const LOCALE = { languageCode: 'en', decimalSeparator: '.' };
+export const locale = createStore(() => ({ languageCode: 'en', decimalSeparator: '.' }));
 
-export const phone = { locale: LOCALE };
+export const phone = {};
 
 export function resetStandIns() {
+  locale.setState(locale.getInitialState());
   Object.assign(rateSource, { behaviour: 'fail', calls: 0 });
   Object.assign(engine, {
     said: [],
@@ -69,7 +72,6 @@ export function resetStandIns() {
     failsIn: () => false,
   });
   Object.assign(phone, {
-    locale: LOCALE,
     connected: true,
     clipboard: '',
     haptics: [],
