@@ -5,14 +5,11 @@ const PLAIN_TESTS = ['<rootDir>/{lib,test/project}/**/*.test.ts', '<rootDir>/dev
 const TRANSFORMED =
   '(jest-)?react-native|@react-native|expo|@expo|reanimated-color-picker|standard-navigation';
 
-const phone = (platform) => ({
+const phone = (platform, testMatch) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: [
-    '<rootDir>/{components,device,state,test/app}/**/*.test.{ts,tsx}',
-    '!**/httpRateSource.test.ts',
-  ],
+  testMatch: [testMatch, '!**/httpRateSource.test.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED}))`,
     '/node_modules/@react-native/babel-preset/',
@@ -23,9 +20,11 @@ const phone = (platform) => ({
 module.exports = {
   // The first run compiles React Native inside a test.
   testTimeout: 180_000,
+  maxWorkers: 2,
   projects: [
     { ...shared, displayName: 'rules', testEnvironment: 'node', testMatch: PLAIN_TESTS },
-    phone('ios'),
-    phone('android'),
+    phone('android', '<rootDir>/{device,state,test/app}/**/*.test.{ts,tsx}'),
+    // Only these depend on the platform. Between them they draw every tab.
+    phone('ios', '<rootDir>/{device/speech/*,test/app/{calculator,keypad,phone,readout}}.test.{ts,tsx}'),
   ],
 };

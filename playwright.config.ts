@@ -4,6 +4,7 @@ import { chromiumOptions } from './scripts/chromium';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 10_000 },

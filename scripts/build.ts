@@ -3,9 +3,8 @@ import { TABS } from '@/constants/tabs';
 import { run } from './run';
 
 const SCRIPTS = 'dist/_expo/static/js/web';
-const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
-run('expo export --platform web --output-dir dist', TREE_SHAKING);
+run('expo export --platform web --output-dir dist');
 
 // V8's compile hint: Chrome then compiles the main script off the main thread, as it downloads.
 for (const name of readdirSync(SCRIPTS).filter((file) => file.startsWith('entry-'))) {
