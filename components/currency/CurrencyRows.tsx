@@ -22,7 +22,7 @@ import { MoneyValue } from './MoneyValue';
 const RATE_SIZE = 12;
 
 const RowCard = styled(Card)`
-  flex-grow: 1;
+  flex: 1;
   padding-right: ${SPACE.xs - 1}px;
   flex-direction: row;
 `;

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { FONT } from '@/constants/tokens';
 import type { Span } from '@/lib/expression/operands';
@@ -18,8 +18,14 @@ const styles = StyleSheet.create({
   bold: { fontFamily: FONT.bold },
 });
 
-interface Props {
-  text: string;
+/** Hands a string down past memoised views, so that a new one renders none of them and resolves no style. */
+export const FigureText = createContext('');
+
+function Slice({ start, end }: { start?: number; end?: number }): string {
+  return use(FigureText).slice(start, end);
+}
+
+interface Look {
   size: number;
   lineHeight?: number;
   colour: string;
@@ -30,31 +36,37 @@ interface Props {
 }
 
 /**
- * Text of known glyph widths, for numbers. The caller applies the system's font scale, as it must
- * know the size to fit it. Sizes vary too much to give each a style sheet.
+ * Draws the `FigureText` above it, in glyphs of known widths. The caller applies the system's font
+ * scale, as it must know the size to fit it. Sizes vary too much to give each a style sheet.
  */
-export const Figures = memo(function Figures(props: Props): ReactNode {
-  const { text, size, lineHeight = rowHeightAt(size), colour, bold, testID, mark } = props;
+export const FigureType = memo(function FigureType(look: Look): ReactNode {
+  const { size, lineHeight = rowHeightAt(size), colour, bold, testID, mark } = look;
   return (
     <Text
       testID={testID}
       allowFontScaling={false}
       style={[styles.figures, bold && styles.bold, { fontSize: size, lineHeight, color: colour }]}
     >
-      {mark ? (
+      <Slice end={mark?.span[0]} />
+      {mark && (
         <>
-          {text.slice(0, mark.span[0])}
           <Text
             testID={mark.testID}
             style={{ backgroundColor: colour, color: inkOn(colour), borderRadius: MARK_RADIUS }}
           >
-            {text.slice(...mark.span)}
+            <Slice start={mark.span[0]} end={mark.span[1]} />
           </Text>
-          {text.slice(mark.span[1])}
+          <Slice start={mark.span[1]} />
         </>
-      ) : (
-        text
       )}
     </Text>
   );
 });
+
+export function Figures({ text, ...look }: Look & { text: string }): ReactNode {
+  return (
+    <FigureText value={text}>
+      <FigureType {...look} />
+    </FigureText>
+  );
+}

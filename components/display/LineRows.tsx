@@ -6,7 +6,7 @@ import type { Line } from '@/lib/expression/line';
 import type { Span } from '@/lib/expression/operands';
 import { inkOn } from '@/lib/theme/shades';
 import type { LineEditor } from '@/state/lineEditor';
-import { Figures, MARK_RADIUS } from './Figures';
+import { FigureText, FigureType, MARK_RADIUS } from './Figures';
 
 const styles = StyleSheet.create({
   cursor: { position: 'absolute', top: 2, bottom: 2, width: 2, marginRight: -1.5, borderRadius: 1 },
@@ -24,7 +24,6 @@ const Cursor = memo(function Cursor({ fromRight, colour }: { fromRight: number; 
 });
 
 interface RowProps {
-  text: string;
   size: number;
   colour: string;
   isSelected: boolean;
@@ -32,16 +31,19 @@ interface RowProps {
   marked?: Span;
 }
 
-const Row = memo(function Row({ text, size, colour, isSelected, cursor, marked }: RowProps): ReactNode {
+const Row = memo(function Row({ size, colour, isSelected, cursor, marked }: RowProps): ReactNode {
+  const text = (
+    <FigureType
+      size={size}
+      colour={isSelected ? inkOn(colour) : colour}
+      mark={marked && { span: marked, testID: 'spoken-number' }}
+    />
+  );
+  if (!isSelected && cursor === undefined) return text;
   return (
     <View>
       {isSelected && <View style={[styles.selection, { backgroundColor: colour }]} />}
-      <Figures
-        text={text}
-        size={size}
-        colour={isSelected ? inkOn(colour) : colour}
-        mark={marked && { span: marked, testID: 'spoken-number' }}
-      />
+      {text}
       {cursor !== undefined && <Cursor fromRight={cursor} colour={colour} />}
     </View>
   );
@@ -53,20 +55,20 @@ interface Props {
   colour: string;
 }
 
-/** The one part of an expression that a key renders. It passes on only the rows that have changed. */
+/** The one part of an expression that a key renders. It hands each row its string. */
 export function LineRows({ editor, layoutOf, colour }: Props): ReactNode {
   const line = useStore(editor.record);
   const marked = useStore(editor.highlight, ({ amount }) => amount);
   const layout = layoutOf(line);
   return layout.runs.map((run, index) => (
-    <Row
-      key={index}
-      text={run.text}
-      size={layout.size}
-      colour={colour}
-      isSelected={line.phase === 'selected'}
-      cursor={cursorIn(layout, run)}
-      marked={marked && charactersOf(layout, run, marked)}
-    />
+    <FigureText key={index} value={run.text}>
+      <Row
+        size={layout.size}
+        colour={colour}
+        isSelected={line.phase === 'selected'}
+        cursor={cursorIn(layout, run)}
+        marked={marked && charactersOf(layout, run, marked)}
+      />
+    </FigureText>
   ));
 }

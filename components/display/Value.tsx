@@ -8,7 +8,7 @@ import { emsThatFit, emWidth, fitSize, inEvenRows } from '@/lib/theme/textWidth'
 import type { Readable } from '@/state/record';
 import { Figures } from './Figures';
 
-const styles = StyleSheet.create({ box: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' } });
+const styles = StyleSheet.create({ box: { flex: 1 } });
 
 interface Props<State> {
   store: Readable<State>;
@@ -28,13 +28,15 @@ function Fitted<State>(props: Props<State> & { width: number }): ReactNode {
   const { store, select, width, size, leastSize = 8, colour, bold = true, testID, spokenDigit } = props;
   const text = select(useStore(store));
   const fitted = fitSize(emWidth(text), width, leastSize, size);
+  const rows = fitted > leastSize ? text : inEvenRows(text, emsThatFit(width, fitted));
   const marked = spokenDigit === undefined ? -1 : digitPosition(text, spokenDigit);
   return (
     <Figures
       testID={testID}
-      text={fitted > leastSize ? text : inEvenRows(text, emsThatFit(width, fitted))}
+      text={rows}
       size={fitted}
-      lineHeight={answerHeightAt(fitted)}
+      // One row keeps its height as it shrinks, so that nothing around it moves.
+      lineHeight={answerHeightAt(rows === text ? size : fitted)}
       bold={bold}
       colour={colour}
       mark={marked < 0 ? undefined : { span: [marked, marked + 1], testID: 'spoken-digit' }}

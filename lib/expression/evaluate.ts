@@ -18,7 +18,10 @@ export interface Arithmetic<T> extends Record<Operator, (left: T, right: T) => T
 /** Each step of an evaluation, with the value that it gave. */
 export type Workings<T> = { step: Step; value: T }[];
 
-/** A key changes little of a long sum, so the steps that still open the `workings` of the last one are not done again. */
+/**
+ * A key changes little of a long sum, so the steps that still open the `workings` of the last one are
+ * not done again. On Hermes, all the steps of a full line would take most of a frame.
+ */
 export function evaluate<T>(
   tokens: Tokens,
   arithmetic: Arithmetic<T>,

@@ -14,7 +14,9 @@ export const DIGITS = '0123456789ABCDEF';
 const TOKEN = new RegExp(String.raw`\[${AMOUNT_PATTERN}(?:@\d)?\]|[^]`, 'g');
 const ITEM = new RegExp(`[${DIGITS}.]+|${TOKEN.source}`, 'g');
 
-export const tokenize = memoizeLast((input: string): Tokens => input.match(TOKEN) ?? []);
+export const tokenize = memoizeLast((input: string): Tokens =>
+  input.includes('[') ? (input.match(TOKEN) ?? []) : input.split(''),
+);
 
 export const isPiece = (token?: Token): token is `[${string}]` => token?.[0] === '[' && token.length > 1;
 export const isDigit = (token: Token = ''): boolean =>

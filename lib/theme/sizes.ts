@@ -67,12 +67,14 @@ export function buildSizes(width: number, height: number, fontScale: number): Si
   const key = pointsWithin(height * 0.063, leastKey, 76);
   const tallKey = pointsWithin(height * 0.074, leastKey, 88);
   const control = cramped ? 36 : short ? 40 : TOUCH;
+  // Type follows the height, until the window is narrower than any phone's shape.
+  const span = Math.min(height, 2.2 * width);
   // Through 72, 56 and 48, and through 40, 28 and 22, at heights of 763, 620 and 548.
-  const answer = pointsWithin((height - 116) / 9, 32, 104);
-  const money = pointsWithin((height - 284) / 12, 22, 64);
+  const answer = pointsWithin((span - 116) / 9, 32, 104);
+  const money = pointsWithin((span - 284) / 12, 22, 64);
   const note = Math.round((roomy ? 13 : 12) * (short ? 1 : scale));
 
-  const usualFont = pointsWithin(height / 29, 18, 40);
+  const usualFont = pointsWithin(span / 29, 18, 40);
   const font = Math.floor(usualFont * (cramped ? 1 : scale));
   const padding = tablet ? SPACE.lg : roomy ? SPACE.sm : cramped ? 2 : SPACE.xs;
   const line = { font, leastFont: Math.round(font * Math.max(0.75, 18 / usualFont)), padding };

@@ -38,8 +38,10 @@ const FULL_WIDTH_FROM = '\u2E80';
 const SLACK = 1.03;
 
 export function emWidth(text: string): number {
+  // Nearly every label of a long line is one character, and Hermes is slow to start a loop over one.
+  if (text.length === 1) return OTHERS.get(text) ?? (text < FULL_WIDTH_FROM ? FIGURE : 1);
   let width = 0;
-  for (const character of text) width += OTHERS.get(character) ?? (character < FULL_WIDTH_FROM ? FIGURE : 1);
+  for (let index = 0; index < text.length; index++) width += emWidth(text.charAt(index));
   return width;
 }
 
