@@ -7,7 +7,4 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Chinese stays UTF-8, at half the size of its escapes.
-config.transformer.minifierConfig.output.ascii_only = false;
-
 module.exports = config;

@@ -74,7 +74,7 @@ export const HistoryList = memo(function HistoryList(props: Props): ReactNode {
     <Strip testID="history">
       {isEmpty ? (
         <Empty ref={empty} accessible tabIndex={-1}>
-          <Label $size={14} $tone="muted">
+          <Label $size={14} $tone="muted" style={{ textAlign: 'center', lineHeight: 16 }}>
             {words.history.empty}
           </Label>
         </Empty>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import { RADIUS, SPACE } from '@/constants/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACE } from '@/constants/tokens';
 import type { Swatch } from '@/lib/theme/colours';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
-import { Label } from './text';
+import { Body } from './text';
 
 const Pill = styled(Tap)<{ $swatch: Swatch }>`
   min-height: ${({ theme }) => theme.sizes.control}px;
@@ -23,9 +23,17 @@ export interface ButtonProps extends TapProps {
   label: string;
   icon?: IconName;
   look?: 'plain' | 'solid' | 'danger';
+  /** How far its label follows the system's font size. */
+  growth?: number;
 }
 
-export function Button({ label, icon, look = 'plain', ...rest }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  icon,
+  look = 'plain',
+  growth = MAX_FONT_SCALE,
+  ...rest
+}: ButtonProps): ReactNode {
   const { colours } = useTheme();
   const plain = {
     fill: colours.card,
@@ -36,9 +44,9 @@ export function Button({ label, icon, look = 'plain', ...rest }: ButtonProps): R
   return (
     <Pill $swatch={swatch} {...rest}>
       {icon && <Icon name={icon} colour={swatch.label} size={16} />}
-      <Label $size={14} $bold $colour={swatch.label} numberOfLines={1}>
+      <Body maxFontSizeMultiplier={growth} $size={14} $bold $colour={swatch.label} numberOfLines={1}>
         {label}
-      </Label>
+      </Body>
     </Pill>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { SPACE } from '@/constants/tokens';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 
 const Group = styled.View`
@@ -15,7 +15,7 @@ const Chip = styled(Button)`
   padding: 0 ${SPACE.xs}px;
 `;
 
-interface Props<T> {
+interface Props<T> extends Pick<ButtonProps, 'growth'> {
   label: string;
   /** Each chip's test ID is this, a hyphen and its value. */
   testID: string;
@@ -28,7 +28,7 @@ interface Props<T> {
 
 /** A row of pill chips, of which one is chosen. */
 export function Choices<T extends string | number>(props: Props<T>): ReactNode {
-  const { label, testID, values, chosen, nameOf, iconOf, onChoose } = props;
+  const { label, testID, values, chosen, nameOf, iconOf, growth, onChoose } = props;
   return (
     <Group collapsable={false} role="radiogroup" aria-label={label}>
       {values.map((value) => (
@@ -39,6 +39,7 @@ export function Choices<T extends string | number>(props: Props<T>): ReactNode {
           aria-checked={value === chosen}
           look={value === chosen ? 'solid' : 'plain'}
           label={nameOf(value)}
+          growth={growth}
           icon={iconOf?.(value)}
           onPress={() => value !== chosen && onChoose(value)}
         />

@@ -6,7 +6,9 @@ import { KeypadScreen } from '@/components/keypad/KeypadScreen';
 import { CONVERTER_KEYS } from '@/components/keypad/layouts';
 import { Choices } from '@/components/ui/Choices';
 import type { IconName } from '@/components/ui/Icon';
+import { MAX_FONT_SCALE } from '@/constants/tokens';
 import { CATEGORIES, type Category } from '@/constants/units';
+import { clamp } from '@/lib/clamp';
 import { chooseCategory, units, unitsEditor } from '@/state/units';
 import { UnitDisplay } from './UnitDisplay';
 import { UnitList } from './UnitList';
@@ -19,8 +21,9 @@ const ICONS: Record<Category, IconName> = {
   area: 'grid-outline',
 };
 
-/** On a narrower screen the icons give way, so that all five chips stay in view. */
+/** On a narrow screen the icons give way and the names grow less, so that all five chips keep to one row. */
 const WIDTH_FOR_ICONS = 480;
+const WIDTH_FOR_NAMES = 320;
 
 function CategoryChoice(): ReactNode {
   const { words } = useTheme();
@@ -33,6 +36,7 @@ function CategoryChoice(): ReactNode {
       chosen={useStore(units, (state) => state.category)}
       nameOf={(category) => words.units.categories[category]}
       iconOf={width >= WIDTH_FOR_ICONS ? (category) => ICONS[category] : undefined}
+      growth={clamp(width / WIDTH_FOR_NAMES, 1, MAX_FONT_SCALE)}
       onChoose={chooseCategory}
     />
   );

@@ -1,5 +1,5 @@
 import type { CurrencyCode } from '@/constants/currencies';
-import { UNITS, type UnitId } from '@/constants/units';
+import type { UnitId } from '@/constants/units';
 import { refuse } from '@/lib/expression/editor';
 import type { Counted, Edit, Line } from '@/lib/expression/line';
 import type { Notation } from '@/lib/expression/notation';

@@ -44,6 +44,8 @@ const CARD_BORDERS = 2;
 const LEAST_ANSWER = 28;
 /** What the Calculator's display keeps while its keys can still shrink. */
 const LEAST_DISPLAY = 88;
+/** The ems of the longest result, with its operator. A row holds that whole, at any font size. */
+const LONGEST_NUMBER = 14.6;
 
 const pointsWithin = (value: number, least: number, most: number): number =>
   Math.round(clamp(value, least, most));
@@ -56,6 +58,7 @@ export function buildSizes(width: number, height: number, fontScale: number): Si
   const tablet = height >= 1000;
   const scale = Math.min(fontScale, MAX_FONT_SCALE);
   const gutter = width < 360 ? SPACE.md : SPACE.lg;
+  const content = Math.min(width, MAX_WIDTH) - 2 * gutter;
   const gap = tablet ? SPACE.md : roomy ? SPACE.sm : cramped ? SPACE.xs : 6;
   const keyGap = tablet ? SPACE.sm : roomy ? 6 : cramped ? 3 : SPACE.xs;
   const header = roomy ? 48 : cramped ? 36 : TOUCH;
@@ -77,7 +80,12 @@ export function buildSizes(width: number, height: number, fontScale: number): Si
   const usualFont = pointsWithin(span / 29, 18, 40);
   const font = Math.floor(usualFont * (cramped ? 1 : scale));
   const padding = tablet ? SPACE.lg : roomy ? SPACE.sm : cramped ? 2 : SPACE.xs;
-  const line = { font, leastFont: Math.round(font * Math.max(0.75, 18 / usualFont)), padding };
+  const wholeNumber = Math.floor((content - 2 * SPACE.lg) / LONGEST_NUMBER);
+  const line = {
+    font,
+    leastFont: Math.min(Math.round(font * Math.max(0.75, 18 / usualFont)), wholeNumber),
+    padding,
+  };
   const heightFor = (answerRow: number): number => 2 * padding + rowHeightAt(font) + answerRow;
 
   /** A converter's answer shares its row with a button, and its card grows only for a note. */
@@ -104,7 +112,7 @@ export function buildSizes(width: number, height: number, fontScale: number): Si
     roomy,
     cramped,
     gutter,
-    content: Math.min(width, MAX_WIDTH) - 2 * gutter,
+    content,
     gap,
     header,
     tool: width < 390 ? TOUCH : 48,

@@ -8,7 +8,6 @@ import {
   launch,
   launchWithVoice,
   longPress,
-  paste,
   restart,
   screen,
   setAppState,
