@@ -42,7 +42,7 @@ test('every screen, sheet and kind of message is in Chinese, and whole', async (
   await tapAndSee('calculator-key-clear history-clear', '要清除紀錄嗎');
   await tapAndSee('sheet-close history-more', '帶入算式');
   await tapAndSee('history-copy', '已複製');
-  await tapAndSee('history-more history-delete', '已刪除紀錄');
+  await tapAndSee('history-more history-delete', '已刪除 1 筆紀錄');
   await pasteAndSee('1\n2\n4', '已貼上 3 筆');
   await app.id('calculator-edit').press('Shift+Enter');
   await shows('複製結果');

@@ -4,7 +4,7 @@ import { readCases } from '@/test/support/cases';
 import { fc } from '@/test/support/editing';
 import { engine, phone } from '@/test/support/standIns';
 import { play, restartStores, shown, startStores, wait } from '@/test/support/stores';
-import { calculator, calculatorEditor as editor } from './calculator';
+import { calculator, calculatorEditor as editor, reuseExpression } from './calculator';
 import { toggleReadout } from './readout';
 import { check, reading } from './speech';
 
@@ -69,6 +69,8 @@ describe.each(['', '='])('on a bill that ends in %j', (end) => {
     '← ← → 89',
     'S ⌫ U ⌫ ⌫ 89',
     '← 7 U ⌫ ⌫ 89',
+    '← 88 U 89',
+    '⌫ U 89',
     'S S ⌫ ⌫ 89',
   ])('half a second after the wrong amount, %s mends it', async (script) => {
     await readPast('98');
@@ -129,6 +131,55 @@ test('after Stop, a digit begins a new number on a line that waits for one, wher
   await readPast('85');
   await type('← 58 S S 7');
   expect(input()).toBe('120+58+40+7');
+});
+
+test.each([
+  ['120 + 98 + 30 +', '98', '← 89 → → 40', '120+89+30+40'],
+  ['( 120 + 98 + 30 )', '98', '← 89 → → ÷ 2', '(120+89+30)÷2'],
+  ['120 + 98 + 30', '120', '← ← 45 +', '45+120+98+30'],
+  ['680 × 85 % + 120', '85', '← + 45', '680×85%+45+120'],
+  ['680 × 85 % + 120', '85', '← 9', '680×9%+120'],
+  ['680 × 85 % + 120', '85', '← ← 9', '9×85%+120'],
+  ['120 + 98 + 64', '64', 'S 46 U', '120+98+64'],
+])('%s, stopped after %s by %s, is %s', async (bill, amount, script, expected) => {
+  await open(bill);
+  await readPast(amount);
+  await type(script);
+  expect(input()).toBe(expected);
+});
+
+test.each([
+  ['', '÷ 2', '120+89+64÷2'],
+  ['=', '+ 5', '120+89+64+5'],
+  ['=', '50 + 20', '50+20'],
+])(
+  'while the total of a mended bill that ended in %j is said, %s gives %s',
+  async (end, script, expected) => {
+    await open(`120 + 98 + 64 ${end}`);
+    await readPast('98');
+    await type('← 89');
+    await readPast('64', 1500);
+    await type(script);
+    expect(input()).toBe(expected);
+  },
+);
+
+test('after other words have cut a reading short, an arrow still goes to a whole amount', async () => {
+  await open(BILL);
+  await readPast('98');
+  toggleReadout();
+  expect(await answerTo('←')).toBe('plus sixty-four');
+});
+
+test('a check outlives a copy, but not another expression', async () => {
+  await open('120 + 85 + 98 + 64');
+  await readPast('98');
+  await type('← 89 S');
+  editor.copy();
+  await wait(0);
+  expect(await answerTo('⌫')).toBe('delete nine');
+  reuseExpression({ expression: '1+2+3+4+5+6+7' });
+  expect(await answerTo('S')).toMatch(/^seven items, one, /);
 });
 
 test('a check ends a selection, and a whole reading does not', async () => {
@@ -224,8 +275,9 @@ describe('for any bill, moment and control', () => {
           let said;
           for (const control of used.flat()) {
             const words = await answerTo(control);
-            if (!/^(start|end|開頭|結尾)$/.test(words)) said = numberIn(words);
+            said = /^(start|end|開頭|結尾)$/.test(words) ? undefined : numberIn(words);
           }
+          fc.pre(said !== undefined);
           const before = input();
           const [, place] = numberSpans([...before])[amounts.indexOf(said)];
           await type('⌫');

@@ -7,6 +7,7 @@ import {
   stopReading,
   type Check,
 } from '@/lib/expression/check';
+import { select } from '@/lib/expression/cursor';
 import { outcomeOf, subtotalOf } from '@/lib/expression/decimal';
 import { openedAt, type Edit, type Key, type Line } from '@/lib/expression/line';
 import { DECIMAL } from '@/lib/expression/notation';
@@ -32,23 +33,34 @@ export const followEdit = (edit: Edit): void => advance((current) => afterEdit(c
 
 export const isReadingLine = (): boolean => check.getState().stage === 'reading';
 
+/** Whether the line was old work when it was first read. Mended, it is old work again once its total is reached. */
+let wasOldWork = false;
+
 /** Reads the line back, or carries on from the amount that is being checked. */
 export function readLine({ record, settle }: LineEditor, inOtherMode: boolean): void {
   const line = record.getState();
-  const { input } = line;
+  const { input, phase } = line;
   const started = startReading(check.getState(), line);
   const resumeAt = started.stage === 'reading' && started.resumed ? started.first : undefined;
-  say(readBack(input, outcomeOf(input), resumeAt), {
+  const passages = readBack(input, outcomeOf(input), resumeAt);
+  if (!resumeAt) wasOldWork = phase !== 'editing';
+
+  function reachTotal(): void {
+    // A line with no total is half mended, and its cursor is where the mending goes on.
+    if (phase !== 'editing' || subtotalOf(input).fault) return;
+    const ended = openedAt(line, tokenize(input).length);
+    settle(wasOldWork ? select(ended) : ended);
+  }
+
+  say(passages, {
     isReading: true,
     inOtherMode,
     onStart: () => advance(() => started),
-    onPassage: ({ number }) => advance((current) => hear(current, number, performance.now())),
-    onEnd(isWhole) {
-      advance((current) => endReading(current, isWhole));
-      // A line with no total is half mended, and its cursor is where the mending goes on.
-      if (isWhole && line === record.getState() && line.phase === 'editing' && !subtotalOf(input).fault)
-        settle(openedAt(line, tokenize(input).length));
+    onPassage(passage) {
+      advance((current) => hear(current, passage.number, performance.now()));
+      if (passage === passages.at(-1)) reachTotal();
     },
+    onEnd: (isWhole) => advance((current) => endReading(current, isWhole)),
   });
 }
 

@@ -58,6 +58,12 @@ export function refreshStaleRates(): void {
   if (needsRefresh(rates.getState(), Date.now())) void fetchUnlessFetching();
 }
 
+/** An effect to run while Currency is in front. No other tab is told how a request ends. */
+export function visitRates(): () => void {
+  refreshStaleRates();
+  return () => void (isAwaited = false);
+}
+
 export function reportConnection(connected: boolean): void {
   if (connected === rateStatus.getState().connected) return;
   rateStatus.setState(connected ? { connected, failed: false } : { connected });

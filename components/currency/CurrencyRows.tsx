@@ -34,8 +34,8 @@ const Part = styled(Tap)`
   gap: ${SPACE.xs}px;
 `;
 
-/** Lies under the code and the value both, so that it takes no width from the value. */
-const Rate = styled(Label).attrs({ $size: RATE_SIZE, $tone: 'muted' as const })`
+/** Lies under the code and the value both, so that it takes no width from the value. On Android only a view lets taps through. */
+const Rate = styled.View`
   position: absolute;
   top: 50%;
   left: ${SPACE.md}px;
@@ -104,7 +104,7 @@ export function SecondaryRow({ primary, ...props }: Props & { primary: CurrencyC
       <IconButton style={[overRate, { height: 'auto' }]} {...copyProps(code, words)} />
       {rate && (
         <Rate testID={`currency-rate-${code}`} style={{ marginTop: (valueHeight - rateHeight) / 2 }}>
-          {`1 ${primary} = ${figureText(rate)}`}
+          <Label $size={RATE_SIZE} $tone="muted">{`1 ${primary} = ${figureText(rate)}`}</Label>
         </Rate>
       )}
     </RowCard>

@@ -10,7 +10,7 @@ import type { CurrencyCode } from '@/constants/currencies';
 import { pickerOrder } from '@/lib/currencyRows';
 import { currencyOption } from '@/lib/search';
 import { chooseCurrency, currency, currencyEditor } from '@/state/currency';
-import { refreshRates, refreshStaleRates } from '@/state/rates';
+import { refreshRates, visitRates } from '@/state/rates';
 import { PrimaryRow, SecondaryRow } from './CurrencyRows';
 import { RatesFooter } from './RatesFooter';
 
@@ -67,7 +67,7 @@ function Conversion(): ReactNode {
 export const CurrencyScreen = memo(function CurrencyScreen(): ReactNode {
   return (
     <KeypadScreen tab="currency" editor={currencyEditor} layout={CONVERTER_KEYS}>
-      <WhileInFront run={refreshStaleRates} />
+      <WhileInFront run={visitRates} />
       <Conversion />
     </KeypadScreen>
   );

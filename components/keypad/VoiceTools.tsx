@@ -18,6 +18,8 @@ export function ReadTool({ tab, editor }: { tab: string; editor: LineEditor }): 
       label={tools.stopReading}
       caption={tools.stop}
       onPress={editor.stopReading}
+      // Without one, the long press that began the reading would end as a tap on Stop.
+      longPress={{ label: tools.stopReading, run: editor.stopReading }}
     />
   ) : (
     <Tool

@@ -25,7 +25,7 @@ function UnitChoice({ side }: { side: keyof UnitPair }): ReactNode {
   const id = useStore(units, (state) => state[side]);
   const [picking, setPicking] = useState(false);
   const { words } = useTheme();
-  const label = words.unitLabel(UNITS[id]);
+  const label = words.chosenUnit(UNITS[id]);
   return (
     <>
       <UnitPill

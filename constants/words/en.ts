@@ -10,8 +10,9 @@ export const ENGLISH = {
   /** For dates and times, and the web page's `lang`. */
   tag: 'en-US',
   nameOf: ({ name, gloss }: Named): string => gloss ?? name.charAt(0).toUpperCase() + name.slice(1),
-  /** A unit beside a number, and in the list of all units. */
+  /** A unit beside a number, on its picker's button, and in the list of all units. */
   unitLabel: ({ label }: Unit): string => label,
+  chosenUnit: ({ label }: Unit): string => label,
   listedUnit: ({ label }: Unit): string => label,
   tabs: {
     calculator: 'Calculator',

@@ -10,6 +10,7 @@ export const CHINESE: Words = {
   tag: 'zh-TW',
   nameOf,
   unitLabel: (unit) => (unit.isWord ? nameOf(unit) : unit.label),
+  chosenUnit: nameOf,
   listedUnit: (unit) => (unit.isWord ? nameOf(unit) : `${nameOf(unit)} ${unit.label}`),
   tabs: { calculator: '計算機', currency: '匯率', base: '進位制', units: '單位', settings: '設定' },
   frame: {
@@ -47,8 +48,8 @@ export const CHINESE: Words = {
     readsResult: '朗讀結果',
     soFar: '小計',
     totalSoFar: '目前小計',
-    percentOff: (percentage, share, form) => `${percentage} 是 ${share}。要少 ${percentage}，請用 ${form}`,
-    percentMore: (percentage, share, form) => `${percentage} 是 ${share}。要多 ${percentage}，請用 ${form}`,
+    percentOff: (percentage, share, form) => `${percentage} 是 ${share}。要減 ${percentage}，請用 ${form}`,
+    percentMore: (percentage, share, form) => `${percentage} 是 ${share}。要加 ${percentage}，請用 ${form}`,
     percentBriefly: (percentage, share, form) => `${percentage} 是 ${share}，可改用 ${form}`,
   },
   history: {
@@ -60,7 +61,7 @@ export const CHINESE: Words = {
     use: '帶入算式',
     copySum: '複製算式與結果',
     delete: '刪除',
-    deleted: '已刪除紀錄',
+    deleted: '已刪除 1 筆紀錄',
     clear: '清除紀錄',
     clearQuestion: '要清除紀錄嗎？',
     clearWarning: '所有計算紀錄都會刪除，而且無法復原。',

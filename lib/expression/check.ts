@@ -3,7 +3,7 @@ import { isArrow, isBackward, numberToward, type Arrow } from './cursor';
 import { apply, press } from './editor';
 import { openedAt, type Edit, type Key, type Line } from './line';
 import { allows, DECIMAL } from './notation';
-import { numberSpans, type Span } from './operands';
+import { numberSpans, pastPercents, type Span } from './operands';
 import { isNumberPart, tokenize, waitsForOperand, type Token } from './tokens';
 
 /*
@@ -18,10 +18,18 @@ import { isNumberPart, tokenize, waitsForOperand, type Token } from './tokens';
 export type Check =
   | { stage: 'off' | 'read'; amount?: undefined }
   | Reading
-  /** The cursor has yet to go to the amount, or stands after it. */
-  | { stage: 'stopped' | 'reached'; amount: Span }
-  /** The line has been edited since, at the amount that starts at `from`. */
-  | { stage: 'mending'; from: number; amount?: undefined };
+  /** The cursor has yet to go to the amount. */
+  | { stage: 'stopped'; amount: Span }
+  | Reached
+  /** No amount is highlighted, as the line has been edited. Read goes on from the one at `from`. */
+  | { stage: 'mending'; from: number; amount?: undefined; before?: Reached };
+
+/** The cursor stands after the amount, in this `input`. */
+interface Reached {
+  stage: 'reached';
+  amount: Span;
+  input: string;
+}
 
 interface Reading {
   stage: 'reading';
@@ -57,9 +65,11 @@ export function hear(check: Check, amount: Span | undefined, time: number): Chec
   return { ...check, amount, begun: amount ? [{ amount, time }, ...earlier] : earlier };
 }
 
-/** The reading has come to its total, or something that starts no check has cut it short. */
-export const endReading = (check: Check, isWhole: boolean): Check =>
-  check.stage !== 'reading' ? check : isWhole ? { stage: 'read' } : NO_CHECK;
+/** The reading has come to its total, or other words have cut it short, which ends no check. */
+export function endReading(check: Check, isWhole: boolean): Check {
+  if (check.stage !== 'reading') return check;
+  return check.resumed && !isWhole ? { stage: 'mending', from: check.first[0] } : { stage: 'read' };
+}
 
 export function stopReading(check: Check, now: number): Check {
   if (check.stage !== 'reading') return check;
@@ -79,13 +89,19 @@ function followArrow(check: Check, line: Line, arrow: Arrow): Step {
       ? check.amount
       : check.stage === 'read'
         ? numberSpans(tokens).at(-1)
-        : numberToward(tokens, line.cursor, arrow);
-  return amount
-    ? {
-        check: { stage: 'reached', amount },
-        edit: { line: openedAt(line, amount[1]), event: { type: 'stepped' } },
-      }
-    : { check, edit: { line, event: { type: 'stuck', at: isBackward(arrow) ? 'start' : 'end' } } };
+        : numberToward(tokens, check.amount?.[1] ?? line.cursor, arrow);
+  if (amount) {
+    const after = openedAt(line, pastPercents(tokens, amount[1]));
+    return {
+      check: { stage: 'reached', amount, input: line.input },
+      edit: { line: after, event: { type: 'stepped' } },
+    };
+  }
+  const end = isBackward(arrow) ? 0 : tokens.length;
+  return {
+    check: end === line.cursor ? check : { stage: 'mending', from: end },
+    edit: { line: openedAt(line, end), event: { type: 'stuck', at: end === 0 ? 'start' : 'end' } },
+  };
 }
 
 function typeOver({ tokens }: Draft, [start, end]: Span, token: Token): Change {
@@ -123,14 +139,24 @@ export function pressInCheck(current: Check, line: Line, key: Key, now: number):
   const edit = isTyped
     ? apply(from, (draft) => typeOver(draft, amount, key), DECIMAL)
     : press(from, key, DECIMAL);
-  return { check: { stage: 'reached', amount }, edit: { ...edit, from } };
+  return { check: { stage: 'reached', amount, input: line.input }, edit: { ...edit, from } };
 }
 
 /** The check once an edit has been made, and spoken. */
-export function afterEdit(check: Check, { line, event: { type } }: Edit): Check {
+export function afterEdit(check: Check, { line, event }: Edit): Check {
+  const { type } = event;
   if (type === 'refused' || type === 'stuck' || type === 'stepped') return check;
-  if (line.phase !== 'editing' || ['cleared', 'placed', 'error', 'nothingToEvaluate'].includes(type))
+  if (
+    line.phase !== 'editing' ||
+    'clears' in event ||
+    ['cleared', 'placed', 'error', 'nothingToEvaluate'].includes(type)
+  )
     return NO_CHECK;
-  if (check.stage === 'reached') return { stage: 'mending', from: check.amount[0] };
-  return check.stage === 'mending' ? check : NO_CHECK;
+  if (check.stage === 'reached') return { stage: 'mending', from: check.amount[0], before: check };
+  if (check.stage !== 'mending') return NO_CHECK;
+  // A mend that is undone leaves its amount to be typed over again.
+  const { before } = check;
+  return type === 'undone' && before?.input === line.input && before.amount[1] === line.cursor
+    ? before
+    : check;
 }

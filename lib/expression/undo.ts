@@ -44,7 +44,8 @@ export function createTrail<T extends Line>(): Trail<T> {
         return false;
       }
       const run = runOf(event);
-      const continues = run === openRun && (run === 'number' || (run === 'backspace' && isHeld));
+      const continues =
+        run === openRun && (run === 'number' ? !('over' in event) : run === 'backspace' && isHeld);
       if (!continues && event.type !== 'undone')
         states = [...states.slice(1 - STEPS), toReturnTo(before, after, event)];
       openRun = run;

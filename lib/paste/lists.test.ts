@@ -96,3 +96,9 @@ test.each([
 test('a column that outgrows an expression is refused', () => {
   expect(read('1234\n'.repeat(201)).reason).toBe('tooLong');
 });
+
+test.each(['Amount due', '應付金額', '總共'])('a receipt is not added to its row named %s', (name) => {
+  expect(readPasted(`Rice\t120\nTea\t45\n${name}\t165\nCash\t200\nChange\t35`, DECIMAL).reason).toBe(
+    'ownTotal',
+  );
+});

@@ -48,7 +48,10 @@ export const PER = oneOf('per pro / .*每');
 export const UNIT_PREFIX = oneOf('sq square cu cubic nautical .*(?:[平立]方|[時时秒分]速|每秒|每小[時时])');
 
 /** What names a list's own total. `Sum` does so only as a name's first word: dim sum is a dish. */
-export const TOTAL = oneOf('(?:sub)?totals? .*(?:[合總总小共][計计]|[總总]金?[額额]).*');
+export const TOTAL = oneOf(
+  '(?:sub)?totals? due payable',
+  '.*(?:[合總总小共][計计]|[總总](?:金?[額额]|[共價价])|[應应實实][付收]).*',
+);
 export const SUM = oneOf('sum');
 
 export const CLOSING_PUNCTUATION = oneOf('[.。,、;!?*†‡※~…】]');

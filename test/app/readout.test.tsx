@@ -96,7 +96,7 @@ test('a paste says what went in', async () => {
   expect(heard()).toEqual(['one thousand two hundred times five percent']);
 });
 
-test('the speaker button and Read aloud work with readout off', async () => {
+test('the Read button and Read aloud work with readout off', async () => {
   await launch();
   await type('12 × 3 =');
   await longPress(byId('calculator-speak'));
@@ -104,6 +104,19 @@ test('the speaker button and Read aloud work with readout off', async () => {
   await tap('history-speak');
   expect(heard()).toEqual(
     'one two |times three |equals three six|twelve |times three |equals thirty-six'.split('|'),
+  );
+});
+
+test('the finger that starts a reading by a long press does not stop it as it lifts', async () => {
+  await launch();
+  await type('12 + 3');
+  const event = { persist() {}, nativeEvent: { touches: [] }, currentTarget: { measure() {} } };
+  act(() => void byId('calculator-speak').props.onResponderGrant(event));
+  await settle(700);
+  act(() => void byId('calculator-speak').props.onResponderRelease(event));
+  await settle();
+  expect(engine.queue.map((utterance) => utterance.text).join('')).toBe(
+    'one two, plus three equals one five',
   );
 });
 

@@ -7,6 +7,7 @@ import {
   paste,
   restart,
   screen,
+  settle,
   store,
   tap,
   text,
@@ -117,6 +118,12 @@ describe('Currency', () => {
     await act(async () => phone.onNetwork({ isConnected: false }));
     await tap('currency-refresh');
     expect(text('toast')).toContain('no connection');
+
+    rateSource.behaviour = () => new Promise((_resolve, reject) => setTimeout(reject, 1000));
+    await tap('currency-refresh');
+    await tap('tab-base');
+    await settle(1000);
+    expect(texts('toast')).toEqual([]);
   });
 
   test('a primary with no rate is named as the cause', async () => {
