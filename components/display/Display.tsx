@@ -21,6 +21,7 @@ const MOST_NOTE_ROWS = 2;
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
+  suffix: { marginLeft: -SPACE.sm, marginRight: INSET },
   note: { marginHorizontal: INSET, textAlign: 'right' },
   answer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginHorizontal: INSET },
 });
@@ -47,18 +48,9 @@ interface Props {
   children?(font: number): ReactNode;
 }
 
-/** The card with a tab's expression and answer. It shakes when `=` fails, and renders again only when its rows change. */
-export function Display({
-  tab,
-  editor,
-  testID,
-  controls,
-  suffix,
-  note: ownNote,
-  children,
-}: Props): ReactNode {
+/** Shares out the card's height, and so renders again only when its rows change. */
+function Contents({ tab, editor, suffix, note: ownNote, children }: Props): ReactNode {
   const { colours, sizes, words } = useTheme();
-  const { shift, outlined } = useFailureCue(editor.failures);
   const [width, onLayout] = useExtent('width', sizes.content);
   const measures = sizes.displays[tab];
   const wraps = mostRows(measures) > 1;
@@ -70,46 +62,50 @@ export function Display({
   const noteEms = emsThatFit(sizes.content - 2 * INSET, sizes.note);
   const note = useStore(editor.record, ({ input }) => ownNote ?? percentText(input, noteEms, words));
   const noteRows = Math.min(Math.ceil(emWidth(note) / noteEms), MOST_NOTE_ROWS);
+  const noteHeight = noteRows * rowHeightAt(sizes.note);
   const rows = useStore(editor.record, (line) => (wraps ? layoutOf(line).runs.length : 1));
-  const fit = fitDisplay(measures, rows, noteRows * rowHeightAt(sizes.note));
+  const fit = fitDisplay(measures, rows, noteHeight);
 
   return (
+    <>
+      <View style={[styles.line, { height: fit.line, marginTop: fit.spare }]}>
+        <ExpressionLine
+          tab={tab}
+          editor={editor}
+          layoutOf={layoutOf}
+          wraps={wraps}
+          mostRows={mostRows(measures, noteHeight)}
+          onLayout={onLayout}
+        />
+        {suffix !== undefined && <Suffix style={styles.suffix}>{suffix}</Suffix>}
+      </View>
+      {note !== '' && (
+        <Label
+          testID={`${tab}-note`}
+          allowFontScaling={false}
+          numberOfLines={noteRows}
+          $size={sizes.note}
+          $colour={colours.display.text}
+          style={[styles.note, { height: noteHeight }]}
+        >
+          {note}
+        </Label>
+      )}
+      {children && <View style={[styles.answer, { height: fit.answerRow }]}>{children(fit.answer)}</View>}
+    </>
+  );
+}
+
+/** The card with a tab's expression and answer. It shakes when `=` fails. */
+export function Display({ testID, controls, ...contents }: Props): ReactNode {
+  const { tab, editor } = contents;
+  const { colours, sizes } = useTheme();
+  const { shift, outlined } = useFailureCue(editor.failures);
+  return (
     <Animated.View testID={`${tab}-display`} style={{ transform: [{ translateX: shift }] }}>
-      <DisplayCard
-        testID={testID}
-        style={{
-          height: fit.height + (controls ? sizes.control : 0),
-          paddingVertical: measures.padding,
-          justifyContent: 'flex-end',
-        }}
-      >
+      <DisplayCard testID={testID} style={{ paddingVertical: sizes.displays[tab].padding }}>
         {controls}
-        <View style={styles.line}>
-          <ExpressionLine
-            tab={tab}
-            editor={editor}
-            layoutOf={layoutOf}
-            wraps={wraps}
-            height={fit.line}
-            onLayout={onLayout}
-          />
-          {suffix !== undefined && (
-            <Suffix style={{ marginLeft: -SPACE.sm, marginRight: INSET }}>{suffix}</Suffix>
-          )}
-        </View>
-        {note !== '' && (
-          <Label
-            testID={`${tab}-note`}
-            allowFontScaling={false}
-            numberOfLines={noteRows}
-            $size={sizes.note}
-            $colour={colours.display.text}
-            style={styles.note}
-          >
-            {note}
-          </Label>
-        )}
-        {children && <View style={[styles.answer, { height: fit.answerRow }]}>{children(fit.answer)}</View>}
+        <Contents {...contents} />
       </DisplayCard>
       {outlined && <Outline testID="failure-cue" $width={4} $colour={colours.danger} />}
     </Animated.View>

@@ -18,6 +18,7 @@ import { LineRows } from './LineRows';
 export const INSET = SPACE.lg;
 
 const styles = StyleSheet.create({
+  box: { flex: 1, alignSelf: 'stretch' },
   content: { flexGrow: 1 },
   target: {
     flexGrow: 1,
@@ -87,10 +88,14 @@ const Target = memo(function Target({
   );
 });
 
-type Props = LineProps & Pick<ViewProps, 'onLayout'> & { height: number };
+type Props = LineProps & Pick<ViewProps, 'onLayout'> & { mostRows: number };
 
 /** The expression, scrolled to its cursor or to the number that is highlighted. */
-export const ExpressionLine = memo(function ExpressionLine({ height, onLayout, ...line }: Props): ReactNode {
+export const ExpressionLine = memo(function ExpressionLine({
+  mostRows,
+  onLayout,
+  ...line
+}: Props): ReactNode {
   const { tab, editor, layoutOf, wraps } = line;
   const { colours, sizes } = useTheme();
   const [hasMenu, setHasMenu] = useState(false);
@@ -98,7 +103,7 @@ export const ExpressionLine = memo(function ExpressionLine({ height, onLayout, .
   const rowHeight = rowHeightAt(sizes.displays[tab].leastFont);
 
   // Rows stay whole, and the cursor stays clear of the fades.
-  const margin = wraps ? rowHeight * (height >= 3 * rowHeight ? 1.5 : 0.5) : FADE_WIDTH + SPACE.sm;
+  const margin = wraps ? rowHeight * (mostRows > 2 ? 1.5 : 0.5) : FADE_WIDTH + SPACE.sm;
   useEffect(() => {
     function reveal(): void {
       const layout = layoutOf(editor.record.getState());
@@ -119,7 +124,7 @@ export const ExpressionLine = memo(function ExpressionLine({ height, onLayout, .
         sideways={wraps ? undefined : colours.display.edges}
         snapToInterval={wraps ? rowHeight : undefined}
         ink={colours.display.control}
-        style={{ flex: 1, height }}
+        style={styles.box}
         contentContainerStyle={styles.content}
         onLayout={onLayout}
       >

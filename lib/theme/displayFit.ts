@@ -41,7 +41,7 @@ export function fitDisplay(
   sizes: DisplaySizes,
   rows: number,
   noteHeight: number,
-): { line: number; answerRow: number; answer: number; height: number } {
+): { spare: number; line: number; answerRow: number; answer: number } {
   const shownRows = clamp(rows, 1, mostRows(sizes, noteHeight));
   const text = rows === 1 ? rowHeightAt(sizes.font) : shownRows * rowHeightAt(sizes.leastFont);
   const fullAnswer = Math.max(answerHeightAt(sizes.answer), sizes.leastAnswerRow);
@@ -49,10 +49,12 @@ export function fitDisplay(
   const lack = fixed + text + fullAnswer - sizes.height;
   const height = clamp(sizes.height + TOUCH * Math.ceil(lack / TOUCH), sizes.height, sizes.mostHeight);
   const answerRow = clamp(height - fixed - text, 0, fullAnswer);
+  const left = height - fixed - answerRow;
+  // While rows are hidden, no part of one shows.
+  const line = shownRows < rows ? text : left;
   return {
-    height,
-    // While rows are hidden, no part of one shows.
-    line: shownRows < rows ? text : height - fixed - answerRow,
+    spare: left - line,
+    line,
     answerRow,
     answer: Math.min(sizes.answer, Math.floor(answerRow / ANSWER_HEIGHT)),
   };

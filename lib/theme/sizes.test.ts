@@ -14,9 +14,10 @@ test('a long sum takes its room from the history, then from the answer, and then
         const sizes = buildSizes(390, height, scale).displays.calculator;
         const row = rowHeightAt(sizes.leastFont);
         const fit = fitDisplay(sizes, rows, 0);
-        expect(fit.line + fit.answerRow + 2 * sizes.padding).toBeLessThanOrEqual(fit.height);
-        expect([(fit.height - sizes.height) % 44, fit.answer >= 28]).toEqual([0, true]);
-        if (fit.answer < sizes.answer) expect(fit.height).toBe(sizes.mostHeight);
+        const card = fit.spare + fit.line + fit.answerRow + 2 * sizes.padding;
+        expect([fit.spare >= 0, card <= sizes.mostHeight]).toEqual([true, true]);
+        expect([(card - sizes.height) % 44, fit.answer >= 28]).toEqual([0, true]);
+        if (fit.answer < sizes.answer) expect(card).toBe(sizes.mostHeight);
         if (fit.line < rows * row)
           expect([fit.line % row, fit.line >= 2 * row, fit.answerRow < 32 + row]).toEqual([0, true, true]);
       },
