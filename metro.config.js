@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// On two cores the default is one worker, which leaves the other idle.
+config.maxWorkers = Math.max(2, config.maxWorkers);
+
 module.exports = config;

@@ -6,6 +6,8 @@ import { rateSource } from './rateSource';
 
 jest.mock('./rateSource', () => ({ rateSource: {} }));
 jest.mock('./storage', () => ({ writeStored: async () => {} }));
+jest.mock('./locale', () => ({ deviceLanguage: () => 'en' }));
+jest.mock('./toast', () => ({ showToast() {}, hideToast() {} }));
 jest.mock('./log');
 jest.mock('./toast', () => ({}));
 
