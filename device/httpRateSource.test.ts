@@ -9,7 +9,6 @@ jest.mock('./storage', () => ({ writeStored: async () => {} }));
 jest.mock('./locale', () => ({ deviceLanguage: () => 'en' }));
 jest.mock('./toast', () => ({ showToast() {}, hideToast() {} }));
 jest.mock('./log');
-jest.mock('./toast', () => ({}));
 
 const SAVED = { base: 'USD', rates: { USD: '1', TWD: '30', JPY: '140' }, fetchedAt: '2025-01-01T00:00:00Z' };
 const GOOD = {
