@@ -87,6 +87,17 @@ test('the keyboard serves the active tab, and leaves sheets and fields alone', a
   await expect(app.id('calculator-key-1')).toBeHidden();
 });
 
+test('Escape closes a sheet at the very moment that its slide ends', async ({ app, page }) => {
+  await app.tap('tab-currency');
+  await page.evaluate(() =>
+    window.addEventListener('animationend', () =>
+      document.dispatchEvent(new KeyboardEvent('keyup', { key: 'Escape' })),
+    ),
+  );
+  await app.tap('currency-flag-TWD');
+  await expect(app.id('picker-search')).toHaveCount(0);
+});
+
 test('Enter evaluates after a start on Settings, and a character that is no key is refused aloud', async ({
   app,
   page,

@@ -64,7 +64,7 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
   }, [isFocused, onClose]);
   useShieldOnClose();
   useEffect(() => holdAnnouncements(), []);
-  const onShow = useEarlyEscape(onClose);
+  useEarlyEscape(onClose);
 
   return (
     <Modal
@@ -72,7 +72,6 @@ export function Sheet({ title, tall, onClose, children }: Props): ReactNode {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="slide"
-      onShow={onShow}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -1,14 +1,12 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
-/** react-native-web ignores the keyboard until the slide ends. Returns the modal's `onShow`. */
-export function useEarlyEscape(onClose: () => void): () => void {
-  const isShown = useRef(false);
+/** react-native-web ignores Escape until a render after the slide ends. From then on, `onClose` is called twice. */
+export function useEarlyEscape(onClose: () => void): void {
   useEffect(() => {
     function closeOnEscape({ key }: KeyboardEvent): void {
-      if (key === 'Escape' && !isShown.current) onClose();
+      if (key === 'Escape') onClose();
     }
     document.addEventListener('keyup', closeOnEscape);
     return () => document.removeEventListener('keyup', closeOnEscape);
   }, [onClose]);
-  return () => void (isShown.current = true);
 }
