@@ -106,7 +106,7 @@ for (const [width, height, insets, leastKey, historyRows] of [
         await expect(result).toBeInViewport({ ratio: 0.99 });
         // Only Base may wrap a value.
         const lines = () =>
-          result.evaluate((text) => text.clientHeight / parseFloat(getComputedStyle(text).fontSize));
+          result.evaluate((text) => text.clientHeight / parseFloat(getComputedStyle(text).lineHeight));
         if (tab !== 'base') await expect.poll(lines).toBeLessThan(2);
       }
       const ad = await app.id('ad-slot').boundingBox();

@@ -69,7 +69,7 @@ export function buildSizes(width: number, height: number, fontScale: number): Si
   const leastKey = short ? clamp(Math.floor((room - LEAST_DISPLAY) / KEY_ROWS), 32, 40) : TOUCH;
   const key = pointsWithin(height * 0.063, leastKey, 76);
   const tallKey = pointsWithin(height * 0.074, leastKey, 88);
-  const control = cramped ? 36 : short ? 40 : TOUCH;
+  const control = cramped ? 34 : short ? 40 : TOUCH;
   // Type follows the height, until the window is narrower than any phone's shape.
   const span = Math.min(height, 2.2 * width);
   // Through 72, 56 and 48, and through 40, 28 and 22, at heights of 763, 620 and 548.
