@@ -61,8 +61,6 @@ export interface Fingers {
   dropAllBut(kept: readonly FingerId[]): void;
   /** Drops every finger when the app leaves the front, or when this is stopped. Returns how to stop. */
   watch(): () => void;
-  /** A press with no finger: from a screen reader or the keyboard. */
-  activate(key: PadKey): void;
 }
 
 /** `setOpacity` shows a press without a render. */
@@ -143,6 +141,5 @@ export function createFingers(
         dropAllBut([]);
       };
     },
-    activate: (key) => editor.press(key),
   };
 }

@@ -84,9 +84,9 @@ export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInp
         onAccessibilityAction: () => editor.press(HOLDS[key]?.key ?? key),
       }),
       // VoiceOver activates through this, and TalkBack and keyboards through a click.
-      onAccessibilityTap: () => fingers.activate(key),
+      onAccessibilityTap: () => editor.press(key),
       onClick({ nativeEvent }: { nativeEvent: object }) {
-        if (!('pointerType' in nativeEvent)) fingers.activate(key);
+        if (!('pointerType' in nativeEvent)) editor.press(key);
       },
     }),
   };

@@ -46,7 +46,7 @@ export function createKeypadInput(editor: LineEditor, layout: Layout): KeypadInp
       onPointerCancel: drop,
       onPointerLeave: drop,
       onClick({ detail }: MouseEvent) {
-        if (!clickIsDue || detail === 0) fingers.activate(key);
+        if (!clickIsDue || detail === 0) editor.press(key);
         clickIsDue = false;
       },
       onContextMenu: (event: MouseEvent) => event.preventDefault(),
